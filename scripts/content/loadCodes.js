@@ -1,0 +1,3 @@
+export function loadCodes() {
+  return {codes: [], codeMaps: []};
+}
