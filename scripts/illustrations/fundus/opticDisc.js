@@ -1,0 +1,109 @@
+import {getGaussian, lerp, smoothstep, toRadians} from '../common/math.js';
+import {DISC, getCupDistance, getDiscDistance} from './anatomy.js';
+import {createStriationNoise} from './nerveFibers.js';
+import {absorbLight, blendColor, computeMask, drawMask, multiplyMasks} from './raster.js';
+import {removeOverlaps, sampleSpots, selectLabelPoint} from './regions.js';
+import {fillBlob} from './shapes.js';
+
+const RIM_COLOR = [251, 156, 95];
+const PALE_RIM_COLOR = [248, 208, 138];
+/** Red exceeds 255 because the cup saturates the sensor's red channel. */
+const CUP_COLOR = [265, 234, 180];
+const SCLERAL_RING_COLOR = [250, 204, 146];
+const PIGMENT_CRESCENT_ABSORBANCE = [0.24, 0.24, 0.2];
+const CAPILLARY_ABSORBANCE = [0.015, 0.055, 0.07];
+const CUP_WALL_ABSORBANCE = [0.09, 0.13, 0.16];
+const LAMINA_ABSORBANCE = [0.1, 0.125, 0.11];
+const LAMINA_PORES = {region: {center: DISC, radius: 0.7, minDiscDistance: 0}, count: 260, sizeRange: [0.045, 0.1]};
+const DISC_BOUNDS = {center: DISC, radius: 1.8};
+
+export function drawOpticDisc(scene, random) {
+  const {cup} = scene.base.disc;
+  drawRim(scene, random);
+  drawCup(scene, random);
+  const selectRimPoint = (candidateDegrees) => {
+    const spots = candidateDegrees.map((degrees) => getRimPoint(cup, degrees));
+    return selectLabelPoint(scene.view, scene.vessels, spots);
+  };
+  return {
+    disc: selectRimPoint([210, 180, 150]),
+    cup: {x: DISC.x + cup.offset.x, y: DISC.y + cup.offset.y},
+    inferiorRim: selectRimPoint([90, 100, 80, 110, 70]),
+  };
+}
+
+/** The point midway between the cup margin and the disc margin, at `degrees` clockwise from nasal. */
+function getRimPoint(cup, degrees) {
+  const angle = toRadians(degrees);
+  return {
+    x: DISC.x + (cup.offset.x + (1 + cup.horizontalRatio) * DISC.radiusX * Math.cos(angle)) / 2,
+    y: DISC.y + (cup.offset.y + (1 + cup.verticalRatio) * DISC.radiusY * Math.sin(angle)) / 2,
+    size: 0,
+  };
+}
+
+/** 1 on the temporal side of the disc, 0 on the nasal side. */
+const getTemporalWeight = (x) => smoothstep(DISC.x + 0.6, DISC.x - 0.9, x);
+
+function drawRim({view, image, base}, random) {
+  const outlineNoise = random.createNoise(0.9, 3);
+  const pigmentNoise = random.createNoise(0.7, 4);
+  const capillaryNoise = random.createNoise(0.45, 4);
+  const striationNoise = createStriationNoise(random, 0.12);
+  const getMarginOffset = (x, y) => getDiscDistance(x, y) - 1 + 0.024 * outlineNoise(x, y);
+  const computeDiscMask = (getWeight) => computeMask(view, DISC_BOUNDS, getWeight);
+
+  const crescentMask = computeDiscMask((x, y) => {
+    const patchiness = smoothstep(-0.9, 1, pigmentNoise(x, y));
+    return getGaussian(getMarginOffset(x, y) - 0.1, 0.065) * getTemporalWeight(x) * patchiness;
+  });
+  absorbLight(image, crescentMask, PIGMENT_CRESCENT_ABSORBANCE, base.disc.pigmentCrescent);
+
+  // Thicker nerve fibers soften the nasal margin; the temporal margin is sharp.
+  const rimMask = computeDiscMask((x, y) => {
+    const softness = lerp(0.14, 0.08, getTemporalWeight(x));
+    return smoothstep(softness, -softness, getMarginOffset(x, y) + 0.1 * softness * striationNoise(x, y));
+  });
+  blendColor(image, rimMask, RIM_COLOR);
+
+  const pallorMask = computeDiscMask((x, y, index) => {
+    return rimMask[index] * lerp(0.4 * getTemporalWeight(x), 1, base.disc.pallor);
+  });
+  blendColor(image, pallorMask, PALE_RIM_COLOR);
+
+  const ringMask = computeDiscMask((x, y) => {
+    const visibility = (0.15 + getTemporalWeight(x)) * (1 - 0.4 * pigmentNoise(x, y));
+    return visibility * getGaussian(getMarginOffset(x, y) + 0.03, 0.04);
+  });
+  blendColor(image, ringMask, SCLERAL_RING_COLOR, 0.3);
+
+  const capillaryMask = computeDiscMask((x, y, index) => {
+    return rimMask[index] * (0.6 * capillaryNoise(x, y) + 0.4 * striationNoise(x, y));
+  });
+  absorbLight(image, capillaryMask, CAPILLARY_ABSORBANCE);
+}
+
+function drawCup({view, image, base}, random) {
+  const {cup} = base.disc;
+  const outlineNoise = random.createNoise(0.6, 3);
+  const computeCupMask = (getWeight) =>
+    computeMask(view, DISC_BOUNDS, (x, y) => getWeight(getCupDistance(cup, x, y) + 0.025 * outlineNoise(x, y), x, y));
+
+  const wallWidth = lerp(0.8, 0.04, cup.depth);
+  const cupMask = computeCupMask((distance) => {
+    return 0.6 * smoothstep(1 + wallWidth, 1 - wallWidth, distance) + 0.35 * smoothstep(1, 0.4, distance);
+  });
+  blendColor(image, cupMask, CUP_COLOR);
+
+  // The overhanging rim shades the wall of a deep cup, most on the nasal side.
+  const wallMask = computeCupMask((distance, x) => getGaussian(distance - 0.9, 0.1) * (1.3 - getTemporalWeight(x)));
+  absorbLight(image, wallMask, CUP_WALL_ABSORBANCE, cup.depth ** 2);
+
+  const laminaMask = computeCupMask((distance) => smoothstep(0.85, 0.35, distance));
+  absorbLight(image, laminaMask, LAMINA_ABSORBANCE, 0.35 * cup.depth);
+  const pores = removeOverlaps(sampleSpots(random, LAMINA_PORES), 1.15);
+  const poreMask = drawMask(view, 0.014, (context) => {
+    pores.forEach((pore) => fillBlob(context, random, pore, pore.size / 2, 0.7));
+  });
+  absorbLight(image, multiplyMasks(poreMask, laminaMask), LAMINA_ABSORBANCE, cup.depth);
+}
