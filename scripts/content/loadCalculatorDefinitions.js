@@ -20,7 +20,7 @@ const definitionSchema = z.strictObject({
 
 function parseDefinition(record) {
   const definition = definitionSchema.parse(record);
-  const {errors} = new Validator(definition.ruleTableSchema, '2020-12').validate(definition.ruleTable);
+  const {errors} = new Validator(definition.ruleTableSchema, {defaultDraft: '2020-12'}).validate(definition.ruleTable);
   if (errors.length > 0) {
     const {instanceLocation, error} = errors.at(-1);
     throw new Error(`ruleTable does not match ruleTableSchema at ${instanceLocation}: ${error}`);
