@@ -1,0 +1,87 @@
+// Package media stores images, audio and video in a directory that all instances share.
+package media
+
+import (
+	"bytes"
+	"errors"
+	"fmt"
+	"io"
+	"io/fs"
+	"os"
+	"path/filepath"
+
+	"canthus/internal/model"
+)
+
+// temporaryPrefix starts the name of a file that is still being written. No key starts with a dot.
+const temporaryPrefix = ".partial-"
+
+// Storage holds one Bucket for each kind of file.
+type Storage struct {
+	ContentImages Bucket
+	Recordings    Bucket
+	PostImages    Bucket
+}
+
+// Bucket is a flat directory in which a file's name is its key.
+type Bucket struct {
+	directory string
+}
+
+// OpenStorage creates the subdirectories of directory that do not exist yet.
+func OpenStorage(directory string) (Storage, error) {
+	storage := Storage{
+		ContentImages: Bucket{filepath.Join(directory, "images")},
+		Recordings:    Bucket{filepath.Join(directory, "recordings")},
+		PostImages:    Bucket{filepath.Join(directory, "uploads")},
+	}
+	for _, bucket := range []Bucket{storage.ContentImages, storage.Recordings, storage.PostImages} {
+		if err := os.MkdirAll(bucket.directory, 0o750); err != nil {
+			return Storage{}, fmt.Errorf("create media directory: %w", err)
+		}
+	}
+	return storage, nil
+}
+
+// Open returns the file with key, or model.ErrNotFound.
+func (b Bucket) Open(key string) (*os.File, error) {
+	file, err := os.Open(b.resolvePath(key))
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil, model.ErrNotFound
+	}
+	return file, err
+}
+
+// Write stores content under key and returns its size. Readers see the previous file or all of the new one.
+func (b Bucket) Write(key string, content io.Reader) (int64, error) {
+	file, err := os.CreateTemp(b.directory, temporaryPrefix)
+	if err != nil {
+		return 0, err
+	}
+	defer os.Remove(file.Name())
+
+	byteCount, err := io.Copy(file, content)
+	if err := errors.Join(err, file.Chmod(0o640), file.Sync(), file.Close()); err != nil {
+		return 0, fmt.Errorf("write %s: %w", key, err)
+	}
+	return byteCount, os.Rename(file.Name(), b.resolvePath(key))
+}
+
+// Import copies the file at sourcePath under its base name and reports whether that changed the bucket.
+// An identical file is left alone, so that its ETag stays valid.
+func (b Bucket) Import(sourcePath string) (bool, error) {
+	content, err := os.ReadFile(sourcePath)
+	if err != nil {
+		return false, err
+	}
+	key := filepath.Base(sourcePath)
+	if stored, err := os.ReadFile(b.resolvePath(key)); err == nil && bytes.Equal(stored, content) {
+		return false, nil
+	}
+	_, err = b.Write(key, bytes.NewReader(content))
+	return true, err
+}
+
+func (b Bucket) resolvePath(key string) string {
+	return filepath.Join(b.directory, filepath.Base(key))
+}

@@ -1,0 +1,30 @@
+package model
+
+import (
+	"regexp"
+	"strings"
+)
+
+var upperCasePattern = regexp.MustCompile(`[A-Z]`)
+
+// fieldLabels names the fields whose key does not read as English words.
+var fieldLabels = map[string]string{
+	"":            "request",
+	"body":        "text",
+	"bodyMd":      "text",
+	"contactUrl":  "contact",
+	"durationSec": "duration",
+	"id":          "identifier",
+	"imageKey":    "image",
+	"remoteKey":   "file",
+	"url":         "address",
+}
+
+// describeField converts a dotted path such as "displayName" to the words for its first segment ("display name").
+func describeField(path string) string {
+	key, _, _ := strings.Cut(path, ".")
+	if label, hasLabel := fieldLabels[key]; hasLabel {
+		return label
+	}
+	return strings.ToLower(upperCasePattern.ReplaceAllString(key, " $0"))
+}
