@@ -176,7 +176,7 @@ items:
     title: Acute central retinal artery occlusion
     summary: The inner retina is thick and hyperreflective on both sides of the fovea, and shadows the outer layers everywhere except at the foveola.
     aliases: [CRAO, inner retinal ischemia, inner retinal hyperreflectivity, eye stroke]
-    tags: [vascular, ischemia, emergency]
+    tags: [vascular occlusion, ischemia, emergency]
     conditionIds: [central-retinal-artery-occlusion]
     lookAlikeIds: [plate-oct-normal, plate-oct-epiretinal-membrane, plate-oct-diabetic-macular-edema]
     normalPlateId: plate-oct-normal
