@@ -64,6 +64,7 @@ paths:
         '200': {$ref: '#/components/responses/File'}
         '206': {$ref: '#/components/responses/File'}
         '304': {description: Not modified}
+        '416': {description: The range starts past the end of the file}
         default: {$ref: '#/components/responses/Failure'}
 
   /auth/codes:
@@ -203,6 +204,101 @@ paths:
         '204': {description: Received}
         default: {$ref: '#/components/responses/Failure'}
 
+  /media:
+    get:
+      operationId: listMedia
+      summary: List the audio and video items
+      security: []
+      responses:
+        '200':
+          description: The items in display order
+          content: {application/json: {schema: {$ref: '#/components/schemas/MediaList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /media/{key}:
+    get:
+      operationId: getMediaFile
+      summary: Download the file with a `remoteKey`
+      description: |
+        To resume, send `Range` with the `ETag` in `If-Range`. A file that has changed comes whole, with 200.
+      security: []
+      x-timeout-seconds: 3600
+      parameters:
+        - $ref: '#/components/parameters/Key'
+      responses:
+        '200': {$ref: '#/components/responses/File'}
+        '206': {$ref: '#/components/responses/File'}
+        '304': {description: Not modified}
+        '416': {description: The range starts past the end of the file}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /share:
+    get:
+      operationId: listShareLinks
+      summary: List the account's share links that have not expired
+      responses:
+        '200':
+          description: Newest first
+          content: {application/json: {schema: {$ref: '#/components/schemas/ShareLinkList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createShareLink
+      summary: Create a link to a patient-facing item, valid for 14 days
+      description: Rate limited. 404 `not_found`, 422 `not_patient_facing`.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ShareLinkRequest'}}}
+      responses:
+        '201':
+          description: Created
+          content: {application/json: {schema: {$ref: '#/components/schemas/ShareLink'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /share/{token}:
+    get:
+      operationId: getSharedItem
+      summary: Read the item that a share link names
+      description: 410 `share_link_expired`. 404 `not_found` if the link was revoked or its item withdrawn.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Token'
+      responses:
+        '200':
+          description: The current version of the item
+          content: {application/json: {schema: {$ref: '#/components/schemas/SharedItem'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: revokeShareLink
+      summary: Revoke one of the account's share links
+      parameters:
+        - $ref: '#/components/parameters/Token'
+      responses:
+        '204': {description: Revoked}
+        default: {$ref: '#/components/responses/Failure'}
+  /s/{token}:
+    get:
+      operationId: getSharePage
+      summary: Show a share link as a web page; this is the link's `url`
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Token'
+      responses:
+        '200': {$ref: '#/components/responses/Page'}
+        '404': {$ref: '#/components/responses/Page'}
+        '410': {$ref: '#/components/responses/Page'}
+        default: {$ref: '#/components/responses/Failure'}
+  /assets/{key}:
+    get:
+      operationId: getPageAsset
+      summary: Download a style sheet, script, font or icon of the share page
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Key'
+      responses:
+        '200': {$ref: '#/components/responses/File'}
+        '206': {$ref: '#/components/responses/File'}
+        '304': {description: Not modified}
+        '416': {description: The range starts past the end of the file}
+        default: {$ref: '#/components/responses/Failure'}
+
 components:
   securitySchemes:
     userToken: {type: http, scheme: bearer}
@@ -217,6 +313,7 @@ components:
       allowEmptyValue: true
       schema: {type: string, maxLength: 200}
       x-go-type-skip-optional-pointer: true
+    Token: {name: token, in: path, required: true, schema: {type: string}}
 
   responses:
     Failure:
@@ -225,6 +322,9 @@ components:
     File:
       description: The file or the requested range, with a strong `ETag`
       content: {'*/*': {}}
+    Page:
+      description: A web page
+      content: {text/html: {}}
 
   schemas:
     Error:
@@ -457,3 +557,58 @@ components:
         id: {$ref: '#/components/schemas/Uuid'}
         text: {type: string, minLength: 10, maxLength: 2000}
         appVersion: {type: string, minLength: 1, maxLength: 60}
+
+    MediaKind: {type: string, enum: [audio, video]}
+    TranscriptCue:
+      type: object
+      required: [startSec, endSec, text]
+      properties:
+        startSec: {type: number, format: double, minimum: 0, maximum: 86400}
+        endSec: {type: number, format: double, minimum: 0, maximum: 86400}
+        text: {type: string, minLength: 1, maxLength: 2000}
+    MediaItem:
+      type: object
+      required: [id, kind, title, summary, durationSec, bytes, remoteKey, thumbnailKey, transcript]
+      properties:
+        id: {type: string}
+        kind: {$ref: '#/components/schemas/MediaKind'}
+        title: {type: string}
+        summary: {type: string}
+        durationSec: {type: integer}
+        bytes: {type: integer, format: int64}
+        remoteKey: {type: string}
+        thumbnailKey: {type: string, nullable: true, description: The media key of a content image}
+        transcript: {type: array, items: {$ref: '#/components/schemas/TranscriptCue'}}
+    MediaList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MediaItem'}}
+
+    ItemId: {type: string, maxLength: 120, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+    ShareLinkRequest:
+      type: object
+      required: [itemId]
+      properties:
+        itemId: {$ref: '#/components/schemas/ItemId'}
+    ShareLink:
+      type: object
+      required: [token, url, itemId, itemTitle, createdAt, expiresAt]
+      properties:
+        token: {type: string}
+        url: {type: string, description: The address to give to the patient}
+        itemId: {type: string}
+        itemTitle: {type: string}
+        createdAt: {type: string, format: date-time}
+        expiresAt: {type: string, format: date-time}
+    ShareLinkList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ShareLink'}}
+    SharedItem:
+      type: object
+      required: [item, expiresAt]
+      properties:
+        item: {$ref: '#/components/schemas/ContentItem'}
+        expiresAt: {type: string, format: date-time}

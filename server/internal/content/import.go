@@ -38,7 +38,19 @@ func Import(ctx context.Context, directory string, database *store.Store, storag
 	if err := report.copyFiles(imagePaths, storage.ContentImages); err != nil {
 		return report, err
 	}
-	report.SnapshotReport, err = database.ImportSnapshot(ctx, snapshot)
+	mediaItems, recordingPaths, err := readMediaItems(filepath.Join(directory, "media"))
+	if err != nil {
+		return report, err
+	}
+	if err := report.copyFiles(recordingPaths, storage.Recordings); err != nil {
+		return report, err
+	}
+	err = database.Transact(ctx, func(tx *store.Store) (err error) {
+		if report.SnapshotReport, err = tx.ImportSnapshot(ctx, snapshot); err != nil {
+			return err
+		}
+		return tx.ImportMediaItems(ctx, mediaItems)
+	})
 	return report, err
 }
 

@@ -155,3 +155,9 @@ func selectDocuments[T model.Document](ctx context.Context, s *Store) *gorm.DB {
 	var document T
 	return s.query(ctx).Table("reference_rows").Where("collection = ?", document.Collection())
 }
+
+// FindDocument returns the document with id, or model.ErrNotFound if it is unknown or deleted.
+func FindDocument[T model.Document](ctx context.Context, s *Store, id string) (T, error) {
+	row, err := takeRow[Stored[T]](selectDocuments[T](ctx, s).Where("id = ? AND NOT is_deleted", id))
+	return row.Document, err
+}
