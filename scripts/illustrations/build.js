@@ -30,11 +30,11 @@ function createThumbnail(canvas) {
   return thumbnail;
 }
 
-async function writeIllustration({id, directoryName, render, hasThumbnail = true}) {
+async function writeIllustration({id, directoryName, render, hasThumbnail = true, imageQuality = IMAGE_QUALITY}) {
   const {canvas, labels} = await render();
   const basePath = path.join(IMAGE_DIRECTORY, directoryName, id);
   fs.mkdirSync(path.dirname(basePath), {recursive: true});
-  fs.writeFileSync(`${basePath}.webp`, await canvas.encode('webp', IMAGE_QUALITY));
+  fs.writeFileSync(`${basePath}.webp`, await canvas.encode('webp', imageQuality));
   if (hasThumbnail) {
     fs.writeFileSync(`${basePath}-thumbnail.webp`, await createThumbnail(canvas).encode('webp', THUMBNAIL_QUALITY));
   }
