@@ -29,7 +29,7 @@ module.exports = {
       rules: restrictImports(['dev', 'native', 'navigation']),
     },
     {
-      files: ['js/{api,components,database,format,locales,services,theme}/**'],
+      files: ['js/{api,components,database,format,locales,services,state,theme}/**'],
       excludedFiles: ['**/__tests__/**'],
       rules: restrictImports(['dev', 'native', 'navigation', 'features']),
     },

@@ -1,0 +1,44 @@
+import {View} from 'react-native';
+import {createThemedStyles, MIN_TOUCH_SIZE, radii, spacing} from '../theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** A choice of two to four short options: {value, label}[]. */
+export function SegmentedControl({label, options, value, onChange, style}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchArea}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'text' : 'muted'}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.surfaceVariant},
+  touchArea: {flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3},
+  segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.tile - 3},
+  selected: {backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}`},
+  label: {fontSize: 14, lineHeight: 18},
+}));
