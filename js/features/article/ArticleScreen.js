@@ -1,0 +1,19 @@
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {BookmarkButton} from '../bookmarks/BookmarkButton';
+import {useRecordRecent} from '../recents/useRecents';
+import {ArticleView} from './ArticleView';
+import {ShareButton} from './ShareButton';
+
+export function ArticleScreen({item}) {
+  useRecordRecent(item.id);
+  return (
+    <Screen>
+      <ScreenHeader>
+        <BookmarkButton targetId={item.id} />
+        <ShareButton item={item} />
+      </ScreenHeader>
+      <ArticleView item={item} />
+    </Screen>
+  );
+}

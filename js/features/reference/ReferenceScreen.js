@@ -1,0 +1,67 @@
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Grid} from '../../components/Grid';
+import {LINK_TILE_MIN_WIDTH, LinkTile} from '../../components/LinkTile';
+import {QueryView} from '../../components/QueryView';
+import {Screen, ScrollContent} from '../../components/Screen';
+import {TabHeader} from '../../components/ScreenHeader';
+import {GroupLabel} from '../../components/SectionTitle';
+import {countContentItems} from '../../database/contentItems';
+import {useReferenceQuery} from '../../state/useReferenceQuery';
+import {KIND_APPEARANCES} from '../../theme';
+import {SearchButton} from '../search/SearchButton';
+
+const createKindTile = (kind, route = ['KindList', {kind}]) => ({name: kind, kind, route, ...KIND_APPEARANCES[kind]});
+
+const TILE_GROUPS = {
+  clinical: ['wiki', 'workup', 'treatment', 'drug'].map((kind) => createKindTile(kind)),
+  study: ['term', 'acronym', 'eponym', 'gene', 'mnemonic', 'journal'].map((kind) => createKindTile(kind)),
+};
+
+// A kind without items has no tile.
+function listVisibleGroups(itemCounts) {
+  return Object.entries(TILE_GROUPS)
+    .map(([name, tiles]) => ({name, tiles: tiles.filter(({kind}) => !kind || itemCounts[kind])}))
+    .filter(({tiles}) => tiles.length > 0);
+}
+
+export function ReferenceScreen({navigation}) {
+  const {t} = useTranslation();
+
+  function renderTile({name, kind, route, icon, tone}, itemCounts) {
+    return (
+      <LinkTile
+        key={name}
+        icon={icon}
+        tone={tone}
+        title={t(kind ? `taxonomy.kinds.${kind}.plural` : `reference.tiles.${name}.title`)}
+        subtitle={
+          kind ? t(`reference.counts.${kind}`, {count: itemCounts[kind]}) : t(`reference.tiles.${name}.subtitle`)
+        }
+        onPress={() => navigation.navigate(...route)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Reference')}>
+        <SearchButton />
+      </TabHeader>
+      <QueryView query={useReferenceQuery(['itemCounts'], countContentItems)}>
+        {(itemCounts) => (
+          <ScrollContent>
+            {listVisibleGroups(itemCounts).map(({name, tiles}) => (
+              <Fragment key={name}>
+                <GroupLabel title={t(`reference.groups.${name}`)} />
+                <Grid minCellWidth={LINK_TILE_MIN_WIDTH} maxColumnCount={3}>
+                  {tiles.map((tile) => renderTile(tile, itemCounts))}
+                </Grid>
+              </Fragment>
+            ))}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

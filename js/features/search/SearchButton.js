@@ -1,0 +1,9 @@
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {IconButton} from '../../components/IconButton';
+
+export function SearchButton() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="magnify" label={t('search.title')} onPress={() => navigation.navigate('Search')} />;
+}

@@ -1,0 +1,45 @@
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CardList} from '../../components/Card';
+import {EntryRow} from '../../components/EntryRow';
+import {QueryView} from '../../components/QueryView';
+import {Screen, ScrollContent} from '../../components/Screen';
+import {TabHeader} from '../../components/ScreenHeader';
+import {GroupLabel} from '../../components/SectionTitle';
+import {useReferenceQuery} from '../../state/useReferenceQuery';
+import {CALCULATOR_CATEGORY_TONES} from '../../theme';
+import {SearchButton} from '../search/SearchButton';
+import {listCalculatorEntries} from './toolRepository';
+
+function groupByCategory(calculators) {
+  return Object.keys(CALCULATOR_CATEGORY_TONES)
+    .map((category) => ({category, entries: calculators.filter(({details}) => details.category === category)}))
+    .filter(({entries}) => entries.length > 0);
+}
+
+export function ToolsScreen() {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Tools')}>
+        <SearchButton />
+      </TabHeader>
+      <QueryView query={useReferenceQuery(['calculatorEntries'], listCalculatorEntries)}>
+        {(calculators) => (
+          <ScrollContent>
+            {groupByCategory(calculators).map(({category, entries}) => (
+              <Fragment key={category}>
+                <GroupLabel title={t(`tools.categories.${category}`)} />
+                <CardList>
+                  {entries.map((entry) => (
+                    <EntryRow key={entry.targetId} entry={entry} />
+                  ))}
+                </CardList>
+              </Fragment>
+            ))}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

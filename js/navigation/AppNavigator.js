@@ -1,0 +1,77 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {ErrorState} from '../components/EmptyState';
+import {ErrorBoundary} from '../components/ErrorBoundary';
+import {Screen} from '../components/Screen';
+import {ScreenHeader} from '../components/ScreenHeader';
+import {useServices} from '../services/ServicesContext';
+import {createNavigationTheme, useTheme} from '../theme';
+import {linkingOptions} from './linking';
+import {ROUTES, TABS} from './routes';
+import {TabBar} from './TabBar';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+// A card without a bounded height, or a detached one, makes FlashList mount every row.
+const STACK_OPTIONS = {headerShown: false, cardStyle: {flex: 1}, detachPreviousScreen: false};
+const TAB_OPTIONS = {headerShown: false};
+const DOCUMENT_TITLE_OPTIONS = {enabled: false};
+
+function ScreenFailure({canGoBack, onRetry}) {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      {canGoBack && <ScreenHeader />}
+      <ErrorState message={t('common.error.screenMessage')} onRetry={onRetry} />
+    </Screen>
+  );
+}
+
+function renderScreenLayout({children, navigation}) {
+  return (
+    <ErrorBoundary renderFallback={(retry) => <ScreenFailure canGoBack={navigation.canGoBack()} onRetry={retry} />}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+function ScreenStack({routes}) {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
+      {routes.map(({name, component, options}) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map((firstRoute) => (
+        <Tab.Screen key={firstRoute.name} name={`${firstRoute.name}Tab`}>
+          {() => <ScreenStack routes={[firstRoute, ...ROUTES.filter(({tab}) => tab)]} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function AppNavigator() {
+  const theme = useTheme();
+  const {linking} = useServices();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={{...linkingOptions, ...linking}}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}
+    >
+      <ScreenStack routes={[{name: 'Tabs', component: Tabs}, ...ROUTES]} />
+    </NavigationContainer>
+  );
+}

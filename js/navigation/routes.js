@@ -1,0 +1,55 @@
+import {BookmarksScreen} from '../features/bookmarks/BookmarksScreen';
+import {HistoryScreen} from '../features/history/HistoryScreen';
+import {HomeScreen} from '../features/home/HomeScreen';
+import {KindListScreen} from '../features/library/KindListScreen';
+import {MeScreen} from '../features/me/MeScreen';
+import {RecentsScreen} from '../features/recents/RecentsScreen';
+import {ReferenceScreen} from '../features/reference/ReferenceScreen';
+import {SearchScreen} from '../features/search/SearchScreen';
+import {ToolsScreen} from '../features/tools/ToolsScreen';
+import {ItemScreen} from './ItemScreen';
+import {calculatorsRoutes} from '../features/calculators/routes';
+import {codesRoutes} from '../features/codes/routes';
+import {accountRoutes} from '../features/account/routes';
+import {atlasRoutes} from '../features/atlas/routes';
+import {libraryRoutes} from '../features/library/routes';
+import {visionTestsRoutes} from '../features/visionTests/routes';
+import {cameraRoutes} from '../features/camera/routes';
+import {mediaRoutes} from '../features/media/routes';
+import {patientRoutes} from '../features/patient/routes';
+import {communityRoutes} from '../features/community/routes';
+import {editorRoutes} from '../features/editor/routes';
+//IMPORTS
+
+/** The first screen of each tab. The selected icon is `icon`; the unselected one adds "-outline". */
+export const TABS = [
+  {name: 'Home', component: HomeScreen, path: '', icon: 'home-variant'},
+  {name: 'Reference', component: ReferenceScreen, path: 'reference', icon: 'book-open-page-variant'},
+  {name: 'Tools', component: ToolsScreen, path: 'tools', icon: 'calculator-variant'},
+  {name: 'Me', component: MeScreen, path: 'me', icon: 'account-circle'},
+];
+
+/**
+ * Every other screen. `path` is its canthus:// address. A screen with `tab` keeps the tab bar when it is opened from
+ * any tab, and its address opens it in that one; the rest cover the tab bar. `options` go to the stack navigator.
+ */
+export const ROUTES = [
+  {name: 'Search', component: SearchScreen, path: 'search'},
+  {name: 'Item', component: ItemScreen, path: 'item/:itemId'},
+  {name: 'KindList', component: KindListScreen, path: 'list/:kind', tab: 'Reference'},
+  {name: 'Recents', component: RecentsScreen, path: 'recent', tab: 'Home'},
+  {name: 'Bookmarks', component: BookmarksScreen, path: 'bookmarks', tab: 'Me'},
+  {name: 'History', component: HistoryScreen, path: 'history', tab: 'Me'},
+  ...calculatorsRoutes,
+  ...codesRoutes,
+  ...accountRoutes,
+  ...atlasRoutes,
+  ...libraryRoutes,
+  ...visionTestsRoutes,
+  ...cameraRoutes,
+  ...mediaRoutes,
+  ...patientRoutes,
+  ...communityRoutes,
+  ...editorRoutes,
+  //ENTRIES
+];
