@@ -1,0 +1,48 @@
+const webpack = require('webpack');
+const WebpackDevServer = require('webpack-dev-server');
+const webpackConfig = require('../webpack.config');
+
+const HASHED_ASSET_PATTERN = /^\/[\da-f]{20}\./;
+
+function simulateAirplaneMode(request, response, next) {
+  if (request.url.startsWith('/api/') && request.headers.cookie?.includes('connection=airplane')) {
+    request.socket.destroy();
+  } else {
+    next();
+  }
+}
+
+/** Serves the browser preview on port and forwards /api to apiUrl. Resolves to {url, stop} after the first build. */
+async function startPreviewServer({port, apiUrl, reloadsOnChange}) {
+  const server = new WebpackDevServer(
+    {
+      host: '127.0.0.1',
+      port,
+      static: false,
+      compress: false,
+      hot: false,
+      // Code links such as /code/icd10/H40.11 have a dot.
+      historyApiFallback: {disableDotRule: true, htmlAcceptHeaders: ['text/html']},
+      headers: ({url}) => (HASHED_ASSET_PATTERN.test(url) ? {'Cache-Control': 'max-age=31536000, immutable'} : {}),
+      proxy: [{context: ['/api'], target: apiUrl, pathRewrite: {'^/api': ''}, ws: true, logLevel: 'silent'}],
+      setupMiddlewares: (middlewares) => [simulateAirplaneMode, ...middlewares],
+      setupExitSignals: false,
+      ...(reloadsOnChange
+        ? {client: {logging: 'warn', overlay: {runtimeErrors: false}}}
+        : {client: false, webSocketServer: false}),
+    },
+    webpack(webpackConfig),
+  );
+  await server.start();
+  await new Promise((resolve) => server.middleware.waitUntilValid(resolve));
+  return {
+    url: `http://127.0.0.1:${port}`,
+    async stop() {
+      await server.stop();
+      // Closing the compiler writes its cache.
+      await new Promise((resolve) => server.compiler.close(resolve));
+    },
+  };
+}
+
+module.exports = {startPreviewServer};

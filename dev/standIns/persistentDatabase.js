@@ -1,0 +1,34 @@
+import debounce from 'lodash/debounce';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+import {createSqlJsDatabase} from './database';
+import {readBlob, writeBlob} from './files';
+
+const DATABASE_PATH = 'canthus.db';
+const SAVE_DELAY_MS = 150;
+const MAX_SAVE_DELAY_MS = 5000;
+
+/** sql.js holds the database in memory, so each burst of writes ends with a copy of the whole file. */
+export async function openPersistentDatabase() {
+  const [SQL, file] = await Promise.all([initSqlJs({locateFile: () => wasmUrl}), readBlob(DATABASE_PATH)]);
+  let lastSave = Promise.resolve();
+  const scheduleSave = debounce(
+    () => {
+      lastSave = lastSave.then(() => writeBlob(DATABASE_PATH, database.exportBytes()));
+    },
+    SAVE_DELAY_MS,
+    {maxWait: MAX_SAVE_DELAY_MS},
+  );
+  const database = createSqlJsDatabase(SQL, {
+    initialBytes: file && new Uint8Array(await file.arrayBuffer()),
+    onCommit: scheduleSave,
+  });
+  return {
+    ...database,
+    /** Resolves once every committed write would survive a reload. */
+    flushWrites() {
+      scheduleSave.flush();
+      return lastSave;
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import {AppRegistry} from 'react-native';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import {bundledImages} from '../content/dist/images';
+import manifest from '../content/dist/manifest.json';
+import snapshotUrl from '../content/dist/snapshot.json';
+import {App} from '../js/App';
+import {fontAssets} from '../js/theme/fontAssets';
+import {getDeviceState, setDeviceState} from './deviceState';
+import {createPreviewServices} from './standIns';
+import {fetchBlob} from './standIns/files';
+
+function loadFonts() {
+  return Promise.all(
+    Object.entries({...fontAssets, MaterialDesignIcons}).map(async ([family, url]) =>
+      document.fonts.add(await new FontFace(family, `url(${url})`).load()),
+    ),
+  );
+}
+
+// A phone has its bundled images with no network. Filling the HTTP cache gives the browser the same.
+async function cacheBundledImages() {
+  for (const {asset} of Object.values(bundledImages)) {
+    await fetchBlob(asset);
+  }
+}
+
+export async function startApp(rootTag) {
+  const [previewServices] = await Promise.all([createPreviewServices(), loadFonts()]);
+  const services = {
+    ...previewServices,
+    bundledContent: {
+      snapshotHash: manifest.snapshotHash,
+      loadSnapshot: async () => (await fetch(snapshotUrl)).json(),
+      images: bundledImages,
+    },
+  };
+  // For the end-to-end tests and the browser console.
+  window.preview = {services, setDeviceState};
+  AppRegistry.registerComponent('main', () => App);
+  AppRegistry.runApplication('main', {rootTag, initialProps: {services}});
+  if (!getDeviceState().skipsImageCache) {
+    cacheBundledImages().catch(() => console.warn('Some bundled images were not cached for offline use.'));
+  }
+}
