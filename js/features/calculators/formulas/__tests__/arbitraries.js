@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 
-function createFieldArbitrary(field) {
+export function createFieldArbitrary(field) {
   const optionValues = field.options?.map((option) => option.value);
   const {min = 0, max = 2} = field;
   switch (field.type) {
@@ -14,6 +14,8 @@ function createFieldArbitrary(field) {
       return fc.subarray(optionValues);
     case 'integer':
       return fc.integer({min, max});
+    case 'eyeMean':
+      return createFieldArbitrary({min, max}).map((value) => ({od: value, os: value}));
     default:
       return fc.integer({min: Math.ceil(min * 100), max: Math.floor(max * 100)}).map((hundredths) => hundredths / 100);
   }

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {GroupLabel} from '../../components/SectionTitle';
+import {useHistoryEntry} from '../history/useHistory';
+import {CalculatorStatusScreen} from './CalculatorStatusScreen';
+import {hasPresenter, presentResult} from './presenters';
+import {describeInputs} from './result/describeInputs';
+import {formatNote} from './result/formatNote';
+import {ResultDetails, ResultFigure, ResultHeadline} from './result/ResultParts';
+import {ValueRows} from './result/ValueRows';
+import {SavedRunLayout} from './SavedRunLayout';
+import {useCalculatorDefinition} from './useCalculatorDefinition';
+
+function SavedRun({entry}) {
+  const {t} = useTranslation();
+  const {toolId, inputs, version} = entry;
+  const query = useCalculatorDefinition(toolId);
+  const definition = query.data;
+  if (!definition || !hasPresenter(toolId)) {
+    return <CalculatorStatusScreen query={query} subject="calculator" />;
+  }
+  const presentation = presentResult(toolId, entry);
+  return (
+    <SavedRunLayout
+      definition={definition}
+      entry={entry}
+      note={formatNote({definition, version, inputs, presentation})}
+    >
+      <Card>
+        <ResultHeadline presentation={presentation} />
+        {presentation.figure && <ResultFigure presentation={presentation} />}
+      </Card>
+      <ResultDetails presentation={presentation} />
+      <GroupLabel title={t('calculators.savedRun.inputs')} />
+      <ValueRows rows={describeInputs(definition.inputsSchema, inputs)} />
+    </SavedRunLayout>
+  );
+}
+
+export function SavedRunScreen({route}) {
+  const query = useHistoryEntry(route.params.entryId);
+  return query.data ? <SavedRun entry={query.data} /> : <CalculatorStatusScreen query={query} subject="run" />;
+}

@@ -1,0 +1,54 @@
+import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
+import {hasEntry, isBlank, listActiveFields} from '../formulas/activeFields';
+import {parseNumber} from '../formulas/numbers';
+import {EYES, validateField} from '../formulas/validateInputs';
+
+export function createInitialInputs(fields) {
+  return Object.fromEntries(fields.filter((field) => field.initial).map((field) => [field.key, field.initial]));
+}
+
+/** Returns the identifiers of a field's NumericInputs, which are also the paths of their values and errors. */
+export function listInputIds({key, type, display, itemLabels}) {
+  if (type === 'eyeMean') {
+    return EYES.map((eye) => `${key}.${eye}`);
+  }
+  if (type === 'list') {
+    return itemLabels.map((label, index) => `${key}.${index}`);
+  }
+  return ['number', 'integer'].includes(type) && display !== 'tiles' ? [key] : [];
+}
+
+/** Sets one input. A key that several dependent fields share is cleared, so that 0.5 decimal is not read as logMAR. */
+export function changeInput(fields, inputs, key, value) {
+  const dependentKeys = fields.filter(({when}) => when?.key === key).map((field) => field.key);
+  const sharedKeys = dependentKeys.filter((dependentKey, index) => dependentKeys.indexOf(dependentKey) !== index);
+  return {...omit(inputs, inputs[key] === value ? [] : sharedKeys), [key]: value};
+}
+
+/** Replaces `field` with `variant`. A typed number carries over unconverted, to every item if `variant` is a list. */
+export function switchVariant(inputs, field, variant) {
+  if (field === variant) {
+    return inputs;
+  }
+  const text = field.type === 'list' ? '' : (inputs[field.key] ?? '');
+  const value = variant.type === 'list' ? variant.itemLabels.map(() => text) : text;
+  return {...omit(inputs, field.key), [variant.key]: value};
+}
+
+export function copyOdToOs(fields, inputs) {
+  const copiedPairs = fields
+    .filter(({key}) => hasEntry(inputs[key]?.od))
+    .map(({key}) => [key, {od: inputs[key].od, os: inputs[key].od}]);
+  return {...inputs, ...Object.fromEntries(copiedPairs)};
+}
+
+/** Returns valid form inputs as a run stores them: only the active fields that were entered, with text parsed. */
+export function normalizeInputs(fields, inputs) {
+  const parseInput = (field, input) =>
+    field.type === 'eyeMean'
+      ? mapValues(input, (text) => parseNumber(text).value)
+      : validateField(field, input, field.key).value;
+  const enteredFields = listActiveFields(fields, inputs).filter(({key}) => !isBlank(inputs[key]));
+  return Object.fromEntries(enteredFields.map((field) => [field.key, parseInput(field, inputs[field.key])]));
+}

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconBadge} from '../../../components/IconBadge';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../theme';
+import {classifyErrors} from '../form/fieldErrors';
+import {useKeypad} from '../keypad/KeypadContext';
+import {SheetSurface} from './SheetSurface';
+
+/** Takes the place of the result sheet, and names the fields to correct or complete. */
+export function BlockedResult({fields, inputs, errors}) {
+  const {t} = useTranslation();
+  const {activeId} = useKeypad();
+  const {fieldErrors, pendingFields} = classifyErrors({fields, inputs, errors, activeId});
+  const isInvalid = fieldErrors.length > 0;
+  const blockingFields = isInvalid ? fieldErrors.map((error) => error.field) : pendingFields;
+  const labels = blockingFields.map((field) => field.label).join(', ');
+  const keyPrefix = isInvalid ? 'calculators.result.invalid' : 'calculators.result.pending';
+  return (
+    <SheetSurface>
+      <View accessible style={styles.row}>
+        <IconBadge
+          icon={isInvalid ? 'alert-circle-outline' : 'calculator-variant-outline'}
+          tone={isInvalid ? 'error' : 'neutral'}
+        />
+        <View style={styles.texts}>
+          <Text variant="section">{t(`${keyPrefix}.title`)}</Text>
+          <Text variant="secondary" color="muted" numberOfLines={2}>
+            {t(`${keyPrefix}.message`, {labels})}
+          </Text>
+        </View>
+      </View>
+    </SheetSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm},
+  texts: {flex: 1},
+});
