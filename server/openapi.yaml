@@ -299,9 +299,503 @@ paths:
         '416': {description: The range starts past the end of the file}
         default: {$ref: '#/components/responses/Failure'}
 
+  /forums:
+    get:
+      operationId: listForums
+      summary: List the forums
+      security: []
+      responses:
+        '200':
+          description: The forums in display order
+          content: {application/json: {schema: {$ref: '#/components/schemas/ForumList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /forums/{forumId}/threads:
+    get:
+      operationId: listThreads
+      summary: List a forum's threads
+      description: Omits a thread whose opening post is hidden, deleted or by a blocked member.
+      security: [{}, {userToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/ForumId'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Up to 20 threads, most recently active first
+          content: {application/json: {schema: {$ref: '#/components/schemas/ThreadPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createThread
+      summary: Start a thread and follow it
+      description: |
+        The thread and its opening post both take `id`. Rate limited. 403 `rules_not_accepted`, `suspended`. 409
+        `duplicate_id`. 422 `patient_identifier`, `image_not_found`.
+      parameters:
+        - $ref: '#/components/parameters/ForumId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ThreadRequest'}}}
+      responses:
+        '201':
+          description: Created
+          content: {application/json: {schema: {$ref: '#/components/schemas/Thread'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /threads/{id}:
+    get:
+      operationId: getThread
+      summary: Read a thread without its posts
+      security: [{}, {userToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The thread
+          content: {application/json: {schema: {$ref: '#/components/schemas/Thread'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /threads/{id}/posts:
+    get:
+      operationId: listPosts
+      summary: List a thread's posts
+      description: The `cursor` of the last page stays valid, and later returns the posts that were added since.
+      security: [{}, {userToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Up to 30 posts, oldest first
+          content: {application/json: {schema: {$ref: '#/components/schemas/PostPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createPost
+      summary: Reply to a thread
+      description: |
+        Rate limited. 403 `rules_not_accepted`, `suspended`, `thread_locked`. 409 `duplicate_id`. 422
+        `patient_identifier`, `image_not_found`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PostRequest'}}}
+      responses:
+        '201':
+          description: Created
+          content: {application/json: {schema: {$ref: '#/components/schemas/Post'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /posts/{id}:
+    put:
+      operationId: updatePost
+      summary: Edit one's own post
+      description: |
+        Rate limited. 403 `rules_not_accepted`, `suspended`, `not_author`, `thread_locked`, `post_hidden`. 422
+        `patient_identifier`, `image_not_found`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PostUpdate'}}}
+      responses:
+        '200':
+          description: The post
+          content: {application/json: {schema: {$ref: '#/components/schemas/Post'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deletePost
+      summary: Erase the text and image of one's own post
+      description: 403 `not_author`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Deleted}
+        default: {$ref: '#/components/responses/Failure'}
+  /posts/{id}/reports:
+    post:
+      operationId: reportPost
+      summary: Report a post
+      description: |
+        One `patientData` report, or open reports from three users, hides the post. A user counts once. Rate limited.
+        403 `suspended`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ReportRequest'}}}
+      responses:
+        '204': {description: Received}
+        default: {$ref: '#/components/responses/Failure'}
+  /post-changes:
+    get:
+      operationId: listPostChanges
+      summary: Read the posts of all forums that changed after a cursor
+      description: |
+        Covers posts that were created, edited, hidden, restored, deleted or anonymized. Without `since` it returns no
+        post and the current cursor: get that before caching a thread, and catch up after each `ready` event. 410
+        `unknown_cursor` means that the client must drop its cache and start again.
+      security: [{}, {userToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Since'
+      responses:
+        '200':
+          description: The current state of up to 200 posts, in order of change
+          content: {application/json: {schema: {$ref: '#/components/schemas/PostPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /ws:
+    get:
+      operationId: openEventSocket
+      summary: Receive forum events on a WebSocket
+      description: |
+        The first message, within 10 seconds, is `{"token": "…"}`, or `{}` when signed out. The server answers with a
+        `ready` event and then sends the events of every forum. Close code 4401 means that the token is invalid or its
+        account was deleted; after any other code, reconnect.
+      security: []
+      responses:
+        '101':
+          description: Each later message is one event
+          content: {application/json: {schema: {$ref: '#/components/schemas/Event'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /uploads:
+    post:
+      operationId: uploadPostImage
+      summary: Upload a JPEG or PNG image for a post
+      description: |
+        At most 10 MB and 25 megapixels. It is stored as a JPEG without metadata, at most 2,048 pixels on a side, and
+        deleted if no post uses it within 7 days. Rate limited. 403 `rules_not_accepted`, `suspended`. 422
+        `invalid_image`, `image_too_large`.
+      x-max-body-bytes: 10485760
+      x-timeout-seconds: 300
+      requestBody: {$ref: '#/components/requestBodies/Upload'}
+      responses:
+        '201':
+          description: Stored
+          content: {application/json: {schema: {$ref: '#/components/schemas/Image'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /uploads/{key}:
+    get:
+      operationId: getPostImage
+      summary: Download the image of a visible post
+      description: With an editor's token it also serves the image of a hidden post.
+      security: [{}, {userToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Key'
+      responses:
+        '200': {$ref: '#/components/responses/File'}
+        '206': {$ref: '#/components/responses/File'}
+        '304': {description: Not modified}
+        '416': {description: The range starts past the end of the file}
+        default: {$ref: '#/components/responses/Failure'}
+  /follows:
+    get:
+      operationId: listFollowedThreads
+      summary: List the followed threads, with their unread counts
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Up to 20 threads, most recently active first
+          content: {application/json: {schema: {$ref: '#/components/schemas/ThreadPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /threads/{id}/follow:
+    put:
+      operationId: followThread
+      summary: Follow a thread; its present posts count as read
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Followed}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: unfollowThread
+      summary: Stop following a thread
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Not followed}
+        default: {$ref: '#/components/responses/Failure'}
+  /threads/{id}/read:
+    put:
+      operationId: markThreadRead
+      summary: Mark a followed thread as read up to a post
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ReadMarker'}}}
+      responses:
+        '204': {description: Marked}
+        default: {$ref: '#/components/responses/Failure'}
+  /blocks:
+    get:
+      operationId: listBlockedMembers
+      summary: List the members that the account has blocked
+      responses:
+        '200':
+          description: In order of name
+          content: {application/json: {schema: {$ref: '#/components/schemas/MemberList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /blocks/{id}:
+    put:
+      operationId: blockMember
+      summary: Block a member
+      description: 422 `cannot_block_self`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Blocked}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: unblockMember
+      summary: Unblock a member
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Not blocked}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/rules-acceptance:
+    put:
+      operationId: acceptRules
+      summary: Accept the community rules, as posting requires
+      responses:
+        '200':
+          description: The account
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /directory:
+    get:
+      operationId: listDirectoryEntries
+      summary: List the approved directory entries
+      parameters:
+        - {
+            name: specialty,
+            in: query,
+            schema: {$ref: '#/components/schemas/Specialty'},
+            x-go-type-skip-optional-pointer: true,
+          }
+        - $ref: '#/components/parameters/Region'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Up to 50 entries, in order of name
+          content: {application/json: {schema: {$ref: '#/components/schemas/DirectoryPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/directory-entry:
+    get:
+      operationId: getOwnDirectoryEntry
+      summary: Read the account's directory entry
+      description: 404 `not_found` if the user has not opted in.
+      responses:
+        '200':
+          description: The entry in any state
+          content: {application/json: {schema: {$ref: '#/components/schemas/DirectoryEntry'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: saveDirectoryEntry
+      summary: Opt in to the directory, or edit the entry
+      description: A new or changed entry is `pending` until an editor approves it. Rate limited. 403 `suspended`.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/DirectoryEntryRequest'}}}
+      responses:
+        '200':
+          description: The entry
+          content: {application/json: {schema: {$ref: '#/components/schemas/DirectoryEntry'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: withdrawDirectoryEntry
+      summary: Withdraw from the directory
+      responses:
+        '204': {description: Erased}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /feeds:
+    get:
+      operationId: listFeeds
+      summary: List the active feeds
+      security: []
+      responses:
+        '200':
+          description: In order of title
+          content: {application/json: {schema: {$ref: '#/components/schemas/FeedList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /feeds/{feedId}/items:
+    get:
+      operationId: listFeedItems
+      summary: List an active feed's headlines
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/FeedId'
+      responses:
+        '200':
+          description: The newest 50
+          content: {application/json: {schema: {$ref: '#/components/schemas/FeedItemList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /editor/reports:
+    get:
+      operationId: listReportedPosts
+      summary: List the posts that have open reports
+      security: [{editorToken: []}]
+      responses:
+        '200':
+          description: The first 100; hidden posts come first, then the oldest
+          content: {application/json: {schema: {$ref: '#/components/schemas/ReportedPostList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/posts/{id}/ruling:
+    post:
+      operationId: ruleOnReports
+      summary: Close a post's open reports
+      description: |
+        `uphold` hides the post and `dismiss` restores it. 409 `already_decided`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Ruling'}}}
+      responses:
+        '204': {description: Closed}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/threads/{id}/lock:
+    put:
+      operationId: lockThread
+      summary: Lock a thread
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Locked}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: unlockThread
+      summary: Unlock a thread
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Unlocked}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/suspensions:
+    get:
+      operationId: listSuspendedMembers
+      summary: List the suspended members
+      security: [{editorToken: []}]
+      responses:
+        '200':
+          description: In order of name
+          content: {application/json: {schema: {$ref: '#/components/schemas/MemberList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/suspensions/{id}:
+    put:
+      operationId: suspendMember
+      summary: Suspend a member
+      description: The member can still read, and leaves the directory. 422 `cannot_suspend_editor`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Suspended}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: reinstateMember
+      summary: End a member's suspension
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Reinstated}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/directory:
+    get:
+      operationId: listPendingDirectoryEntries
+      summary: List the directory entries that wait for approval
+      security: [{editorToken: []}]
+      responses:
+        '200':
+          description: The oldest 100
+          content: {application/json: {schema: {$ref: '#/components/schemas/DirectoryEntryList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/directory/{id}/decision:
+    post:
+      operationId: decideDirectoryEntry
+      summary: List a directory entry, or refuse or remove it
+      description: 409 `version_conflict` if its owner has changed it since `version`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/DirectoryDecision'}}}
+      responses:
+        '204': {description: Decided}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/feeds:
+    get:
+      operationId: listFeedStatuses
+      summary: List every feed with the outcome of its last fetch
+      security: [{editorToken: []}]
+      responses:
+        '200':
+          description: In order of title
+          content: {application/json: {schema: {$ref: '#/components/schemas/FeedStatusList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createFeed
+      summary: Add a feed
+      description: An active feed is fetched at once, and `lastError` gives the outcome. 409 `duplicate_feed`.
+      security: [{editorToken: []}]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/FeedRequest'}}}
+      responses:
+        '201':
+          description: Created
+          content: {application/json: {schema: {$ref: '#/components/schemas/FeedStatus'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/feeds/{feedId}:
+    put:
+      operationId: updateFeed
+      summary: Edit, activate or deactivate a feed
+      description: An active feed is fetched at once, and `lastError` gives the outcome. 409 `duplicate_feed`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/FeedId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/FeedRequest'}}}
+      responses:
+        '200':
+          description: The feed
+          content: {application/json: {schema: {$ref: '#/components/schemas/FeedStatus'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/feeds/{feedId}/fetch:
+    post:
+      operationId: fetchFeed
+      summary: Fetch a feed now, also an inactive one, to check its address
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/FeedId'
+      responses:
+        '200':
+          description: The feed; `lastError` gives the outcome
+          content: {application/json: {schema: {$ref: '#/components/schemas/FeedStatus'}}}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /editor/audit-log:
+    get:
+      operationId: listAuditEntries
+      summary: List what editors have done
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Up to 50 entries, newest first
+          content: {application/json: {schema: {$ref: '#/components/schemas/AuditPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+
 components:
   securitySchemes:
     userToken: {type: http, scheme: bearer}
+    editorToken: {type: http, scheme: bearer, description: The token of an editor. Any other gets 403 `editor_only`.}
 
   parameters:
     Id: {name: id, in: path, required: true, schema: {$ref: '#/components/schemas/Uuid'}}
@@ -314,6 +808,22 @@ components:
       schema: {type: string, maxLength: 200}
       x-go-type-skip-optional-pointer: true
     Token: {name: token, in: path, required: true, schema: {type: string}}
+    ForumId: {name: forumId, in: path, required: true, schema: {$ref: '#/components/schemas/Slug'}}
+    FeedId: {name: feedId, in: path, required: true, schema: {$ref: '#/components/schemas/Slug'}}
+    Cursor:
+      name: cursor
+      in: query
+      description: The `cursor` of the previous page. Absent or empty for the first page.
+      allowEmptyValue: true
+      schema: {type: string, maxLength: 200}
+      x-go-type-skip-optional-pointer: true
+    Region:
+      name: region
+      in: query
+      description: Words that the region must contain, in any letter case, with or without accents
+      allowEmptyValue: true
+      schema: {type: string, maxLength: 100}
+      x-go-type-skip-optional-pointer: true
 
   responses:
     Failure:
@@ -325,6 +835,17 @@ components:
     Page:
       description: A web page
       content: {text/html: {}}
+
+  requestBodies:
+    Upload:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required: [file]
+            properties:
+              file: {type: string, format: binary}
 
   schemas:
     Error:
@@ -585,12 +1106,12 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/MediaItem'}}
 
-    ItemId: {type: string, maxLength: 120, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+    Slug: {type: string, maxLength: 120, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
     ShareLinkRequest:
       type: object
       required: [itemId]
       properties:
-        itemId: {$ref: '#/components/schemas/ItemId'}
+        itemId: {$ref: '#/components/schemas/Slug'}
     ShareLink:
       type: object
       required: [token, url, itemId, itemTitle, createdAt, expiresAt]
@@ -612,3 +1133,335 @@ components:
       properties:
         item: {$ref: '#/components/schemas/ContentItem'}
         expiresAt: {type: string, format: date-time}
+
+    Forum:
+      type: object
+      required: [id, title, description, threadCount, lastPostAt]
+      properties:
+        id: {type: string}
+        title: {type: string}
+        description: {type: string}
+        threadCount: {type: integer}
+        lastPostAt: {type: string, format: date-time, nullable: true}
+    ForumList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Forum'}}
+    Member:
+      type: object
+      description: A deleted account is named "Former member", and has no `id` or `profession`.
+      required: [id, displayName, profession, isEditor]
+      properties:
+        id: {type: string, format: uuid, nullable: true}
+        displayName: {type: string}
+        profession: {type: string, nullable: true, description: A `Profession`}
+        isEditor: {type: boolean}
+    MemberList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Member'}}
+    PostState:
+      type: string
+      description: Only a `visible` post has text and an image. `blocked` means that the viewer has blocked its author.
+      enum: [visible, hidden, deleted, blocked]
+    Thread:
+      type: object
+      description: A thread has the `id`, `state` and `author` of its opening post.
+      required:
+        [id, forumId, title, excerpt, state, author, replyCount, locked, isFollowed, unreadCount, createdAt, lastPostAt]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        forumId: {type: string}
+        title: {type: string, description: A placeholder such as "Hidden thread" unless `state` is `visible`}
+        excerpt: {type: string, description: The start of the opening post}
+        state: {$ref: '#/components/schemas/PostState'}
+        author: {$ref: '#/components/schemas/Member'}
+        replyCount: {type: integer}
+        locked: {type: boolean}
+        isFollowed: {type: boolean}
+        unreadCount: {type: integer, description: 0 unless the thread is followed}
+        createdAt: {type: string, format: date-time}
+        lastPostAt: {type: string, format: date-time}
+    ThreadPage:
+      type: object
+      required: [items, cursor, hasMore]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Thread'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}
+    Image:
+      type: object
+      required: [key, width, height]
+      properties:
+        key: {type: string}
+        width: {type: integer}
+        height: {type: integer}
+    Post:
+      type: object
+      required: [id, threadId, forumId, position, revision, state, author, body, image, createdAt, editedAt]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        threadId: {$ref: '#/components/schemas/Uuid'}
+        forumId: {type: string}
+        position: {type: integer, description: The index in its thread; the opening post is 1}
+        revision:
+          {type: integer, format: int64, description: 'Of two copies of a post, the one with the higher value is newer'}
+        state: {$ref: '#/components/schemas/PostState'}
+        author: {$ref: '#/components/schemas/Member'}
+        body: {type: string, description: Plain text}
+        image: {allOf: [{$ref: '#/components/schemas/Image'}], nullable: true}
+        createdAt: {type: string, format: date-time}
+        editedAt: {type: string, format: date-time, nullable: true}
+    PostPage:
+      type: object
+      required: [items, cursor, hasMore]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Post'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}
+    ThreadTitle: {type: string, minLength: 5, maxLength: 120}
+    PostBody: {type: string, minLength: 1, maxLength: 5000}
+    ThreadRequest:
+      type: object
+      required: [id, title, body]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        title: {$ref: '#/components/schemas/ThreadTitle'}
+        body: {$ref: '#/components/schemas/PostBody'}
+        imageKey: {type: string, maxLength: 200, nullable: true, description: The `key` from `POST /uploads`}
+    PostRequest:
+      type: object
+      required: [id, body]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        body: {$ref: '#/components/schemas/PostBody'}
+        imageKey: {type: string, maxLength: 200, nullable: true, description: The `key` from `POST /uploads`}
+    PostUpdate:
+      type: object
+      description: On an opening post, `title` renames the thread.
+      required: [body, imageKey]
+      properties:
+        title: {$ref: '#/components/schemas/ThreadTitle'}
+        body: {$ref: '#/components/schemas/PostBody'}
+        imageKey:
+          {type: string, maxLength: 200, nullable: true, description: The image to keep or attach; null removes it}
+    ReadMarker:
+      type: object
+      required: [position]
+      properties:
+        position: {type: integer, minimum: 1, maximum: 1000000000}
+    ReportReason: {type: string, enum: [spam, abuse, patientData, other]}
+    ReportRequest:
+      type: object
+      required: [reason]
+      properties:
+        reason: {$ref: '#/components/schemas/ReportReason'}
+    Event:
+      type: object
+      description: |
+        Every event but `ready` has `threadId`; `postCreated` and `postChanged` also have `post`. `threadChanged` means
+        locked or unlocked. `followChanged` goes to one user, when they follow, unfollow or read a thread on any device,
+        and when a thread that they follow gets a reply.
+      required: [type]
+      properties:
+        type: {type: string, enum: [ready, postCreated, postChanged, threadChanged, followChanged]}
+        threadId: {$ref: '#/components/schemas/Uuid'}
+        post: {$ref: '#/components/schemas/Post'}
+
+    Specialty:
+      type: string
+      enum:
+        [
+          comprehensive,
+          optometry,
+          cataract,
+          cornea,
+          glaucoma,
+          retina,
+          uveitis,
+          neuro,
+          pediatrics,
+          oculoplastics,
+          oncology,
+          contactLenses,
+          lowVision,
+        ]
+    DirectoryEntryRequest:
+      type: object
+      required: [name, specialty, region, contactUrl]
+      properties:
+        name: {type: string, minLength: 2, maxLength: 100}
+        specialty: {$ref: '#/components/schemas/Specialty'}
+        region: {type: string, minLength: 2, maxLength: 100}
+        contactUrl:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 300,
+            description: 'An `https`, `mailto` or `tel` URL. A bare site, email or phone number is converted to one.',
+          }
+    DirectoryEntry:
+      type: object
+      required: [id, name, specialty, region, contactUrl, state, editorNote, version, updatedAt]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        name: {type: string}
+        specialty: {$ref: '#/components/schemas/Specialty'}
+        region: {type: string}
+        contactUrl: {type: string}
+        state: {type: string, enum: [pending, listed, removed]}
+        editorNote: {type: string, description: Why the entry was removed; otherwise empty}
+        version: {type: integer}
+        updatedAt: {type: string, format: date-time}
+    DirectoryPage:
+      type: object
+      required: [items, cursor, hasMore]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/DirectoryEntry'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}
+    DirectoryEntryList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/DirectoryEntry'}}
+    DirectoryDecision:
+      type: object
+      required: [state, version]
+      properties:
+        state: {type: string, enum: [listed, removed]}
+        version: {$ref: '#/components/schemas/Version'}
+        note: {$ref: '#/components/schemas/EditorNote'}
+    EditorNote: {type: string, maxLength: 1000, x-go-type-skip-optional-pointer: true}
+
+    FeedCategory: {type: string, enum: [journal, news]}
+    Feed:
+      type: object
+      required: [id, title, category, isStale, lastSuccessAt]
+      properties:
+        id: {type: string}
+        title: {type: string}
+        category: {$ref: '#/components/schemas/FeedCategory'}
+        isStale: {type: boolean, description: The last three fetches failed}
+        lastSuccessAt: {type: string, format: date-time, nullable: true}
+    FeedList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Feed'}}
+    FeedItem:
+      type: object
+      required: [feedId, guid, title, link, publishedAt]
+      properties:
+        feedId: {type: string}
+        guid: {type: string, description: Unique in its feed}
+        title: {type: string, description: Plain text}
+        link: {type: string, description: An `http` or `https` URL}
+        publishedAt: {type: string, format: date-time, description: The time of the first fetch if the feed gives none}
+    FeedItemList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/FeedItem'}}
+    FeedRequest:
+      type: object
+      required: [title, url, category, active]
+      properties:
+        title: {type: string, minLength: 2, maxLength: 100}
+        url: {type: string, minLength: 1, maxLength: 500}
+        category: {$ref: '#/components/schemas/FeedCategory'}
+        active: {type: boolean}
+    FeedStatus:
+      type: object
+      required: [id, title, url, category, active, isStale, failureCount, lastError, lastSuccessAt]
+      properties:
+        id: {type: string}
+        title: {type: string}
+        url: {type: string}
+        category: {$ref: '#/components/schemas/FeedCategory'}
+        active: {type: boolean}
+        isStale: {type: boolean}
+        failureCount: {type: integer, description: Failures since the last success}
+        lastError: {type: string, description: Empty after a success}
+        lastSuccessAt: {type: string, format: date-time, nullable: true}
+    FeedStatusList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/FeedStatus'}}
+
+    Report:
+      type: object
+      required: [reason, reporter, createdAt]
+      properties:
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        reporter: {$ref: '#/components/schemas/Member'}
+        createdAt: {type: string, format: date-time}
+    ReportedPost:
+      type: object
+      description: Here `post` has its text and image even when it is hidden.
+      required: [post, state, threadTitle, isThreadLocked, isAuthorSuspended, previousPost, reports]
+      properties:
+        post: {$ref: '#/components/schemas/Post'}
+        state: {type: string, enum: [reported, hidden], description: A `reported` post is still visible}
+        threadTitle: {type: string}
+        isThreadLocked: {type: boolean}
+        isAuthorSuspended: {type: boolean}
+        previousPost: {allOf: [{$ref: '#/components/schemas/Post'}], nullable: true}
+        reports: {type: array, items: {$ref: '#/components/schemas/Report'}}
+    ReportedPostList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ReportedPost'}}
+    Ruling:
+      type: object
+      required: [decision]
+      properties:
+        decision: {type: string, enum: [uphold, dismiss]}
+
+    AuditAction:
+      type: string
+      enum:
+        [
+          upholdReports,
+          dismissReports,
+          lockThread,
+          unlockThread,
+          suspendMember,
+          reinstateMember,
+          listDirectoryEntry,
+          removeDirectoryEntry,
+          createFeed,
+          updateFeed,
+          acceptContribution,
+          rejectContribution,
+          readFeedback,
+          publishItem,
+          withdrawItem,
+          reviewItem,
+          restoreItem,
+          uploadImage,
+          uploadRecording,
+          addMediaItem,
+          removeMediaItem,
+          publishRuleTable,
+        ]
+    AuditEntry:
+      type: object
+      required: [id, editor, action, targetId, createdAt]
+      properties:
+        id: {type: integer, format: int64}
+        editor: {$ref: '#/components/schemas/Member'}
+        action: {$ref: '#/components/schemas/AuditAction'}
+        targetId: {type: string}
+        createdAt: {type: string, format: date-time}
+    AuditPage:
+      type: object
+      required: [items, cursor, hasMore]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AuditEntry'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}

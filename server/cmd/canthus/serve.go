@@ -6,10 +6,14 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"time"
 
 	"canthus/internal/api"
 	"canthus/internal/config"
+	"canthus/internal/feed"
+	"canthus/internal/hub"
+	"canthus/internal/job"
 	"canthus/internal/mail"
 	"canthus/internal/store"
 )
@@ -38,14 +42,17 @@ func runServe(ctx context.Context, env environment, arguments []string) error {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(env.output, nil))
-	handler, err := api.NewHandler(api.Dependencies{
+	dependencies := api.Dependencies{
 		Settings: settings,
 		Store:    env.store,
 		Storage:  env.storage,
 		Mailer:   mailer,
+		Hub:      hub.New(),
+		Feeds:    feed.NewRefresher(settings.Feeds, env.store, store.Now),
 		Logger:   logger,
 		Now:      store.Now,
-	})
+	}
+	handler, err := api.NewHandler(dependencies)
 	if err != nil {
 		return err
 	}
@@ -53,8 +60,26 @@ func runServe(ctx context.Context, env environment, arguments []string) error {
 	if err != nil {
 		return err
 	}
+
+	var background sync.WaitGroup
+	defer background.Wait()
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	background.Go(func() { api.RelayEvents(ctx, dependencies) })
+	background.Go(func() { job.RunSchedule(ctx, env.store, logger, listJobs(dependencies)) })
+
 	logger.Info("listening", "address", listener.Addr().String())
 	return serveHTTP(ctx, listener, handler, logger)
+}
+
+func listJobs(dependencies api.Dependencies) []job.Job {
+	cleanUp := func(ctx context.Context) error {
+		return job.CleanUp(ctx, dependencies.Store, dependencies.Storage, dependencies.Now())
+	}
+	return []job.Job{
+		{Name: "refresh feeds", Interval: time.Minute, Run: dependencies.Feeds.RefreshDueFeeds},
+		{Name: "clean up", Interval: time.Hour, Run: cleanUp},
+	}
 }
 
 // serveHTTP serves until ctx ends, then gives the requests in progress shutdownTimeout to finish.

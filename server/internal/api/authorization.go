@@ -31,6 +31,9 @@ func (s *server) authorize(c *gin.Context, route *routers.Route) error {
 	if err != nil {
 		return err
 	}
+	if _, isEditorOnly := requirements[0]["editorToken"]; isEditorOnly && user.Role != model.RoleEditor {
+		return model.ErrEditorOnly
+	}
 	c.Set(userContextKey, user)
 	return nil
 }

@@ -32,7 +32,7 @@ func (s *server) ChangeBookmark(ctx context.Context, request openapi.ChangeBookm
 		UserID:    getUser(ctx).ID,
 		ItemID:    change.ItemID,
 		IsRemoved: change.Action == openapi.BookmarkChangeActionRemove,
-		ChangedAt: model.ClampClientTime(change.ChangedAt, s.Now()),
+		ChangedAt: model.ClampTime(change.ChangedAt, s.Now()),
 	}
 	return openapi.ChangeBookmark204Response{}, s.Store.ApplyBookmarkChange(ctx, change.ID, bookmark)
 }

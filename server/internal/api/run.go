@@ -39,7 +39,7 @@ func (s *server) CreateRun(ctx context.Context, request openapi.CreateRunRequest
 		Version:   run.Version,
 		Inputs:    run.Inputs,
 		Result:    run.Result,
-		CreatedAt: model.ClampClientTime(run.CreatedAt, s.Now()),
+		CreatedAt: model.ClampTime(run.CreatedAt, s.Now()),
 	}
 	return openapi.CreateRun204Response{}, s.Store.CreateRun(ctx, getUser(ctx).ID, run.ID, entry)
 }

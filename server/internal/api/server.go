@@ -13,6 +13,8 @@ import (
 
 	"canthus/internal/auth"
 	"canthus/internal/config"
+	"canthus/internal/feed"
+	"canthus/internal/hub"
 	"canthus/internal/media"
 	"canthus/internal/model"
 	"canthus/internal/openapi"
@@ -30,6 +32,8 @@ type Dependencies struct {
 	Store    *store.Store
 	Storage  media.Storage
 	Mailer   Mailer
+	Hub      *hub.Hub
+	Feeds    *feed.Refresher
 	Logger   *slog.Logger
 	Now      func() time.Time
 }

@@ -20,6 +20,8 @@ import (
 
 	"canthus/internal/auth"
 	"canthus/internal/config"
+	"canthus/internal/feed"
+	"canthus/internal/hub"
 	"canthus/internal/media"
 	"canthus/internal/model"
 	"canthus/internal/openapi"
@@ -60,6 +62,7 @@ func newTestServer(t *testing.T) *testServer {
 	t.Setenv("SMTP_FROM", "canthus@example.com")
 	t.Setenv("PUBLIC_URL", "https://canthus.example.com")
 	t.Setenv("TOKEN_SECRET", strings.Repeat("s", 32))
+	t.Setenv("FEED_ALLOWED_NETWORKS", "127.0.0.1/32")
 	settings, err := config.LoadServer()
 	require.NoError(t, err)
 	storage, err := media.OpenStorage(t.TempDir())
@@ -72,6 +75,8 @@ func newTestServer(t *testing.T) *testServer {
 		Store:    database,
 		Storage:  storage,
 		Mailer:   server.mailer,
+		Hub:      hub.New(),
+		Feeds:    feed.NewRefresher(settings.Feeds, database, clock.Now),
 		Logger:   slog.New(slog.NewJSONHandler(server.log, nil)),
 		Now:      clock.Now,
 	}

@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"net/netip"
 	"net/url"
 	"time"
 
@@ -41,10 +42,18 @@ type RateLimits struct {
 	Uploads         int `env:"RATE_LIMIT_UPLOADS" envDefault:"30"`
 }
 
+// Feeds holds the settings of the feed fetcher.
+type Feeds struct {
+	Interval time.Duration `env:"FEED_INTERVAL" envDefault:"30m"`
+	// AllowedNetworks replaces the default, which is every public address.
+	AllowedNetworks []netip.Prefix `env:"FEED_ALLOWED_NETWORKS"`
+}
+
 // Server holds the settings of the serve command.
 type Server struct {
 	SMTP           SMTP
 	RateLimits     RateLimits
+	Feeds          Feeds
 	ListenAddress  string        `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	PublicURL      url.URL       `env:"PUBLIC_URL,notEmpty"`
 	TokenSecret    string        `env:"TOKEN_SECRET,notEmpty"`

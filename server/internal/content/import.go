@@ -45,8 +45,18 @@ func Import(ctx context.Context, directory string, database *store.Store, storag
 	if err := report.copyFiles(recordingPaths, storage.Recordings); err != nil {
 		return report, err
 	}
+	community, err := readCommunity(filepath.Join(directory, "community"))
+	if err != nil {
+		return report, err
+	}
 	err = database.Transact(ctx, func(tx *store.Store) (err error) {
 		if report.SnapshotReport, err = tx.ImportSnapshot(ctx, snapshot); err != nil {
+			return err
+		}
+		if err := tx.ImportForums(ctx, community.Forums); err != nil {
+			return err
+		}
+		if err := tx.ImportFeeds(ctx, community.Feeds); err != nil {
 			return err
 		}
 		return tx.ImportMediaItems(ctx, mediaItems)

@@ -9,6 +9,8 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"slices"
+	"time"
 
 	"canthus/internal/model"
 )
@@ -84,4 +86,32 @@ func (b Bucket) Import(sourcePath string) (bool, error) {
 
 func (b Bucket) resolvePath(key string) string {
 	return filepath.Join(b.directory, filepath.Base(key))
+}
+
+// Remove deletes the file with key, if it exists.
+func (b Bucket) Remove(key string) error {
+	if err := os.Remove(b.resolvePath(key)); !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+	return nil
+}
+
+// RemoveUnused deletes the files, partial ones included, that were written before cutoff and are not in usedKeys.
+func (b Bucket) RemoveUnused(usedKeys []string, cutoff time.Time) error {
+	entries, err := os.ReadDir(b.directory)
+	if err != nil {
+		return err
+	}
+	sortedKeys := slices.Sorted(slices.Values(usedKeys))
+	for _, entry := range entries {
+		if _, isUsed := slices.BinarySearch(sortedKeys, entry.Name()); isUsed {
+			continue
+		}
+		if info, err := entry.Info(); err == nil && info.ModTime().Before(cutoff) {
+			if err := b.Remove(entry.Name()); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
 }

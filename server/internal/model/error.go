@@ -55,6 +55,8 @@ var (
 	ErrTooLarge     = newError(KindTooLarge, "request_too_large", "This is too large to send.")
 	ErrNotFound     = newError(KindNotFound, "not_found", "This is no longer available.")
 	ErrUnauthorized = newError(KindUnauthorized, "unauthorized", "Sign in to continue.")
+	ErrEditorOnly   = newError(KindForbidden, "editor_only", "Only editors can do this.")
+	ErrDuplicateID  = newError(KindConflict, "duplicate_id", "This could not be saved. Write it again as a new entry.")
 
 	ErrUnknownCursor = newError(KindGone, "unknown_cursor", "This list has to be loaded again from the start.")
 )

@@ -4,7 +4,6 @@ import (
 	"net/mail"
 	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
 	"golang.org/x/text/language"
@@ -55,6 +54,17 @@ type User struct {
 	CreatedAt        time.Time
 }
 
+// CheckCanPost returns the reason why the user may not write to the forums, or nil.
+func (u User) CheckCanPost() error {
+	if u.IsSuspended {
+		return ErrSuspended
+	}
+	if !u.HasAcceptedRules {
+		return ErrRulesNotAccepted
+	}
+	return nil
+}
+
 // SignInCode is the pending code of one email. It stores keyed digests of both.
 type SignInCode struct {
 	EmailDigest  []byte `gorm:"primaryKey"`
@@ -73,21 +83,6 @@ func NewProfile(displayName, profession, country string) (Profile, error) {
 		return Profile{}, NewFieldError("country", "Choose a country from the list.")
 	}
 	return Profile{DisplayName: displayName, Profession: profession, Country: country}, nil
-}
-
-// CollapseWhitespace returns text as one line, with one space between words.
-func CollapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
-}
-
-// RemoveWhitespace returns text without spaces, including the zero-width characters that pasting can add.
-func RemoveWhitespace(text string) string {
-	return strings.Map(func(character rune) rune {
-		if unicode.In(character, unicode.White_Space, unicode.Cf) {
-			return -1
-		}
-		return character
-	}, text)
 }
 
 // NormalizeEmail returns input in lower case without whitespace, or an error if it is not a bare email address.

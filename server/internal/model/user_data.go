@@ -43,7 +43,7 @@ type FeedbackMessage struct {
 	CreatedAt  time.Time
 }
 
-// ClampClientTime limits a time from a device's clock, which can be wrong, to the range from 1970 to now.
-func ClampClientTime(clientTime, now time.Time) time.Time {
-	return time.UnixMilli(min(max(clientTime.UnixMilli(), 0), now.UnixMilli())).UTC()
+// ClampTime limits a time from a phone or a feed, which can be wrong, to the range from 1970 to now.
+func ClampTime(reportedTime, now time.Time) time.Time {
+	return time.UnixMilli(min(max(reportedTime.UnixMilli(), 0), now.UnixMilli())).UTC()
 }

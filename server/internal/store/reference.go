@@ -42,10 +42,7 @@ type ReferenceWriter struct {
 // WriteReference runs write in one transaction that excludes every other writer of reference rows.
 // The rows that it puts or deletes are attributed to source.
 func (s *Store) WriteReference(ctx context.Context, source model.Source, write func(*ReferenceWriter) error) error {
-	return s.Transact(ctx, func(tx *Store) error {
-		if _, err := tx.advanceRevision(ctx, referenceCounter, 0); err != nil {
-			return err
-		}
+	return s.transactWithCounter(ctx, referenceCounter, func(tx *Store) error {
 		return write(&ReferenceWriter{tx: tx, source: source})
 	})
 }

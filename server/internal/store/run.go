@@ -13,16 +13,13 @@ const runPageSize = 200
 
 // ListRunChanges returns the runs of userID that were saved or deleted after cursor, or model.ErrUnknownCursor.
 func (s *Store) ListRunChanges(ctx context.Context, userID uuid.UUID, cursor string) (model.Page[model.Run], error) {
-	revision, err := parseNumericCursor(cursor)
-	if err != nil {
-		return model.Page[model.Run]{}, err
-	}
 	lastRevision, err := s.findLastRunRevision(ctx, userID)
 	if err != nil {
 		return model.Page[model.Run]{}, err
 	}
-	if revision > lastRevision {
-		return model.Page[model.Run]{}, model.ErrUnknownCursor
+	revision, err := parseRevisionCursor(cursor, lastRevision)
+	if err != nil {
+		return model.Page[model.Run]{}, err
 	}
 	query := s.query(ctx).Where("user_id = ? AND revision > ?", userID, revision).Order("revision")
 	return findPage(query, runPageSize, cursor, func(run model.Run) string { return formatNumericCursor(run.Revision) })
@@ -41,7 +38,7 @@ func (s *Store) DeleteRun(ctx context.Context, userID, id uuid.UUID) error {
 func (s *Store) writeRun(ctx context.Context, run model.Run, onConflict clause.OnConflict) error {
 	return s.Transact(ctx, func(tx *Store) error {
 		// The lock on the user makes their revisions commit in ascending order.
-		if _, err := takeRow[model.User](tx.query(ctx).Clauses(lockRows).Where("id = ?", run.UserID)); err != nil {
+		if err := tx.lockUser(ctx, run.UserID); err != nil {
 			return err
 		}
 		lastRevision, err := tx.findLastRunRevision(ctx, run.UserID)
@@ -54,7 +51,5 @@ func (s *Store) writeRun(ctx context.Context, run model.Run, onConflict clause.O
 }
 
 func (s *Store) findLastRunRevision(ctx context.Context, userID uuid.UUID) (int64, error) {
-	var revision int64
-	err := s.query(ctx).Raw("SELECT coalesce(max(revision), 0) FROM runs WHERE user_id = ?", userID).Scan(&revision).Error
-	return revision, err
+	return findMaximum(s.query(ctx).Model(&model.Run{}).Where("user_id = ?", userID), "revision")
 }

@@ -3,7 +3,6 @@ package store
 import (
 	"context"
 	"crypto/hmac"
-	"errors"
 
 	"gorm.io/gorm"
 
@@ -28,11 +27,8 @@ func (s *Store) RedeemSignInCode(ctx context.Context, emailDigest, codeDigest []
 		row := tx.query(ctx).Model(&model.SignInCode{}).Where("email_digest = ?", emailDigest).Session(&gorm.Session{})
 		code, err := takeRow[model.SignInCode](row.Clauses(lockRows).
 			Where("expires_at > ? AND failure_count < ?", s.now(), model.MaxSignInCodeFailures))
-		if errors.Is(err, model.ErrNotFound) {
-			return model.ErrExpiredCode
-		}
 		if err != nil {
-			return err
+			return replaceError(err, model.ErrNotFound, model.ErrExpiredCode)
 		}
 		// A wrong guess returns no error here, because its count has to be committed.
 		if isWrong = !hmac.Equal(code.CodeDigest, codeDigest); isWrong {

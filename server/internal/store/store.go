@@ -18,17 +18,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
-
-	"canthus/internal/model"
-)
-
-var (
-	ignoreConflict  = clause.OnConflict{DoNothing: true}
-	replaceConflict = clause.OnConflict{UpdateAll: true}
-	// lockRows excludes other writers of the selected rows, but not the insertion of rows that reference them.
-	lockRows = clause.Locking{Strength: "NO KEY UPDATE"}
 )
 
 // Store is a connection pool, or one transaction inside Transact.
@@ -36,6 +26,8 @@ type Store struct {
 	db   *gorm.DB
 	pool *sql.DB
 	now  func() time.Time
+	// connectionConfig opens the connections that hold session state, outside the pool.
+	connectionConfig *pgx.ConnConfig
 }
 
 // Open connects to databaseURL. The store takes every timestamp from now.
@@ -57,7 +49,7 @@ func Open(databaseURL string, maxConnections int, now func() time.Time) (*Store,
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}
-	return &Store{db: db, pool: pool, now: now}, nil
+	return &Store{db: db, pool: pool, now: now, connectionConfig: connectionConfig}, nil
 }
 
 func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
@@ -92,40 +84,6 @@ func (s *Store) Transact(ctx context.Context, action func(tx *Store) error) erro
 
 func (s *Store) query(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx)
-}
-
-// takeRow returns the first row of query, or model.ErrNotFound.
-func takeRow[T any](query *gorm.DB) (T, error) {
-	var row T
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, model.ErrNotFound
-	}
-	return row, err
-}
-
-func findRows[T any](query *gorm.DB) ([]T, error) {
-	rows := []T{}
-	err := query.Find(&rows).Error
-	return rows, err
-}
-
-// requireAffectedRow returns the error of result, or model.ErrNotFound if its statement matched no row.
-func requireAffectedRow(result *gorm.DB) error {
-	if result.Error == nil && result.RowsAffected == 0 {
-		return model.ErrNotFound
-	}
-	return result.Error
-}
-
-// advanceRevision adds increment to the named counter, locks it until the transaction ends and returns its value.
-func (s *Store) advanceRevision(ctx context.Context, counterName string, increment int) (int64, error) {
-	var revision int64
-	err := s.query(ctx).Raw(`
-		INSERT INTO revision_counters (name, revision) VALUES (?, ?)
-		ON CONFLICT (name) DO UPDATE SET revision = revision_counters.revision + excluded.revision
-		RETURNING revision`, counterName, increment).Scan(&revision).Error
-	return revision, err
 }
 
 // IsUnavailable reports whether err means that the database is unreachable, restarting or out of resources.

@@ -43,9 +43,38 @@ func (s *Store) SetRole(ctx context.Context, id uuid.UUID, role model.Role) erro
 
 // DeleteUser erases the user with id. Foreign keys erase or anonymize every row that refers to the user.
 func (s *Store) DeleteUser(ctx context.Context, id uuid.UUID) error {
-	return s.query(ctx).Delete(&model.User{}, "id = ?", id).Error
+	return s.writeForums(ctx, func(tx *Store) error {
+		if err := tx.advancePostRevisions(ctx, id); err != nil {
+			return err
+		}
+		if err := tx.query(ctx).Delete(&model.User{}, "id = ?", id).Error; err != nil {
+			return err
+		}
+		return tx.publishEvent(ctx, model.Event{Type: model.EventUserDeleted, UserID: id})
+	})
+}
+
+// AcceptRules records that the user with id has accepted the community rules.
+func (s *Store) AcceptRules(ctx context.Context, id uuid.UUID) error {
+	return s.updateUser(ctx, id, map[string]any{"has_accepted_rules": true})
+}
+
+// SetSuspended suspends or reinstates the user with id.
+func (s *Store) SetSuspended(ctx context.Context, id uuid.UUID, isSuspended bool) error {
+	return s.updateUser(ctx, id, map[string]any{"is_suspended": isSuspended})
+}
+
+// ListSuspendedUsers returns the suspended users in order of name.
+func (s *Store) ListSuspendedUsers(ctx context.Context) ([]model.User, error) {
+	return findRows[model.User](s.query(ctx).Where("is_suspended").Order("lower(display_name)"))
 }
 
 func (s *Store) updateUser(ctx context.Context, id uuid.UUID, columns map[string]any) error {
 	return requireAffectedRow(s.query(ctx).Model(&model.User{}).Where("id = ?", id).Updates(columns))
+}
+
+// lockUser makes other transactions that lock the user with id wait until this one ends.
+func (s *Store) lockUser(ctx context.Context, id uuid.UUID) error {
+	_, err := takeRow[model.User](s.query(ctx).Clauses(lockRows).Where("id = ?", id))
+	return err
 }

@@ -1,0 +1,50 @@
+package api
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"canthus/internal/openapi"
+)
+
+func TestLockThread_RefusesRepliesUntilItIsUnlocked(t *testing.T) {
+	forum := newTestForum(t)
+	editor, lockPath := forum.createEditor(), "/editor"+forum.threadPath+"/lock"
+
+	editor.put(lockPath, nil).requireSuccess()
+	forum.sendReply(forum.author, newPostRequest()).requireError(http.StatusForbidden, "thread_locked")
+
+	editor.delete(lockPath).requireSuccess()
+	forum.sendReply(forum.author, newPostRequest()).requireSuccess()
+}
+
+func TestSuspendMember_RefusesTheirWritesUntilTheyAreReinstated(t *testing.T) {
+	forum := newTestForum(t)
+	editor, suspensionPath := forum.createEditor(), "/editor/suspensions/"+forum.author.user.ID.String()
+
+	editor.put(suspensionPath, nil).requireSuccess()
+	assert.Len(t, decodeBody[openapi.MemberList](editor.get("/editor/suspensions")).Items, 1)
+	forum.sendReply(forum.author, newPostRequest()).requireError(http.StatusForbidden, "suspended")
+	forum.author.reportPost(forum.thread.ID, "spam").requireError(http.StatusForbidden, "suspended")
+
+	editor.delete(suspensionPath).requireSuccess()
+	forum.sendReply(forum.author, newPostRequest()).requireSuccess()
+}
+
+func TestListAuditEntries_RecordsOnlyActionsThatSucceeded(t *testing.T) {
+	forum := newTestForum(t)
+	editor := forum.createEditor()
+	editor.put("/editor"+forum.threadPath+"/lock", nil).requireSuccess()
+	editor.put("/editor/threads/"+uuid.NewString()+"/lock", nil).requireError(http.StatusNotFound, "not_found")
+
+	entries := decodeBody[openapi.AuditPage](editor.get("/editor/audit-log")).Items
+
+	require.Len(t, entries, 1)
+	assert.Equal(t, "editor", entries[0].Editor.DisplayName)
+	assert.Equal(t, openapi.AuditActionLockThread, entries[0].Action)
+	assert.Equal(t, forum.thread.ID.String(), entries[0].TargetID)
+}

@@ -1,0 +1,123 @@
+package api
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"canthus/internal/model"
+	"canthus/internal/openapi"
+)
+
+const threadsPath = "/forums/cornea/threads"
+
+// testForum is a server with the forum "cornea", in which author has started thread.
+type testForum struct {
+	*testServer
+	author     testClient
+	thread     openapi.Thread
+	threadPath string
+}
+
+func newTestForum(t *testing.T) *testForum {
+	t.Helper()
+	server := newTestServer(t)
+	require.NoError(t, server.Store.ImportForums(t.Context(), []model.Forum{{ID: "cornea", Title: "Cornea"}}))
+	author := server.createMember("author")
+	thread := decodeBody[openapi.Thread](author.post(threadsPath, newThreadRequest()))
+	return &testForum{testServer: server, author: author, thread: thread, threadPath: "/threads/" + thread.ID.String()}
+}
+
+func newThreadRequest() openapi.ThreadRequest {
+	return openapi.ThreadRequest{ID: uuid.New(), Title: "When to refer a pterygium", Body: "It is 3 mm onto the cornea."}
+}
+
+// createMember returns the client of a new user who has accepted the community rules.
+func (s *testServer) createMember(name string) testClient {
+	s.t.Helper()
+	member := s.createUser(name)
+	member.put("/me/rules-acceptance", nil).requireSuccess()
+	return member
+}
+
+func (s *testServer) createEditor() testClient {
+	s.t.Helper()
+	editor := s.createMember("editor")
+	require.NoError(s.t, s.Store.SetRole(s.t.Context(), editor.user.ID, model.RoleEditor))
+	return editor
+}
+
+func (c testClient) listThreads(path string) openapi.ThreadPage {
+	c.t.Helper()
+	return decodeBody[openapi.ThreadPage](c.get(path))
+}
+
+func TestListForums_CountsThreads(t *testing.T) {
+	forum := newTestForum(t)
+
+	forums := decodeBody[openapi.ForumList](forum.get("/forums")).Items
+
+	assert.Equal(t, []openapi.Forum{{ID: "cornea", Title: "Cornea", ThreadCount: 1, LastPostAt: new(forum.Now())}}, forums)
+}
+
+func TestListThreads_PutsTheLatestReplyFirst(t *testing.T) {
+	forum := newTestForum(t)
+	forum.clock.Advance(time.Minute)
+	forum.author.post(threadsPath, newThreadRequest()).requireSuccess()
+	forum.clock.Advance(time.Minute)
+	forum.createReply(forum.author)
+
+	firstThread := forum.listThreads(threadsPath).Items[0]
+
+	assert.Equal(t, forum.thread.ID, firstThread.ID)
+	assert.Equal(t, 1, firstThread.ReplyCount)
+}
+
+func TestListThreads_PagesThreadsThatShareATime(t *testing.T) {
+	forum := newTestForum(t)
+	for range 20 {
+		forum.author.post(threadsPath, newThreadRequest()).requireSuccess()
+	}
+
+	firstPage := forum.listThreads(threadsPath)
+	secondPage := forum.listThreads(threadsPath + "?cursor=" + firstPage.Cursor)
+
+	assert.True(t, firstPage.HasMore)
+	assert.False(t, secondPage.HasMore)
+	require.Len(t, secondPage.Items, 1)
+	assert.NotContains(t, firstPage.Items, secondPage.Items[0])
+}
+
+func TestCreateThread_CreatesARepeatedIdentifierOnce(t *testing.T) {
+	forum := newTestForum(t)
+	request := newThreadRequest()
+
+	responses := sendInParallel(4, func(int) testResponse { return forum.author.post(threadsPath, request) })
+
+	assert.Equal(t, map[int]int{http.StatusCreated: 4}, countStatuses(responses))
+	assert.Len(t, forum.listThreads(threadsPath).Items, 2)
+}
+
+func TestCreateThread_RequiresTheCommunityRules(t *testing.T) {
+	newcomer := newTestForum(t).createUser("newcomer")
+
+	newcomer.post(threadsPath, newThreadRequest()).requireError(http.StatusForbidden, "rules_not_accepted")
+}
+
+func TestCreateThread_RefusesAnIdentifierInTheTitle(t *testing.T) {
+	request := newThreadRequest()
+	request.Title = "Ulcer, MRN 4471902"
+
+	body := newTestForum(t).author.post(threadsPath, request).requireError(http.StatusUnprocessableEntity, "patient_identifier")
+
+	assert.Equal(t, "“MRN 4471902” looks like a record number. Remove it and post again.", body.Message)
+	assert.Equal(t, "title", body.Details[0].Field)
+}
+
+func TestCreateThread_ReportsAnUnknownForum(t *testing.T) {
+	newTestForum(t).author.post("/forums/unknown/threads", newThreadRequest()).requireError(http.StatusNotFound, "not_found")
+}

@@ -1,0 +1,73 @@
+package api
+
+import (
+	"context"
+	"errors"
+	"io"
+	"mime/multipart"
+	"net/http"
+
+	"canthus/internal/media"
+	"canthus/internal/model"
+	"canthus/internal/openapi"
+)
+
+func (s *server) UploadPostImage(ctx context.Context, request openapi.UploadPostImageRequestObject) (openapi.UploadPostImageResponseObject, error) {
+	if err := getUser(ctx).CheckCanPost(); err != nil {
+		return nil, err
+	}
+	if err := s.limitRateByUser(ctx, "upload", s.Settings.RateLimits.Uploads); err != nil {
+		return nil, err
+	}
+	data, err := readFilePart(request.Body)
+	if err != nil {
+		return nil, err
+	}
+	image, err := s.Storage.PostImages.WriteImage(ctx, data, media.FullSize)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UploadPostImage201JSONResponse(newImageResponse(image)), s.Store.CreateUpload(ctx, getUser(ctx).ID, image)
+}
+
+func (r fileResponse) VisitGetPostImageResponse(w http.ResponseWriter) error { return r.write(w) }
+
+func (s *server) GetPostImage(ctx context.Context, request openapi.GetPostImageRequestObject) (openapi.GetPostImageResponseObject, error) {
+	post, err := s.Store.FindPostByImageKey(ctx, request.Key)
+	if err != nil {
+		return nil, err
+	}
+	isEditor := getOptionalUserID(ctx) != nil && getUser(ctx).Role == model.RoleEditor
+	if post.State != model.PostVisible && !isEditor {
+		return nil, model.ErrNotFound
+	}
+	return newFileResponse(ctx, s.Storage.PostImages, request.Key, "private, no-cache"), nil
+}
+
+// findFilePart returns the content of the form field named "file".
+func findFilePart(form *multipart.Reader) (io.Reader, error) {
+	for {
+		part, err := form.NextPart()
+		if errors.Is(err, io.EOF) {
+			return nil, model.NewFieldError("file", "This is required.")
+		}
+		if err != nil {
+			return nil, errors.Join(model.ErrMalformed, err)
+		}
+		if part.FormName() == "file" {
+			return part, nil
+		}
+	}
+}
+
+func readFilePart(form *multipart.Reader) ([]byte, error) {
+	part, err := findFilePart(form)
+	if err != nil {
+		return nil, err
+	}
+	return readBody(part)
+}
+
+func newImageResponse(image model.Image) openapi.Image {
+	return openapi.Image{Key: image.Key, Width: image.Width, Height: image.Height}
+}
