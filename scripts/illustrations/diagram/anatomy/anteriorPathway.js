@@ -20,12 +20,17 @@ export const CROSSED_FIBERS = createCurve(
   '-62,-204 -68,-164 -90,-138 -91,-124 -69,-82 -32,-34 0,0 40,39 85,94 111,164',
 );
 
-export function drawAnteriorPathway(scene) {
-  const branches = SIDES.flatMap((scaleX) => [
-    [transformCurve(OPTIC_NERVE, {scaleX}), [26, 28, 30, 44]],
-    [transformCurve(OPTIC_TRACT, {scaleX}), [44, 28, 26, 26]],
-    [transformCurve(createCurve('50,-46 26,0 50,42'), {scaleX}), [24, 32, 24]],
-  ]);
+/** tractBranches continue the right tract, as [centerline, widths][]; they are mirrored to the left. */
+export function drawAnteriorPathway(scene, tractBranches = []) {
+  const rightBranches = [
+    [OPTIC_NERVE, [26, 28, 30, 44]],
+    [OPTIC_TRACT, [44, 28, 26, 26]],
+    [createCurve('50,-46 26,0 50,42'), [24, 32, 24]],
+    ...tractBranches,
+  ];
+  const branches = SIDES.flatMap((scaleX) =>
+    rightBranches.map(([curve, widths]) => [transformCurve(curve, {scaleX}), widths]),
+  );
   drawTubes(scene, branches, BONE);
   for (const scaleX of SIDES) {
     drawTransformed(scene, {scaleX}, () =>

@@ -21,8 +21,8 @@ function drawFundusDetails(scene) {
   drawGlow(scene, {x: 300, y: 0}, 80, FUNDUS.dark, 0.8);
   for (const trunk of RETINAL_VESSELS.map(createCurve)) {
     const vein = trunk.map(({x, y}, index) => ({x: x - index * 0.1, y: y + index * 0.16}));
-    drawVesselTree(scene, vein, VEIN.dark, 5, {alpha: 0.6, lengthRatio: 0.26});
-    drawVesselTree(scene, trunk, ARTERY.dark, 4, {alpha: 0.8, lengthRatio: 0.26});
+    drawVesselTree(scene, vein, VEIN.dark, 5, {alpha: 0.6, lengthRatio: 0.19, startFraction: 0.25});
+    drawVesselTree(scene, trunk, ARTERY.dark, 4, {alpha: 0.8, lengthRatio: 0.19, startFraction: 0.25});
   }
 }
 
@@ -35,7 +35,7 @@ function drawOpticNerve(scene) {
       createCurve('340,-50 365,-42 400,-52 500,-54 680,-60'),
     );
     drawTransformed(scene, {scaleY}, () => {
-      strokeCurve(scene, nerve.getCurve(0, 0.18, 1), AQUEOUS.light, 12);
+      strokeCurve(scene, nerve.getCurve(0, 0.16, 1), AQUEOUS.light, 18);
       drawFibrousTissue(scene, dura, SCLERA, {count: 40, depth: 3});
       strokeCurve(scene, createCurve('326,-120 340,-80 346,-42'), SCLERA.base, 19, {blur: 2.5});
     });

@@ -17,7 +17,7 @@ import {createLabel, transformLabels} from '../drawing/labels.js';
 import {drawText} from '../drawing/marks.js';
 import {createLinearGradient, drawTransformed, fadeToBlack, fillOutline, setAlpha} from '../drawing/paint.js';
 import {BONE, BRAIN, LIGHT_RAY_COLOR, NERVE, TEAL} from '../drawing/palette.js';
-import {drawCell, drawTube, drawTubes} from '../drawing/tissue.js';
+import {drawCell, drawTube} from '../drawing/tissue.js';
 
 const REFLEX_VIEW = {x: 256, y: 366, scale: 1.04};
 const SYMPATHETIC_VIEW = {x: 508, y: 20};
@@ -42,21 +42,13 @@ function drawLightReflex(scene) {
   }
   drawTransformed(scene, {y: 330}, () => drawMidbrain(scene));
   for (const scaleX of SIDES) {
-    drawTransformed(scene, {scaleX}, () => {
-      drawCell(scene, createEllipse(SHORT_CILIARY_NERVE[0], 17, 22), BONE);
-      drawNeuron(scene, OCULOMOTOR_NERVE, TEAL);
-      drawTubes(
-        scene,
-        [
-          [BRACHIUM, [26, 16, 14, 12]],
-          [GENICULATE_FIBERS, [22, 22]],
-        ],
-        BONE,
-      );
-      drawCell(scene, createEllipse(GENICULATE_FIBERS.at(-1), 26, 20, 0.7), BRAIN);
-    });
+    drawCell(scene, createEllipse(transformPoint(SHORT_CILIARY_NERVE[0], {scaleX}), 17, 22), BONE);
+    drawNeuron(scene, transformCurve(OCULOMOTOR_NERVE, {scaleX}), TEAL);
   }
-  drawAnteriorPathway(scene);
+  drawAnteriorPathway(scene, [
+    [BRACHIUM, [26, 16, 14, 12]],
+    [GENICULATE_FIBERS, [22, 22]],
+  ]);
   drawNeuron(scene, joinCurves(CROSSED_FIBERS.slice(0, -10), BRACHIUM.slice(6)), NERVE);
   drawNeuron(scene, transformCurve(joinCurves(UNCROSSED_FIBERS.slice(0, -10), BRACHIUM.slice(6)), MIRROR), NERVE);
   for (const scaleX of SIDES) {
@@ -64,6 +56,7 @@ function drawLightReflex(scene) {
       drawNeuron(scene, transformCurve(axon, {scaleX}), NERVE),
     );
     drawNeuron(scene, transformCurve(SHORT_CILIARY_NERVE, {scaleX}), TEAL);
+    drawCell(scene, transformCurve(createEllipse(GENICULATE_FIBERS.at(-1), 26, 20, 0.7), {scaleX}), BRAIN);
     drawText(scene, scaleX > 0 ? 'R' : 'L', {x: scaleX * 200, y: -280}, {size: 32});
   }
 }
