@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {hasEntry} from '../../calculators/formulas/activeFields';
+import {useWorkup} from '../state/WorkupContext';
+import {CardAction} from './TestCard';
+
+/** "Same for both eyes". It shows only while one eye has a value and the other has none, so it never overwrites. */
+export function CopyEyeAction({field: {key, label}, isInFooter}) {
+  const {t} = useTranslation();
+  const {inputs, eyes, changeInput} = useWorkup();
+  const sourceEye = eyes.find((eye) => hasEntry(inputs[eye]?.[key]));
+  const targetEye = eyes.find((eye) => !hasEntry(inputs[eye]?.[key]));
+  if (!sourceEye || !targetEye) {
+    return null;
+  }
+  const actionLabel = t('dryEye.form.sameForBothEyes');
+  return (
+    <CardAction
+      icon={targetEye === 'os' ? 'chevron-double-right' : 'chevron-double-left'}
+      label={actionLabel}
+      aria-label={`${actionLabel}: ${label}`}
+      onPress={() => changeInput(`${targetEye}.${key}`, inputs[sourceEye][key])}
+      style={!isInFooter && styles.belowRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({belowRow: {marginLeft: 'auto', marginTop: -8}});

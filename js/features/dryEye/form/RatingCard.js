@@ -1,0 +1,19 @@
+import {OptionGrid} from '../../../components/OptionGrid';
+import {useWorkup} from '../state/WorkupContext';
+import {findField, listOptions} from '../text/describeFields';
+import {TestCard} from './TestCard';
+
+export function RatingCard({testKey}) {
+  const {definition, inputs, changeInput} = useWorkup();
+  const field = findField(definition, testKey);
+  const tiles = (
+    <OptionGrid
+      label={field.label}
+      options={listOptions(field)}
+      value={inputs[testKey]}
+      columnCount={2}
+      onChange={(value) => changeInput(testKey, value)}
+    />
+  );
+  return <TestCard title={field.label} body={tiles} />;
+}

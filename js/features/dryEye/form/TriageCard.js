@@ -1,0 +1,47 @@
+import xor from 'lodash/xor';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '../../../components/Chip';
+import {useWorkup} from '../state/WorkupContext';
+import {findField} from '../text/describeFields';
+import {TestCard} from './TestCard';
+
+function CheckboxChip({isSelected, ...props}) {
+  return <Chip role="checkbox" aria-checked={isSelected} isSelected={isSelected} {...props} />;
+}
+
+/** An empty list of findings means "None of these"; no list means that triage was skipped. */
+export function TriageCard() {
+  const {t} = useTranslation(undefined, {keyPrefix: 'dryEye.triage'});
+  const {definition, inputs, changeInput} = useWorkup();
+  const field = findField(definition, 'triageFindings');
+  const findings = inputs.triageFindings;
+  const hasNoFindings = findings?.length === 0;
+
+  function toggleFinding(finding) {
+    const nextFindings = xor(findings, [finding]);
+    changeInput(field.key, nextFindings.length > 0 ? nextFindings : undefined);
+  }
+
+  const chips = (
+    <View style={styles.chips}>
+      <CheckboxChip
+        icon={hasNoFindings ? 'check-circle' : 'circle-outline'}
+        label={t('none')}
+        isSelected={hasNoFindings}
+        onPress={() => changeInput(field.key, hasNoFindings ? undefined : [])}
+      />
+      {field.options.map(({value, label}) => (
+        <CheckboxChip
+          key={value}
+          label={label}
+          isSelected={Boolean(findings?.includes(value))}
+          onPress={() => toggleFinding(value)}
+        />
+      ))}
+    </View>
+  );
+  return <TestCard title={field.label} subtitle={t('subtitle')} body={chips} />;
+}
+
+const styles = StyleSheet.create({chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -4}});

@@ -1,0 +1,1 @@
+export const STATUS_TONES = {positive: 'warning', negative: 'success', unknown: 'neutral'};
