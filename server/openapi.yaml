@@ -792,6 +792,306 @@ paths:
           content: {application/json: {schema: {$ref: '#/components/schemas/AuditPage'}}}
         default: {$ref: '#/components/responses/Failure'}
 
+  /contributions:
+    get:
+      operationId: listOwnContributions
+      summary: List the account's contributions
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Up to 20, newest first
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContributionPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createContribution
+      summary: Suggest an edit or a new item
+      description: Rate limited. 403 `suspended`. 404 `not_found` if the item was withdrawn. 409 `duplicate_id`.
+      x-max-body-bytes: 1048576
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ContributionRequest'}}}
+      responses:
+        '201':
+          description: Submitted
+          content: {application/json: {schema: {$ref: '#/components/schemas/Contribution'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/queues:
+    get:
+      operationId: getQueueCounts
+      summary: Count what waits in each queue
+      security: [{editorToken: []}]
+      responses:
+        '200':
+          description: The counts
+          content: {application/json: {schema: {$ref: '#/components/schemas/QueueCounts'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/contributions:
+    get:
+      operationId: listSubmittedContributions
+      summary: List the contributions that wait for review
+      security: [{editorToken: []}]
+      responses:
+        '200':
+          description: The oldest 100
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContributionList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/contributions/{id}:
+    get:
+      operationId: getContributionReview
+      summary: Read a contribution with the texts to compare it to
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The contribution
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContributionReview'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/contributions/{id}/accept:
+    post:
+      operationId: acceptContribution
+      summary: Accept a contribution and publish it
+      description: |
+        Without `draft` it publishes the suggestion as it is. That fails with 409 `contribution_outdated` if
+        `isOutdated`, and with 422 if a new item's kind needs `details`; the editor then completes it and sends it as
+        `draft`. 409 `already_decided`, and the errors of `PUT /editor/items/{itemId}`.
+      security: [{editorToken: []}]
+      x-max-body-bytes: 1048576
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Acceptance'}}}
+      responses:
+        '200':
+          description: The published item
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContentItem'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/contributions/{id}/reject:
+    post:
+      operationId: rejectContribution
+      summary: Reject a contribution with a note
+      description: 409 `already_decided`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Rejection'}}}
+      responses:
+        '204': {description: Rejected}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/feedback:
+    get:
+      operationId: listFeedback
+      summary: List users' feedback
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Up to 50 messages, newest first
+          content: {application/json: {schema: {$ref: '#/components/schemas/FeedbackPage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/feedback/{id}/read:
+    put:
+      operationId: markFeedbackRead
+      summary: Mark a feedback message as read
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Marked}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /editor/items/{itemId}:
+    get:
+      operationId: getEditableItem
+      summary: Read the latest version of an item, also a withdrawn one
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/ItemId'
+      responses:
+        '200':
+          description: The item
+          content: {application/json: {schema: {$ref: '#/components/schemas/EditableItem'}}}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: publishItem
+      summary: Create an item or publish its next version
+      description: |
+        The server derives `mediaKeys` and `patientFacing`, and a changed item becomes `unreviewed`. It checks `details`
+        against the rules of the kind, and that images and new links exist. 409 `version_conflict`, or `item_exists` if
+        `baseVersion` is 0.
+      security: [{editorToken: []}]
+      x-max-body-bytes: 1048576
+      parameters:
+        - $ref: '#/components/parameters/ItemId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ItemDraft'}}}
+      responses:
+        '200':
+          description: The published item
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContentItem'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/items/{itemId}/withdraw:
+    post:
+      operationId: withdrawItem
+      summary: Remove an item from every phone
+      description: |
+        This also counts as a version. Publishing or restoring brings the item back. 409 `version_conflict`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/ItemId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Withdrawal'}}}
+      responses:
+        '204': {description: Withdrawn}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/items/{itemId}/review:
+    post:
+      operationId: reviewItem
+      summary: Mark an item as clinically reviewed
+      description: Sets `details.reviewedBy` and `details.reviewedAt`. 409 `version_conflict`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/ItemId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ClinicalReview'}}}
+      responses:
+        '200':
+          description: The published item
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContentItem'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/items/{itemId}/versions:
+    get:
+      operationId: listItemVersions
+      summary: List an item's versions
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/ItemId'
+      responses:
+        '200':
+          description: The newest 100; none until an editor changes the item
+          content: {application/json: {schema: {$ref: '#/components/schemas/ItemVersionList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/items/{itemId}/restore:
+    post:
+      operationId: restoreItem
+      summary: Publish an earlier version again, as the next one
+      description: 409 `version_conflict`.
+      security: [{editorToken: []}]
+      parameters:
+        - $ref: '#/components/parameters/ItemId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/Restoration'}}}
+      responses:
+        '200':
+          description: The published item
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContentItem'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/withdrawn-items:
+    get:
+      operationId: listWithdrawnItems
+      summary: List the items that editors have withdrawn
+      security: [{editorToken: []}]
+      responses:
+        '200':
+          description: The latest 100
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContentItemList'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/images:
+    post:
+      operationId: uploadContentImage
+      summary: Upload a JPEG or PNG content image
+      description: The limits and errors are those of `POST /uploads`.
+      security: [{editorToken: []}]
+      x-max-body-bytes: 10485760
+      x-timeout-seconds: 300
+      requestBody: {$ref: '#/components/requestBodies/Upload'}
+      responses:
+        '201':
+          description: Stored; `GET /images/{key}` serves both keys
+          content: {application/json: {schema: {$ref: '#/components/schemas/ContentImage'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/recordings:
+    post:
+      operationId: uploadRecording
+      summary: Upload an MP4, M4A or MP3 file for a media item
+      description: At most 500 MB. It is deleted if no item uses it within 7 days. 422 `invalid_recording`.
+      security: [{editorToken: []}]
+      x-max-body-bytes: 524288000
+      x-timeout-seconds: 3600
+      requestBody: {$ref: '#/components/requestBodies/Upload'}
+      responses:
+        '201':
+          description: Stored
+          content: {application/json: {schema: {$ref: '#/components/schemas/Recording'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/media:
+    post:
+      operationId: addMediaItem
+      summary: Add an audio or video item
+      security: [{editorToken: []}]
+      x-max-body-bytes: 1048576
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/MediaItemRequest'}}}
+      responses:
+        '201':
+          description: Added
+          content: {application/json: {schema: {$ref: '#/components/schemas/MediaItem'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/media/{mediaId}:
+    delete:
+      operationId: removeMediaItem
+      summary: Remove an audio or video item
+      security: [{editorToken: []}]
+      parameters:
+        - {name: mediaId, in: path, required: true, schema: {type: string, maxLength: 200}}
+      responses:
+        '204': {description: Removed}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/calculators/{calculatorId}/rule-table/check:
+    post:
+      operationId: checkRuleTable
+      summary: Check a rule table and compare it to the published one
+      description: 422 `invalid_rule_table`, whose `details` name the fields of the table.
+      security: [{editorToken: []}]
+      x-max-body-bytes: 1048576
+      parameters:
+        - $ref: '#/components/parameters/CalculatorId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/RuleTableCheckRequest'}}}
+      responses:
+        '200':
+          description: The table is valid; nothing was published
+          content: {application/json: {schema: {$ref: '#/components/schemas/RuleTableCheck'}}}
+        default: {$ref: '#/components/responses/Failure'}
+  /editor/calculators/{calculatorId}/rule-table:
+    put:
+      operationId: publishRuleTable
+      summary: Publish a rule table as the calculator's next version
+      description: 409 `version_conflict`. 422 `invalid_rule_table`, `no_changes`.
+      security: [{editorToken: []}]
+      x-max-body-bytes: 1048576
+      parameters:
+        - $ref: '#/components/parameters/CalculatorId'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/RuleTableRequest'}}}
+      responses:
+        '200':
+          description: The published definition
+          content: {application/json: {schema: {$ref: '#/components/schemas/CalculatorDef'}}}
+        default: {$ref: '#/components/responses/Failure'}
+
 components:
   securitySchemes:
     userToken: {type: http, scheme: bearer}
@@ -824,6 +1124,8 @@ components:
       allowEmptyValue: true
       schema: {type: string, maxLength: 100}
       x-go-type-skip-optional-pointer: true
+    ItemId: {name: itemId, in: path, required: true, schema: {$ref: '#/components/schemas/Slug'}}
+    CalculatorId: {name: calculatorId, in: path, required: true, schema: {type: string, maxLength: 100}}
 
   responses:
     Failure:
@@ -1465,3 +1767,232 @@ components:
         items: {type: array, items: {$ref: '#/components/schemas/AuditEntry'}}
         cursor: {type: string}
         hasMore: {type: boolean}
+
+    ItemTitle: {type: string, minLength: 1, maxLength: 120}
+    ItemSummary: {type: string, minLength: 1, maxLength: 300}
+    ItemBody: {type: string, maxLength: 50000}
+    ContributionRequest:
+      type: object
+      description: An edit has `itemId` and `baseVersion`, the version that the user edited. A new item has `kind` and `summary`.
+      required: [id, title, bodyMd]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        itemId: {$ref: '#/components/schemas/Slug'}
+        baseVersion: {$ref: '#/components/schemas/Version'}
+        kind: {$ref: '#/components/schemas/ContentKind'}
+        summary: {$ref: '#/components/schemas/ItemSummary'}
+        title: {$ref: '#/components/schemas/ItemTitle'}
+        bodyMd: {$ref: '#/components/schemas/ItemBody'}
+        comment:
+          {type: string, maxLength: 1000, description: The reason or source, x-go-type-skip-optional-pointer: true}
+    Contribution:
+      type: object
+      required: [id, author, itemId, baseVersion, kind, title, summary, bodyMd, comment, state, editorNote, createdAt]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        author: {$ref: '#/components/schemas/Member'}
+        itemId: {type: string, nullable: true, description: Null for a new item until it is accepted}
+        baseVersion: {type: integer, description: 0 for a new item}
+        kind: {$ref: '#/components/schemas/ContentKind'}
+        title: {type: string}
+        summary: {type: string}
+        bodyMd: {type: string}
+        comment: {type: string}
+        state: {type: string, enum: [submitted, accepted, rejected]}
+        editorNote: {type: string}
+        createdAt: {type: string, format: date-time}
+    ContributionPage:
+      type: object
+      required: [items, cursor, hasMore]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Contribution'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}
+    ContributionList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Contribution'}}
+    ItemText:
+      type: object
+      required: [title, bodyMd]
+      properties:
+        title: {type: string}
+        bodyMd: {type: string}
+    ContributionReview:
+      type: object
+      required: [contribution, base, current, isOutdated]
+      properties:
+        contribution: {$ref: '#/components/schemas/Contribution'}
+        base:
+          {
+            allOf: [{$ref: '#/components/schemas/ItemText'}],
+            nullable: true,
+            description: 'The text that the user edited, if the server has it',
+          }
+        current: {allOf: [{$ref: '#/components/schemas/ContentItem'}], nullable: true, description: Null for a new item}
+        isOutdated: {type: boolean, description: 'The item was withdrawn, or its text is no longer `base`'}
+    Acceptance:
+      type: object
+      description: A new item takes `itemId`, or an identifier made from its title.
+      properties:
+        note: {$ref: '#/components/schemas/EditorNote'}
+        itemId: {$ref: '#/components/schemas/Slug'}
+        draft: {$ref: '#/components/schemas/ItemDraft'}
+    Rejection:
+      type: object
+      required: [note]
+      properties:
+        note: {type: string, minLength: 1, maxLength: 1000}
+    FeedbackMessage:
+      type: object
+      required: [id, author, text, appVersion, isRead, createdAt]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        author:
+          {
+            allOf: [{$ref: '#/components/schemas/Member'}],
+            nullable: true,
+            description: Null if the sender was signed out,
+          }
+        text: {type: string}
+        appVersion: {type: string}
+        isRead: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    FeedbackPage:
+      type: object
+      required: [items, cursor, hasMore]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/FeedbackMessage'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}
+    QueueCounts:
+      type: object
+      required: [contributions, unreadFeedback, reportedPosts, directoryEntries, staleFeeds]
+      properties:
+        contributions: {type: integer}
+        unreadFeedback: {type: integer}
+        reportedPosts: {type: integer}
+        directoryEntries: {type: integer}
+        staleFeeds: {type: integer}
+
+    ItemDraft:
+      type: object
+      required: [baseVersion, kind, title, summary, aliases, tags, bodyMd, details]
+      properties:
+        baseVersion:
+          {type: integer, minimum: 0, maximum: 1000000, description: The version that was edited; 0 for a new item}
+        kind: {$ref: '#/components/schemas/ContentKind'}
+        title: {$ref: '#/components/schemas/ItemTitle'}
+        summary: {$ref: '#/components/schemas/ItemSummary'}
+        aliases: {type: array, maxItems: 50, items: {type: string, minLength: 1, maxLength: 120}}
+        tags: {type: array, maxItems: 50, items: {type: string, minLength: 1, maxLength: 60}}
+        bodyMd: {$ref: '#/components/schemas/ItemBody'}
+        details: {$ref: '#/components/schemas/JsonObject'}
+    EditableItem:
+      type: object
+      required: [item, isWithdrawn]
+      properties:
+        item: {$ref: '#/components/schemas/ContentItem'}
+        isWithdrawn: {type: boolean}
+    ContentItemList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ContentItem'}}
+    Withdrawal:
+      type: object
+      required: [baseVersion]
+      properties:
+        baseVersion: {$ref: '#/components/schemas/Version'}
+    ClinicalReview:
+      type: object
+      required: [baseVersion, reviewedBy, reviewedAt]
+      properties:
+        baseVersion: {$ref: '#/components/schemas/Version'}
+        reviewedBy: {type: string, minLength: 2, maxLength: 100}
+        reviewedAt: {type: string, format: date}
+    Restoration:
+      type: object
+      required: [baseVersion, version]
+      properties:
+        baseVersion: {$ref: '#/components/schemas/Version'}
+        version: {$ref: '#/components/schemas/Version'}
+    ItemVersion:
+      type: object
+      required: [item, editor, isWithdrawn]
+      properties:
+        item: {$ref: '#/components/schemas/ContentItem'}
+        editor:
+          {allOf: [{$ref: '#/components/schemas/Member'}], nullable: true, description: Null for a bundled version}
+        isWithdrawn: {type: boolean}
+    ItemVersionList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ItemVersion'}}
+    ContentImage:
+      type: object
+      required: [key, thumbnailKey, width, height]
+      properties:
+        key: {type: string}
+        thumbnailKey: {type: string}
+        width: {type: integer}
+        height: {type: integer}
+    Recording:
+      type: object
+      required: [remoteKey, bytes]
+      properties:
+        remoteKey: {type: string}
+        bytes: {type: integer, format: int64}
+    MediaItemRequest:
+      type: object
+      required: [id, kind, title, summary, durationSec, remoteKey, transcript]
+      properties:
+        id: {$ref: '#/components/schemas/Uuid'}
+        kind: {$ref: '#/components/schemas/MediaKind'}
+        title: {$ref: '#/components/schemas/ItemTitle'}
+        summary: {$ref: '#/components/schemas/ItemSummary'}
+        durationSec: {type: integer, minimum: 1, maximum: 86400}
+        remoteKey: {$ref: '#/components/schemas/FileKey'}
+        thumbnailKey: {$ref: '#/components/schemas/FileKey'}
+        transcript: {type: array, maxItems: 5000, items: {$ref: '#/components/schemas/TranscriptCue'}}
+    RuleTableText:
+      type: string
+      minLength: 1
+      maxLength: 200000
+      description: |
+        The rule table, or a whole definition with a `ruleTable` key, as JSON text. A byte order mark, comments, trailing
+        commas and the quotation marks of a phone keyboard are accepted.
+    RuleTableCheckRequest:
+      type: object
+      required: [text]
+      properties:
+        text: {$ref: '#/components/schemas/RuleTableText'}
+    RuleTableRequest:
+      type: object
+      required: [baseVersion, text]
+      properties:
+        baseVersion: {$ref: '#/components/schemas/Version'}
+        text: {$ref: '#/components/schemas/RuleTableText'}
+        sourceNote:
+          {
+            type: string,
+            maxLength: 2000,
+            description: Replaces the source note unless empty,
+            x-go-type-skip-optional-pointer: true,
+          }
+    RuleTableChange:
+      type: object
+      required: [field, before, after]
+      properties:
+        field: {type: string, description: A dotted path in the table}
+        before: {type: string, nullable: true, description: JSON text; null if the field is new}
+        after: {type: string, nullable: true, description: JSON text; null if the field is removed}
+    RuleTableCheck:
+      type: object
+      required: [baseVersion, ruleTable, changes]
+      properties:
+        baseVersion: {type: integer, description: The published version}
+        ruleTable: {$ref: '#/components/schemas/JsonObject'}
+        changes: {type: array, items: {$ref: '#/components/schemas/RuleTableChange'}}

@@ -62,21 +62,3 @@ func (s *server) newShareLinkResponse(link model.ShareLink) openapi.ShareLink {
 		ExpiresAt: link.ExpiresAt,
 	}
 }
-
-func newContentItemResponse(item model.ContentItem) openapi.ContentItem {
-	return openapi.ContentItem{
-		ID:            item.ID,
-		Kind:          openapi.ContentKind(item.Kind),
-		Title:         item.Title,
-		Summary:       item.Summary,
-		Aliases:       item.Aliases,
-		Tags:          item.Tags,
-		BodyMd:        item.BodyMd,
-		MediaKeys:     item.MediaKeys,
-		Details:       item.Details,
-		PatientFacing: item.PatientFacing,
-		ReviewStatus:  openapi.ContentItemReviewStatus(item.ReviewStatus),
-		Version:       item.Version,
-		UpdatedAt:     item.UpdatedAt,
-	}
-}

@@ -49,7 +49,7 @@ func findFilePart(form *multipart.Reader) (io.Reader, error) {
 	for {
 		part, err := form.NextPart()
 		if errors.Is(err, io.EOF) {
-			return nil, model.NewFieldError("file", "This is required.")
+			return nil, model.NewFieldError("file", model.RequiredMessage)
 		}
 		if err != nil {
 			return nil, errors.Join(model.ErrMalformed, err)

@@ -156,7 +156,7 @@ func describeViolation(violation *openapi3.SchemaError) string {
 	schema := violation.Schema
 	switch keyword := violation.SchemaField; {
 	case keyword == "required", keyword == "nullable", keyword == "minLength" && schema.MinLength == 1:
-		return "This is required."
+		return model.RequiredMessage
 	case keyword == "minLength":
 		return fmt.Sprintf("Use at least %d characters.", schema.MinLength)
 	case keyword == "maxLength":
@@ -170,6 +170,6 @@ func describeViolation(violation *openapi3.SchemaError) string {
 	case keyword == "enum":
 		return "Choose one of the options."
 	default:
-		return "This is not in the expected format."
+		return model.WrongFormatMessage
 	}
 }

@@ -1,4 +1,4 @@
-// Package content imports the content directory.
+// Package content imports the content directory, and validates the items and rule tables that editors publish.
 package content
 
 import (

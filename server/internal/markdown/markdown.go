@@ -5,8 +5,10 @@ import (
 	"slices"
 
 	"github.com/yuin/goldmark"
+	"github.com/yuin/goldmark/ast"
 	"github.com/yuin/goldmark/extension"
 	"github.com/yuin/goldmark/parser"
+	"github.com/yuin/goldmark/text"
 	"github.com/yuin/goldmark/util"
 )
 
@@ -21,4 +23,27 @@ func NewConverter(options ...goldmark.Option) goldmark.Markdown {
 		parser.WithParagraphTransformers(parser.DefaultParagraphTransformers()...),
 	)
 	return goldmark.New(append(options, goldmark.WithParser(textParser), goldmark.WithExtensions(extension.Table))...)
+}
+
+// References holds the destinations of a body's links and images, in document order.
+type References struct {
+	Links     []string
+	ImageKeys []string
+}
+
+// FindReferences returns the links and images of bodyMd.
+func FindReferences(bodyMd string) References {
+	var references References
+	document := NewConverter().Parser().Parse(text.NewReader([]byte(bodyMd)))
+	// The visitor returns no error, so neither does Walk.
+	_ = ast.Walk(document, func(node ast.Node, isEntering bool) (ast.WalkStatus, error) {
+		if link, isLink := node.(*ast.Link); isLink && isEntering {
+			references.Links = append(references.Links, string(link.Destination))
+		}
+		if image, isImage := node.(*ast.Image); isImage && isEntering {
+			references.ImageKeys = append(references.ImageKeys, string(image.Destination))
+		}
+		return ast.WalkContinue, nil
+	})
+	return references
 }

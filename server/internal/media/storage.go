@@ -9,6 +9,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"regexp"
 	"slices"
 	"time"
 
@@ -17,6 +18,13 @@ import (
 
 // temporaryPrefix starts the name of a file that is still being written. No key starts with a dot.
 const temporaryPrefix = ".partial-"
+
+var keyPattern = regexp.MustCompile(`^[A-Za-z0-9][A-Za-z0-9._-]{0,199}$`)
+
+// IsValidKey reports whether key is a plain file name.
+func IsValidKey(key string) bool {
+	return keyPattern.MatchString(key)
+}
 
 // Storage holds one Bucket for each kind of file.
 type Storage struct {
@@ -52,6 +60,18 @@ func (b Bucket) Open(key string) (*os.File, error) {
 		return nil, model.ErrNotFound
 	}
 	return file, err
+}
+
+// RequireFile returns the size in bytes of the file with key, or an error on the request field that named it.
+func (b Bucket) RequireFile(field, key string) (int64, error) {
+	info, err := os.Stat(b.resolvePath(key))
+	if !IsValidKey(key) || errors.Is(err, fs.ErrNotExist) {
+		return 0, model.NewFieldError(field, fmt.Sprintf("The file “%s” has not been uploaded.", key))
+	}
+	if err != nil {
+		return 0, err
+	}
+	return info.Size(), nil
 }
 
 // Write stores content under key and returns its size. Readers see the previous file or all of the new one.

@@ -61,6 +61,12 @@ var (
 	ErrUnknownCursor = newError(KindGone, "unknown_cursor", "This list has to be loaded again from the start.")
 )
 
+// Messages of a FieldError.
+const (
+	RequiredMessage    = "This is required."
+	WrongFormatMessage = "This is not in the expected format."
+)
+
 // NewValidationError returns the error for one or more invalid fields. Its message repeats the first.
 func NewValidationError(details []FieldError) *Error {
 	message := fmt.Sprintf("Check the %s. %s", describeField(details[0].Field), details[0].Message)

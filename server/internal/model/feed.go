@@ -5,7 +5,8 @@ import (
 	"time"
 )
 
-const failureCountForStale = 3
+// FailureCountForStale is the number of failed fetches in a row that makes a feed stale.
+const FailureCountForStale = 3
 
 // ErrDuplicateFeed is the error for a second feed with the same URL.
 var ErrDuplicateFeed = newError(KindConflict, "duplicate_feed", "A feed with this address is already in the list.")
@@ -32,7 +33,7 @@ type FetchState struct {
 
 // IsStale reports whether the last three fetches failed.
 func (s FetchState) IsStale() bool {
-	return s.FailureCount >= failureCountForStale
+	return s.FailureCount >= FailureCountForStale
 }
 
 // FeedItem is a headline. Position, its index in the feed, orders items with the same PublishedAt.

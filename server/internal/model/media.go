@@ -2,6 +2,9 @@ package model
 
 import "time"
 
+// ErrInvalidRecording is the error for an uploaded file that the app's player cannot play.
+var ErrInvalidRecording = newError(KindInvalid, "invalid_recording", "This file cannot be played. Use MP4, M4A or MP3.")
+
 // MediaItem is an audio or video recording. Its JSON form is an entry of content/media/media.json.
 type MediaItem struct {
 	ID           string          `json:"id"`

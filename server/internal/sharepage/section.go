@@ -15,6 +15,7 @@ import (
 	"github.com/yuin/goldmark/util"
 
 	"canthus/internal/markdown"
+	"canthus/internal/media"
 )
 
 // calloutByHeading maps a section heading, in lower case and without its ellipsis, to a CSS class.
@@ -24,8 +25,6 @@ var calloutByHeading = map[string]string{
 	"do not":                 "caution",
 	"key points":             "key-points",
 }
-
-var mediaKeyPattern = regexp.MustCompile(`^[A-Za-z0-9][A-Za-z0-9._-]*$`)
 
 var converter = markdown.NewConverter(
 	goldmark.WithRendererOptions(renderer.WithNodeRenderers(util.Prioritized(figureRenderer{}, 0))),
@@ -80,7 +79,7 @@ func (figureRenderer) RegisterFuncs(registerer renderer.NodeRendererFuncRegister
 // renderFigure uses spans, because a Markdown image is inside a paragraph, which cannot contain a figure element.
 func renderFigure(w util.BufWriter, _ []byte, node ast.Node, isEntering bool) (ast.WalkStatus, error) {
 	mediaKey := node.(*ast.Image).Destination
-	if !mediaKeyPattern.Match(mediaKey) {
+	if !media.IsValidKey(string(mediaKey)) {
 		return ast.WalkContinue, nil
 	}
 	html := "</span></span>"

@@ -33,3 +33,15 @@ func (s *Store) ImportMediaItems(ctx context.Context, items []model.MediaItem) e
 		return nil
 	})
 }
+
+// CreateMediaItem saves the item of an editor, unless its id exists.
+func (s *Store) CreateMediaItem(ctx context.Context, item model.MediaItem) error {
+	item.Source = model.SourceEditor
+	return s.query(ctx).Clauses(ignoreConflict).Create(&item).Error
+}
+
+// RemoveMediaItem leaves a tombstone for the item with id, so that an import does not bring it back.
+func (s *Store) RemoveMediaItem(ctx context.Context, id string) error {
+	return requireAffectedRow(s.query(ctx).Model(&model.MediaItem{}).Where("id = ?", id).
+		Updates(map[string]any{"is_deleted": true, "source": model.SourceEditor}))
+}

@@ -1,0 +1,47 @@
+package content
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"canthus/internal/model"
+	"canthus/internal/storetest"
+)
+
+func TestParseRuleTable_ReadsAFileAsEditorsSaveIt(t *testing.T) {
+	for name, text := range map[string]string{
+		"byte order mark and CRLF":    "\ufeff{\r\n\t\"maxDose\": 6\r\n}\r\n",
+		"comments and trailing comma": "{/* mg/kg */ \"maxDose\": 6,} // 2027",
+		"phone keyboard":              "{“maxDose”:\u00a06}",
+		"whole definition":            `{"id": "dose", "ruleTable": {"maxDose": 6}}`,
+	} {
+		table, err := ParseRuleTable(text, storetest.NewCalculatorDef("dose"))
+
+		require.NoError(t, err, name)
+		assert.Equal(t, map[string]any{"maxDose": 6.0}, table, name)
+	}
+}
+
+func TestParseRuleTable_KeepsTypographicQuotesInsideAString(t *testing.T) {
+	table, err := ParseRuleTable(`{"label": "“high”"}`, model.CalculatorDef{RuleTableSchema: map[string]any{}})
+
+	require.NoError(t, err)
+	assert.Equal(t, "“high”", table["label"])
+}
+
+func TestParseRuleTable_NamesTheCause(t *testing.T) {
+	for text, expectedMessage := range map[string]string{
+		"{\n\"maxDose\" 6}":            "line 2, column 11",
+		`[6]`:                          "A rule table is a JSON object",
+		`{}`:                           "Check maxDose. This is required.",
+		`{"maxDose": 0}`:               "Check maxDose. Enter 1 or more.",
+		`{"maxDose": 6, "maxdose": 7}`: "Check maxdose. This field is not known.",
+		`{"maxDose": "\u0000"}`:        `contains \u0000`,
+	} {
+		_, err := ParseRuleTable(text, storetest.NewCalculatorDef("dose"))
+
+		assert.ErrorContains(t, err, expectedMessage)
+	}
+}
