@@ -36,6 +36,7 @@ var commands = []command{
 	serveCommand,
 	migrateCommand,
 	importContentCommand,
+	importCodesCommand,
 	grantEditorCommand,
 	revokeEditorCommand,
 }
