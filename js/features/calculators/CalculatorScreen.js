@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {SectionTitle} from '../../components/SectionTitle';
 import {createCalculatorTargetId} from '../../database/targetIds';
 import {showSnackbar} from '../../state/snackbarStore';
 import {BookmarkButton} from '../bookmarks/BookmarkButton';
@@ -22,6 +23,7 @@ import {SourceBadge} from './result/ResultParts';
 import {ResultSheet} from './result/ResultSheet';
 import {useSaveAction} from './result/useSaveAction';
 import {useCalculatorDefinition} from './useCalculatorDefinition';
+import {useHeaderFit} from './useHeaderFit';
 
 function LiveResult({definition, inputs, result, onOpenInfo}) {
   const presentation = presentResult(definition.id, {inputs, result});
@@ -47,6 +49,7 @@ function FormCalculator({definition, initialInputs}) {
   const [inputs, setInputs] = useState({...createInitialInputs(fields), ...initialInputs});
   const [clearCount, setClearCount] = useState(0);
   const [isInfoVisible, setIsInfoVisible] = useState(false);
+  const isTitleInHeader = useHeaderFit(definition.name);
   const result = calculateResult(definition, inputs);
   const openInfo = () => setIsInfoVisible(true);
   useRecordRecent(targetId);
@@ -69,12 +72,13 @@ function FormCalculator({definition, initialInputs}) {
   );
   return (
     <Screen>
-      <ScreenHeader title={definition.name}>
+      <ScreenHeader title={isTitleInHeader ? definition.name : undefined}>
         <IconButton icon="refresh" label={t('calculators.clear')} onPress={clearInputs} />
         <BookmarkButton targetId={targetId} />
         <IconButton icon="information-outline" label={t('calculators.info.open')} onPress={openInfo} />
       </ScreenHeader>
       <KeypadLayout key={clearCount} inputIds={listActiveFields(fields, inputs).flatMap(listInputIds)} footer={footer}>
+        {!isTitleInHeader && <SectionTitle title={definition.name} />}
         <CalculatorForm definition={definition} inputs={inputs} errors={result.errors} onChange={setInputs} />
       </KeypadLayout>
       <CalculatorInfoSheet definition={definition} isVisible={isInfoVisible} onClose={() => setIsInfoVisible(false)} />

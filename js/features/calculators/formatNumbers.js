@@ -21,10 +21,13 @@ export function formatQuantity(text, unit) {
   return [text, unit].filter(Boolean).join(unit === '°' ? '' : ' ');
 }
 
-/** Returns "400–700", "−6 to +3", or undefined for an open range. */
+/** Returns "400–700", "−6 to +3", "±30", or undefined for an open range. */
 export function formatRange(min, max) {
   if (min === undefined || max === undefined) {
     return undefined;
+  }
+  if (min === -max) {
+    return `±${max}`;
   }
   return min < 0
     ? t('calculators.form.signedRange', {min: formatSigned(min), max: formatSigned(max)})

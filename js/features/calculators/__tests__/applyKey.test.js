@@ -10,13 +10,16 @@ test.each([
   ['removes a pasted Unicode minus', '−2', 'sign', '2'],
   ['deletes the last character', '12.', 'backspace', '12'],
 ])('%s', (description, text, key, expected) => {
-  expect(applyKey(text, key)).toBe(expected);
+  expect(applyKey({text, replacement: null}, key).text).toBe(expected);
 });
 
-test('a digit replaces selected text', () => {
-  expect(applyKey('545', '6', {isSelected: true})).toBe('6');
-});
-
-test('the sign keeps selected text', () => {
-  expect(applyKey('2.25', 'sign', {isSelected: true})).toBe('-2.25');
+describe('in a filled input that has just gained focus', () => {
+  test.each([
+    ['a digit starts a new number', '545', ['6', '0'], '60'],
+    ['the sign alone changes the old number', '2.25', ['sign'], '-2.25'],
+    ['the sign and a digit start a new negative number', '-2.25', ['sign', '3'], '-3'],
+    ['backspace edits the old number', '545', ['backspace', '0'], '540'],
+  ])('%s', (description, text, keys, expected) => {
+    expect(keys.reduce(applyKey, {text, replacement: ''}).text).toBe(expected);
+  });
 });

@@ -4,22 +4,25 @@ import {createThemedStyles, radii, spacing} from '../../../theme';
 import {FigureText} from './FigureText';
 
 /** A week of {label, tabletCount, description}. */
-export function TabletCalendar({days}) {
+export function TabletCalendar({days, caption}) {
   const styles = useStyles();
   return (
-    <View style={styles.week}>
-      {days.map(({label, tabletCount, description}) => (
-        <View key={label} accessible role="img" aria-label={description} style={styles.day}>
-          <FigureText>{label}</FigureText>
-          <View style={styles.tablets}>
-            {times(tabletCount, (index) => (
-              <View key={index} style={styles.tablet} />
-            ))}
+    <>
+      <View style={styles.week}>
+        {days.map(({label, tabletCount, description}) => (
+          <View key={label} accessible role="img" aria-label={description} style={styles.day}>
+            <FigureText>{label}</FigureText>
+            <View style={styles.tablets}>
+              {times(tabletCount, (index) => (
+                <View key={index} style={styles.tablet} />
+              ))}
+            </View>
+            <FigureText isEmphasized>{tabletCount}</FigureText>
           </View>
-          <FigureText isEmphasized>{tabletCount}</FigureText>
-        </View>
-      ))}
-    </View>
+        ))}
+      </View>
+      <FigureText align="left">{caption}</FigureText>
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import {calculateAcaRatio} from './acaRatio';
 import {calculateAltitudeGat} from './altitudeGat';
 import {calculateDiabeticRetinopathy} from './diabeticRetinopathy';
+import {calculateDryEye, validateDryEyeInputs} from './dryEye';
 import {calculateGlaucomaRisk} from './glaucomaRisk';
 import {calculateHydroxychloroquine} from './hydroxychloroquine';
 import {calculateInducedAstigmatism} from './inducedAstigmatism';
@@ -19,6 +20,7 @@ const FORMULAS_BY_ID = {
   acaRatio: calculateAcaRatio,
   altitudeGat: calculateAltitudeGat,
   diabeticRetinopathy: calculateDiabeticRetinopathy,
+  dryEye: calculateDryEye,
   glaucomaRisk: calculateGlaucomaRisk,
   hydroxychloroquine: calculateHydroxychloroquine,
   inducedAstigmatism: calculateInducedAstigmatism,
@@ -34,6 +36,8 @@ const FORMULAS_BY_ID = {
   visualAcuity: calculateVisualAcuity,
 };
 
+const VALIDATORS_BY_ID = {dryEye: validateDryEyeInputs};
+
 export {parseNumber} from './numbers';
 
 /**
@@ -46,6 +50,7 @@ export function calculateResult(definition, inputs) {
   if (!calculate) {
     throw new Error(`No formula is registered for calculator "${definition.id}"`);
   }
-  const {values, errors} = validateInputs(definition.inputsSchema, inputs);
+  const validate = VALIDATORS_BY_ID[definition.id] ?? validateInputs;
+  const {values, errors} = validate(definition.inputsSchema, inputs);
   return errors.length > 0 ? {errors} : calculate(values, definition.ruleTable);
 }

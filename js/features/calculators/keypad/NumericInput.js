@@ -14,32 +14,30 @@ export function NumericInput({id, label, value, onChange, placeholder, isInvalid
   const {activeId, activateInput, registerInput, focusNext} = useKeypad();
   const textInputRef = useRef(null);
   const handleRef = useRef(null);
-  const isSelectedRef = useRef(false);
+  const replacementRef = useRef(null);
   const text = String(value ?? '');
   const isActive = activeId === id;
   const fillTone = isInvalid ? 'error' : tone;
 
   function changeText(nextText) {
-    isSelectedRef.current = false;
+    replacementRef.current = null;
     onChange(nextText);
   }
 
   function handleFocus() {
     if (!isActive) {
-      isSelectedRef.current = true;
+      replacementRef.current = '';
       activateInput(id);
     }
-  }
-
-  function handleSelectionChange({nativeEvent: {selection}}) {
-    isSelectedRef.current = selection.end - selection.start === text.length;
   }
 
   useImperativeHandle(handleRef, () => ({
     focus: () => textInputRef.current.focus(),
     measureLayout: (container, onMeasure) => textInputRef.current.measureLayout(container, onMeasure),
     pressKey(key) {
-      changeText(applyKey(text, key, {isSelected: isSelectedRef.current}));
+      const edit = applyKey({text, replacement: replacementRef.current}, key);
+      replacementRef.current = edit.replacement;
+      onChange(edit.text);
       // A key pressed with a pointer takes the focus, which a hardware keyboard needs in the input.
       textInputRef.current.focus();
     },
@@ -63,7 +61,6 @@ export function NumericInput({id, label, value, onChange, placeholder, isInvalid
       maxFontSizeMultiplier={1.5}
       onChangeText={changeText}
       onFocus={handleFocus}
-      onSelectionChange={handleSelectionChange}
       onSubmitEditing={focusNext}
       style={[
         styles.input,

@@ -35,14 +35,15 @@ export function presentHydroxychloroquine({inputs, result, t}) {
     summary: t('summary', {maximum, dose}),
     tone,
     figureTitle: t('figureTitle'),
-    figure: <TabletCalendar days={days} />,
+    figure: <TabletCalendar days={days} caption={t('figureCaption')} />,
     rows: [
+      {label: t('rows.screening'), value: t(`screeningIntervals.${result.screening}`)},
+      {label: t('rows.riskFactors'), value: riskFactors || t('noRiskFactors')},
       inputs.weightLb && {label: t('rows.weight'), value: t('weight')},
       {label: t('rows.averageDose'), value: t('averageDose')},
       {label: t('rows.tablets'), value: t('tablets')},
       {label: t('rows.risk'), value: `${result.risk15YearPercent}%`},
       {label: t('rows.severeRisk'), value: `${result.moderateOrSeverePercent}%`},
-      {label: t('rows.riskFactors'), value: riskFactors || t('noRiskFactors')},
     ],
     advice: [t(`screening.${result.screening}`), t('scheduleAdvice')],
   };
@@ -58,11 +59,11 @@ export function presentDiabeticRetinopathy({inputs, result, t}) {
   const activeIndex = RETINOPATHY_STEPS.findIndex((step) => step.severities.includes(severity));
   return {
     headline: t(`severities.${result.isVerySevere ? 'verySevereNpdr' : severity}`),
-    summary: [macularEdema !== 'none' && t(`edema.${macularEdema}`), t('followUp', {interval}), codes]
+    summary: [macularEdema !== 'none' && t(`edema.${macularEdema}`), t('followUp', {interval})]
       .filter(Boolean)
       .join(' · '),
     tone: ['pdr', 'highRiskPdr'].includes(severity) ? 'error' : undefined,
-    figureTitle: t('figureTitle'),
+    figureTitle: codes ? t('figureTitleWithCodes', {codes}) : t('figureTitle'),
     figure: <SeverityLadder steps={steps} activeIndex={activeIndex} />,
     rows: [
       {label: t('referral'), value: t(result.isReferralAdvised ? 'referralAdvised' : 'referralNotNeeded')},

@@ -7,12 +7,14 @@ import {Touchable} from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, spacing} from '../../../theme';
 import {ValueRows} from './ValueRows';
 
-// The window width that one headline character needs at each size, margins included.
-const WIDTH_PER_CHARACTER = {result: 24, largeTitle: 20};
+// Estimates that keep the headline on one line.
+const WIDTH_PER_CHARACTER = {result: 20, largeTitle: 16};
+const HEADLINE_MARGINS = 70;
 
 function useHeadlineVariant(headline) {
   const {width, fontScale} = useWindowDimensions();
-  const fitsOnOneLine = (variant) => headline.length * WIDTH_PER_CHARACTER[variant] * fontScale <= width;
+  const fitsOnOneLine = (variant) =>
+    headline.length * WIDTH_PER_CHARACTER[variant] * fontScale <= width - HEADLINE_MARGINS;
   return Object.keys(WIDTH_PER_CHARACTER).find(fitsOnOneLine) ?? 'title';
 }
 
@@ -61,10 +63,12 @@ export function ResultDetails({presentation: {warnings, rows, advice}}) {
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
-      {advice.map((paragraph) => (
-        <Text key={paragraph}>{paragraph}</Text>
-      ))}
       {rows.length > 0 && <ValueRows rows={rows} />}
+      {advice.map((paragraph) => (
+        <Text key={paragraph} variant="secondary">
+          {paragraph}
+        </Text>
+      ))}
     </>
   );
 }

@@ -107,13 +107,13 @@ export function ResultSheet({presentation, sourceBadge, actions}) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: {gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  header: {gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
   handle: {width: 36, height: 4, alignSelf: 'center', borderRadius: radii.round, backgroundColor: colors.outline},
   headerRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   headline: {flex: 1},
   chevron: {padding: 5, borderRadius: radii.round, backgroundColor: colors.primaryContainer},
   body: {flexGrow: 0},
-  bodyContent: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  bodyContent: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: 2, paddingBottom: 14},
   footer: {paddingHorizontal: spacing.lg},
   dividedFooter: {paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.outline},
 }));
