@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import {z} from 'zod';
 import taxonomy from '../../content/taxonomy.json' with {type: 'json'};
 
@@ -58,6 +59,10 @@ const detailsByKind = {
   symptomCard: {normalImageKey: text, affectedImageKey: text, urgency},
 };
 
+export const detailsSchemaByKind = mapValues(detailsByKind, (details) =>
+  z.strictObject({...commonDetails, ...details}),
+);
+
 const PATIENT_FACING_KINDS = ['education', 'symptomCard'];
 
 const baseSchema = z.looseObject({
@@ -87,7 +92,7 @@ export function parseContentItem(kind, record) {
     aliases,
     tags,
     bodyMd: body,
-    details: z.strictObject({...commonDetails, ...detailsByKind[kind]}).parse(details),
+    details: detailsSchemaByKind[kind].parse(details),
     patientFacing: PATIENT_FACING_KINDS.includes(kind),
     reviewStatus,
     version,
