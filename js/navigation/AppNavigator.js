@@ -61,12 +61,13 @@ function Tabs() {
   );
 }
 
-export function AppNavigator() {
+export function AppNavigator({navigationRef}) {
   const theme = useTheme();
   const {linking} = useServices();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       linking={{...linkingOptions, ...linking}}
       documentTitle={DOCUMENT_TITLE_OPTIONS}
