@@ -1,13 +1,26 @@
 import {useState} from 'react';
+import {useNavigationContainerRef} from '@react-navigation/native';
 import {t} from 'i18next';
 import {AppProviders} from './AppProviders';
 import {ErrorState} from './components/EmptyState';
 import {ErrorBoundary} from './components/ErrorBoundary';
+import {useSessionEffects} from './features/account/useSessionEffects';
 import {StartupGate} from './features/startup/StartupGate';
+import {SyncProvider} from './features/sync/SyncProvider';
 import {AppNavigator} from './navigation/AppNavigator';
 import {createQueryClient} from './state/createQueryClient';
 
 const renderAppFailure = (retry) => <ErrorState message={t('common.error.appMessage')} onRetry={retry} />;
+
+function AppContent() {
+  const navigationRef = useNavigationContainerRef();
+  useSessionEffects(navigationRef);
+  return (
+    <SyncProvider>
+      <AppNavigator navigationRef={navigationRef} />
+    </SyncProvider>
+  );
+}
 
 /** @param {{services: import('./services/ServicesContext').Services}} props */
 export function App({services}) {
@@ -16,7 +29,7 @@ export function App({services}) {
     <AppProviders services={services} queryClient={queryClient}>
       <ErrorBoundary renderFallback={renderAppFailure}>
         <StartupGate>
-          <AppNavigator />
+          <AppContent />
         </StartupGate>
       </ErrorBoundary>
     </AppProviders>

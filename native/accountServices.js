@@ -1,1 +1,4 @@
-export const accountServices = {};
+import {appVersion} from './appVersion';
+import {keychain} from './keychain';
+
+export const accountServices = {appVersion, keychain};

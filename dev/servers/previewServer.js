@@ -12,8 +12,11 @@ function simulateAirplaneMode(request, response, next) {
   }
 }
 
-/** Serves the browser preview on port and forwards /api to apiUrl. Resolves to {url, stop} after the first build. */
-async function startPreviewServer({port, apiUrl, reloadsOnChange}) {
+/**
+ * Serves the browser preview on port, forwards /api to apiUrl, and answers /mailbox with the result of getMailbox.
+ * Resolves to {url, stop} after the first build.
+ */
+async function startPreviewServer({port, apiUrl, getMailbox, reloadsOnChange}) {
   const server = new WebpackDevServer(
     {
       host: '127.0.0.1',
@@ -25,7 +28,11 @@ async function startPreviewServer({port, apiUrl, reloadsOnChange}) {
       historyApiFallback: {disableDotRule: true, htmlAcceptHeaders: ['text/html']},
       headers: ({url}) => (HASHED_ASSET_PATTERN.test(url) ? {'Cache-Control': 'max-age=31536000, immutable'} : {}),
       proxy: [{context: ['/api'], target: apiUrl, pathRewrite: {'^/api': ''}, ws: true, logLevel: 'silent'}],
-      setupMiddlewares: (middlewares) => [simulateAirplaneMode, ...middlewares],
+      setupMiddlewares: (middlewares) => [
+        simulateAirplaneMode,
+        {path: '/mailbox', middleware: (request, response) => response.json(getMailbox())},
+        ...middlewares,
+      ],
       setupExitSignals: false,
       ...(reloadsOnChange
         ? {client: {logging: 'warn', overlay: {runtimeErrors: false}}}

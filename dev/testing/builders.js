@@ -32,3 +32,18 @@ export function buildCode({system = 'icd10', code, ...fields}) {
     ...fields,
   };
 }
+
+export function buildUser(fields) {
+  return {
+    id: '6f1c1a52-7d0e-4b57-9a55-0c3f5f0f7a01',
+    email: 'clinician@example.com',
+    displayName: 'Test Clinician',
+    profession: 'optometrist',
+    country: 'US',
+    role: 'user',
+    hasAcceptedRules: true,
+    isSuspended: false,
+    createdAt: '2027-01-09T00:00:00Z',
+    ...fields,
+  };
+}

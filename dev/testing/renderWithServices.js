@@ -4,9 +4,11 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {renderAsync} from '@testing-library/react-native';
 import {AppProviders} from '../../js/AppProviders';
+import {useAccountStore} from '../../js/features/account/accountStore';
 import {createQueryClient} from '../../js/state/createQueryClient';
 import {loadSettings} from '../../js/state/settingsStore';
 import {useSnackbarStore} from '../../js/state/snackbarStore';
+import {createFakeKeychain} from './createFakeKeychain';
 import {createTestDatabase} from './createTestDatabase';
 
 const Stack = createStackNavigator();
@@ -24,12 +26,14 @@ export function createFakeNetwork(state = {isOnline: true, isWifi: true}) {
 function createFakeServices() {
   return {
     apiBaseUrl: 'http://127.0.0.1',
+    appVersion: '1.0.0 (1)',
     assets: {getUri: String, readBase64: async () => ''},
     browser: {openUrl: jest.fn(async () => {})},
     bundledContent: {images: {}},
     clipboard: {writeText: jest.fn(async () => {}), readText: jest.fn(async () => '')},
     files: {getSize: async () => null, listFiles: async () => []},
     HtmlView: ({title, ...props}) => <View aria-label={title} {...props} />,
+    keychain: createFakeKeychain(),
     network: createFakeNetwork(),
     sharing: {shareText: jest.fn(async () => {})},
   };
@@ -38,10 +42,10 @@ function createFakeServices() {
 /**
  * Renders a screen component in a navigator, on fake timers, and resolves to the services that it received.
  *
- * @param {{snapshot?: object, params?: object, routes?: {name: string, component: Function}[]}} options Further keys
- *   replace services.
+ * @param {{snapshot?: object, params?: object, user?: object, routes?: {name: string, component: Function}[]}} options
+ *   `user` is signed in. Further keys replace services.
  */
-export async function renderWithServices(component, {snapshot, params, routes = [], ...overrides} = {}) {
+export async function renderWithServices(component, {snapshot, params, user, routes = [], ...overrides} = {}) {
   const services = {
     ...createFakeServices(),
     database: overrides.database ?? (await createTestDatabase(snapshot)),
@@ -49,6 +53,7 @@ export async function renderWithServices(component, {snapshot, params, routes = 
   };
   await loadSettings(services.database);
   useSnackbarStore.setState(useSnackbarStore.getInitialState());
+  useAccountStore.setState({user: user ?? null, token: user ? 'token' : null});
   jest.useFakeTimers();
   await renderAsync(
     <AppProviders services={services} queryClient={createQueryClient()}>

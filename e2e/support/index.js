@@ -1,1 +1,1 @@
-module.exports = {...require('./app'), ...require('./captureScreen'), ...require('./fixtures')};
+module.exports = {...require('./app'), ...require('./captureScreen'), ...require('./fixtures'), ...require('./server')};

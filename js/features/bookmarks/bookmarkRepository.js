@@ -1,3 +1,5 @@
+import {commitWithChange} from '../outbox/commitWithChange';
+
 /** Resolves to {targetId, createdAt} of each bookmark, newest first. */
 export function listBookmarks(database) {
   return database.queryRows(
@@ -5,12 +7,24 @@ export function listBookmarks(database) {
   );
 }
 
+/** Returns the outbox change for the action 'add' or 'remove'. */
+export function createBookmarkChange(action, targetId, changedAt = new Date().toISOString()) {
+  return {kind: 'bookmark', payload: {itemId: targetId, action, changedAt}};
+}
+
 export function addBookmark(database, {targetId, createdAt}) {
-  return database.executeBatch([
-    ['INSERT OR REPLACE INTO bookmark(target_id, created_at) VALUES (?, ?)', [targetId, createdAt]],
-  ]);
+  return commitWithChange(
+    database,
+    [['INSERT OR REPLACE INTO bookmark(target_id, created_at) VALUES (?, ?)', [targetId, createdAt]]],
+    // The change is dated now: Undo restores an old createdAt, and the server ignores an addition older than a removal.
+    createBookmarkChange('add', targetId),
+  );
 }
 
 export function removeBookmark(database, targetId) {
-  return database.executeBatch([['DELETE FROM bookmark WHERE target_id = ?', [targetId]]]);
+  return commitWithChange(
+    database,
+    [['DELETE FROM bookmark WHERE target_id = ?', [targetId]]],
+    createBookmarkChange('remove', targetId),
+  );
 }

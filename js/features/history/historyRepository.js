@@ -1,4 +1,5 @@
 import {defineTable} from '../../database/defineTable';
+import {commitWithChange} from '../outbox/commitWithChange';
 
 /**
  * A saved calculator run or vision test. It holds no patient identifier and no typed text.
@@ -12,7 +13,7 @@ import {defineTable} from '../../database/defineTable';
  * @property {{headline: string}} result `headline` is the line that the history list shows.
  * @property {string} createdAt
  */
-const historyEntryTable = defineTable('history_entry', {
+export const historyEntryTable = defineTable('history_entry', {
   id: 'plain',
   kind: 'plain',
   toolId: 'plain',
@@ -42,10 +43,16 @@ export async function findHistoryEntry(database, entryId) {
   return row ? historyEntryTable.decodeRow(row) : null;
 }
 
+/** Returns the outbox change that uploads a HistoryEntry. */
+export function createRunChange({id, kind, toolId, version, inputs, result, createdAt}) {
+  return {kind: 'run', payload: {id, kind, toolId, version, inputs, result, createdAt}};
+}
+
 export function addHistoryEntry(database, entry) {
-  return database.executeBatch(historyEntryTable.createWriteStatements([entry]));
+  return commitWithChange(database, historyEntryTable.createWriteStatements([entry]), createRunChange(entry));
 }
 
 export function deleteHistoryEntry(database, entryId) {
-  return database.executeBatch([['DELETE FROM history_entry WHERE id = ?', [entryId]]]);
+  const change = {kind: 'runDeletion', payload: {id: entryId}};
+  return commitWithChange(database, [['DELETE FROM history_entry WHERE id = ?', [entryId]]], change);
 }

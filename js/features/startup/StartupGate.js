@@ -6,7 +6,10 @@ import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
 import {useServices} from '../../services/ServicesContext';
 import {createThemedStyles, spacing, useTheme} from '../../theme';
+import {restoreSession} from '../account/session';
 import {prepareDatabase} from './prepareDatabase';
+
+export const STARTUP_QUERY_KEY = 'startup';
 
 // The size of the logo on the native launch screen, which this screen continues.
 const LOGO_SIZE = 120;
@@ -30,13 +33,17 @@ function LaunchScreen() {
   );
 }
 
-/** Renders its children once the database is ready. */
+/** Renders its children once the database and the session are ready. */
 export function StartupGate({children}) {
   const {t} = useTranslation();
   const services = useServices();
   const {isSuccess, isError, refetch} = useQuery({
-    queryKey: ['startup'],
-    queryFn: () => prepareDatabase(services).then(() => true),
+    queryKey: [STARTUP_QUERY_KEY],
+    async queryFn() {
+      await prepareDatabase(services);
+      await restoreSession(services);
+      return true;
+    },
     staleTime: 'static',
   });
   if (isError) {

@@ -1,0 +1,3 @@
+import {sendFeedback} from '../../api/feedback';
+
+export const feedbackSenders = {feedback: ({id, payload}, {api}) => sendFeedback(api, {id, ...payload})};

@@ -1,0 +1,29 @@
+import {useConnectivityStore} from '../../state/connectivityStore';
+import {useAccountStore} from '../account/accountStore';
+import {createOutboxWorker} from './createOutboxWorker';
+import {OUTBOX_QUERY_KEY, useOutboxStore} from './outboxStore';
+
+/**
+ * Sends the outbox now and after each new entry, reconnection and sign-in. Each of senderGroups has its own worker, so
+ * that a rate-limited post does not delay a bookmark.
+ */
+export function startOutbox(senderGroups, {services, queryClient}) {
+  const workers = senderGroups.map((senders) => createOutboxWorker(senders, {services, queryClient}));
+  const flush = () => Promise.all(workers.map((worker) => worker.flush()));
+  const subscriptions = [
+    useOutboxStore.subscribe(() => {
+      queryClient.invalidateQueries({queryKey: OUTBOX_QUERY_KEY});
+      flush();
+    }),
+    useConnectivityStore.subscribe((state, previous) => state.isOnline && !previous.isOnline && flush()),
+    useAccountStore.subscribe((state, previous) => state.token !== previous.token && flush()),
+  ];
+  flush();
+  return {
+    flush,
+    stop() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      workers.forEach((worker) => worker.stop());
+    },
+  };
+}

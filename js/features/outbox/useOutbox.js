@@ -1,0 +1,47 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useServices} from '../../services/ServicesContext';
+import {getOwnerId} from '../account/accountStore';
+import {
+  createEnqueueStatements,
+  createOutboxEntry,
+  deleteEntry,
+  listOutboxEntries,
+  requeueEntry,
+} from './outboxRepository';
+import {notifyOutboxChanged, OUTBOX_QUERY_KEY} from './outboxStore';
+
+/** A query for the current account's entries, oldest first. Without kinds, it lists every kind. */
+export function useOutboxEntries(kinds) {
+  const {database} = useServices();
+  return useQuery({
+    queryKey: [...OUTBOX_QUERY_KEY, kinds],
+    queryFn: () => listOutboxEntries(database, {ownerId: getOwnerId(), kinds}),
+  });
+}
+
+function useOutboxMutation(changeOutbox) {
+  const {database} = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => changeOutbox(database, variables),
+    onSuccess() {
+      notifyOutboxChanged();
+      return queryClient.invalidateQueries({queryKey: OUTBOX_QUERY_KEY});
+    },
+  });
+}
+
+/** A mutation that queues {kind, payload, id?} for the current account, and resolves to the stored entry. */
+export function useEnqueue() {
+  return useOutboxMutation(async (database, change) => {
+    const entry = createOutboxEntry(getOwnerId(), change);
+    await database.executeBatch(createEnqueueStatements(entry.ownerId, [entry]));
+    return entry;
+  });
+}
+
+/** A mutation that queues the failed entry {id} again, with a new `payload` if one is given. */
+export const useResendEntry = () => useOutboxMutation(requeueEntry);
+
+/** A mutation that deletes the entry with the given identifier. */
+export const useDiscardEntry = () => useOutboxMutation(deleteEntry);
