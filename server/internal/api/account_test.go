@@ -5,10 +5,12 @@ import (
 	"testing"
 
 	"github.com/golang-jwt/jwt/v5"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"canthus/internal/openapi"
+	"canthus/internal/storetest"
 )
 
 func TestGetAccount_RefusesAnExpiredToken(t *testing.T) {
@@ -77,4 +79,20 @@ func TestDeleteAccount_MakesSignInFail(t *testing.T) {
 
 	code := server.requestCode(member.user.Email)
 	server.signIn(member.user.Email, code).requireError(http.StatusNotFound, "account_not_found")
+}
+
+func TestDeleteAccount_LeavesTheUserOnlyInTheRecordsOfEditing(t *testing.T) {
+	scenario := newScenario(t)
+	connection, err := pgx.Connect(t.Context(), storetest.Database.URL)
+	require.NoError(t, err)
+	defer connection.Close(t.Context())
+
+	scenario.author.delete("/me").requireSuccess()
+
+	var tableNames []string
+	require.NoError(t, connection.QueryRow(t.Context(), `
+		SELECT array_agg(tablename::text) FROM (SELECT tablename FROM pg_tables WHERE schemaname = 'public' OFFSET 0) AS tables
+		WHERE table_to_xml(tablename::text::regclass, false, false, '')::text ~ $1`,
+		scenario.author.user.ID.String()+"|"+scenario.author.user.Email).Scan(&tableNames))
+	assert.ElementsMatch(t, []string{"audit_entries", "item_versions"}, tableNames)
 }

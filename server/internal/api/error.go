@@ -60,6 +60,9 @@ func toPublicError(err error) *model.Error {
 	if publicError, isPublic := errors.AsType[*model.Error](err); isPublic {
 		return publicError
 	}
+	if store.IsMissingReference(err) {
+		return model.ErrNotFound
+	}
 	isInterrupted := errors.Is(err, context.Canceled) || errors.Is(err, context.DeadlineExceeded)
 	if isInterrupted || store.IsUnavailable(err) || errors.Is(err, syscall.ENOSPC) {
 		return model.ErrUnavailable

@@ -25,6 +25,7 @@ import (
 	"canthus/internal/media"
 	"canthus/internal/model"
 	"canthus/internal/openapi"
+	"canthus/internal/store"
 	"canthus/internal/storetest"
 )
 
@@ -50,13 +51,20 @@ func (m *fakeMailer) SendSignInCode(_ context.Context, email, code string) error
 type testServer struct {
 	Dependencies
 	testClient
-	clock  *storetest.Clock
-	mailer *fakeMailer
-	log    *bytes.Buffer
+	clock          *storetest.Clock
+	mailer         *fakeMailer
+	log            *bytes.Buffer
+	mediaDirectory string
 }
 
 // newTestServer uses the default settings, except for those that the test has put in the environment.
 func newTestServer(t *testing.T) *testServer {
+	t.Helper()
+	database, clock := storetest.OpenStore(t)
+	return newTestServerOn(t, database, clock)
+}
+
+func newTestServerOn(t *testing.T, database *store.Store, clock *storetest.Clock) *testServer {
 	t.Helper()
 	t.Setenv("SMTP_HOST", "mail.invalid")
 	t.Setenv("SMTP_FROM", "canthus@example.com")
@@ -65,11 +73,9 @@ func newTestServer(t *testing.T) *testServer {
 	t.Setenv("FEED_ALLOWED_NETWORKS", "127.0.0.1/32")
 	settings, err := config.LoadServer()
 	require.NoError(t, err)
-	storage, err := media.OpenStorage(t.TempDir())
+	server := &testServer{clock: clock, mailer: &fakeMailer{}, log: &bytes.Buffer{}, mediaDirectory: t.TempDir()}
+	storage, err := media.OpenStorage(server.mediaDirectory)
 	require.NoError(t, err)
-	database, clock := storetest.OpenStore(t)
-
-	server := &testServer{clock: clock, mailer: &fakeMailer{}, log: &bytes.Buffer{}}
 	server.Dependencies = Dependencies{
 		Settings: settings,
 		Store:    database,

@@ -47,8 +47,13 @@ func (s *testServer) createMember(name string) testClient {
 func (s *testServer) createEditor() testClient {
 	s.t.Helper()
 	editor := s.createMember("editor")
-	require.NoError(s.t, s.Store.SetRole(s.t.Context(), editor.user.ID, model.RoleEditor))
+	s.grantEditor(editor)
 	return editor
+}
+
+func (s *testServer) grantEditor(client testClient) {
+	s.t.Helper()
+	require.NoError(s.t, s.Store.SetRole(s.t.Context(), client.user.ID, model.RoleEditor))
 }
 
 func (c testClient) listThreads(path string) openapi.ThreadPage {

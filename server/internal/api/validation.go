@@ -73,10 +73,11 @@ func getJSONBodySchema(route *routers.Route) *openapi3.Schema {
 	return mediaType.Schema.Value
 }
 
+// readBody reports an interrupted transfer as temporary, so that the app retries a queued write.
 func readBody(body io.Reader) ([]byte, error) {
 	data, err := io.ReadAll(body)
 	if err != nil {
-		return nil, errors.Join(model.ErrMalformed, err)
+		return nil, errors.Join(model.ErrUnavailable, err)
 	}
 	return data, nil
 }

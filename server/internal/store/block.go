@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"canthus/internal/model"
 )
@@ -16,8 +15,7 @@ type block struct {
 
 // BlockUser hides the posts of blockedID from userID.
 func (s *Store) BlockUser(ctx context.Context, userID, blockedID uuid.UUID) error {
-	err := s.query(ctx).Clauses(ignoreConflict).Create(&block{UserID: userID, BlockedID: blockedID}).Error
-	return replaceError(err, gorm.ErrForeignKeyViolated, model.ErrNotFound)
+	return s.query(ctx).Clauses(ignoreConflict).Create(&block{UserID: userID, BlockedID: blockedID}).Error
 }
 
 // UnblockUser ends the block of userID on blockedID, if there is one.

@@ -52,7 +52,7 @@ func (s *Store) ListFollowerIDs(ctx context.Context, threadID uuid.UUID) ([]uuid
 func (s *Store) changeFollow(ctx context.Context, userID, threadID uuid.UUID, change func(row *gorm.DB) *gorm.DB) error {
 	result := change(s.query(ctx).Model(&follow{}).Where("user_id = ? AND thread_id = ?", userID, threadID))
 	if result.Error != nil || result.RowsAffected == 0 {
-		return replaceError(result.Error, gorm.ErrForeignKeyViolated, model.ErrNotFound)
+		return result.Error
 	}
 	return s.publishEvent(ctx, model.Event{Type: model.EventFollowChanged, ThreadID: threadID, UserID: userID})
 }

@@ -101,3 +101,8 @@ func IsUnavailable(err error) bool {
 	return isConnectError || isNetworkError || errors.Is(err, driver.ErrBadConn) ||
 		errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
 }
+
+// IsMissingReference reports whether err means that a written row refers to one that does not exist.
+func IsMissingReference(err error) bool {
+	return errors.Is(err, gorm.ErrForeignKeyViolated)
+}
