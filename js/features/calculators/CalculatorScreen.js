@@ -7,6 +7,7 @@ import {SectionTitle} from '../../components/SectionTitle';
 import {createCalculatorTargetId} from '../../database/targetIds';
 import {showSnackbar} from '../../state/snackbarStore';
 import {BookmarkButton} from '../bookmarks/BookmarkButton';
+import {DryEyeScreen} from '../dryEye/DryEyeScreen';
 import {useRecordRecent} from '../recents/useRecents';
 import {CalculatorInfoSheet} from './CalculatorInfoSheet';
 import {CalculatorStatusScreen} from './CalculatorStatusScreen';
@@ -89,6 +90,9 @@ function FormCalculator({definition, initialInputs}) {
 export function CalculatorScreen({route}) {
   const {calculatorId, initialInputs} = route.params;
   const query = useCalculatorDefinition(calculatorId);
+  if (query.data && calculatorId === 'dryEye') {
+    return <DryEyeScreen definition={query.data} params={route.params} />;
+  }
   if (!query.data || !hasPresenter(calculatorId)) {
     return <CalculatorStatusScreen query={query} subject="calculator" />;
   }

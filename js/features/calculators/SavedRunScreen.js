@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {GroupLabel} from '../../components/SectionTitle';
+import {DryEyeSavedRun} from '../dryEye/DryEyeSavedRun';
 import {useHistoryEntry} from '../history/useHistory';
 import {CalculatorStatusScreen} from './CalculatorStatusScreen';
 import {hasPresenter, presentResult} from './presenters';
@@ -16,6 +17,9 @@ function SavedRun({entry}) {
   const {toolId, inputs, version} = entry;
   const query = useCalculatorDefinition(toolId);
   const definition = query.data;
+  if (definition && toolId === 'dryEye') {
+    return <DryEyeSavedRun definition={definition} entry={entry} />;
+  }
   if (!definition || !hasPresenter(toolId)) {
     return <CalculatorStatusScreen query={query} subject="calculator" />;
   }
