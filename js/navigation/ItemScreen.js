@@ -5,10 +5,11 @@ import {Screen} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
 import {ArticleSkeleton} from '../components/Skeleton';
 import {ArticleScreen} from '../features/article/ArticleScreen';
+import {PlateScreen} from '../features/atlas/PlateScreen';
 import {useContentItem} from '../features/reference/useContentItems';
 
 // Every other kind is an article.
-const SCREENS_BY_KIND = {};
+const SCREENS_BY_KIND = {atlas: PlateScreen, diagram: PlateScreen};
 
 /** Loads the content item of params.itemId and shows the screen of its kind. */
 export function ItemScreen({route, navigation}) {

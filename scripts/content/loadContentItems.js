@@ -58,12 +58,23 @@ function createContentItem(kind, record, images) {
   return {...item, mediaKeys: [...new Set([...detailKeys, ...findMarkdownReferences(item.bodyMd).imageKeys])]};
 }
 
+// In lists, a condition shows the thumbnail of the first plate that is mainly about it.
+function addPlateThumbnail(item, items) {
+  const plate = items.find(({kind, details}) => kind === 'atlas' && details.conditionIds?.[0] === item.id);
+  if (!plate || item.details.thumbnailKey) {
+    return item;
+  }
+  const {thumbnailKey} = plate.details;
+  return {...item, details: {...item.details, thumbnailKey}, mediaKeys: [...item.mediaKeys, thumbnailKey]};
+}
+
 export function loadContentItems(contentDirectory, images) {
-  return Object.entries(KIND_BY_DIRECTORY).flatMap(([directoryName, kind]) =>
+  const items = Object.entries(KIND_BY_DIRECTORY).flatMap(([directoryName, kind]) =>
     listFiles(path.join(contentDirectory, directoryName), ['.md', '.yaml']).flatMap((filePath) =>
       readRecords(filePath).map((record) =>
         parseAt(`${filePath} (${record.id})`, () => createContentItem(kind, record, images)),
       ),
     ),
   );
+  return items.map((item) => (item.kind === 'wiki' ? addPlateThumbnail(item, items) : item));
 }

@@ -7,6 +7,7 @@ import {Screen, ScrollContent} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useOpenTab} from '../../components/useOpenTab';
 import {useListEntries} from '../../state/useListEntries';
+import {PlateOfTheDay} from '../atlas/PlateOfTheDay';
 import {useBookmarkedEntries} from '../bookmarks/useBookmarks';
 import {useRecentEntries} from '../recents/useRecents';
 import {EntryCarousel} from './EntryCarousel';
@@ -92,6 +93,7 @@ export function HomeScreen() {
         <HomeShortcuts />
         <RecentSection />
         <BookmarkSection />
+        <PlateOfTheDay />
       </ScrollContent>
     </Screen>
   );

@@ -9,13 +9,17 @@ import {GroupLabel} from '../../components/SectionTitle';
 import {countContentItems} from '../../database/contentItems';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
 import {KIND_APPEARANCES} from '../../theme';
+import {AtlasHeroCard} from '../atlas/AtlasHeroCard';
 import {SearchButton} from '../search/SearchButton';
 
 const createKindTile = (kind, route = ['KindList', {kind}]) => ({name: kind, kind, route, ...KIND_APPEARANCES[kind]});
 
 const TILE_GROUPS = {
   clinical: ['wiki', 'workup', 'treatment', 'drug'].map((kind) => createKindTile(kind)),
-  study: ['term', 'acronym', 'eponym', 'gene', 'mnemonic', 'journal'].map((kind) => createKindTile(kind)),
+  study: [
+    createKindTile('diagram', ['Diagrams']),
+    ...['term', 'acronym', 'eponym', 'gene', 'mnemonic', 'journal'].map((kind) => createKindTile(kind)),
+  ],
 };
 
 // A kind without items has no tile.
@@ -51,6 +55,7 @@ export function ReferenceScreen({navigation}) {
       <QueryView query={useReferenceQuery(['itemCounts'], countContentItems)}>
         {(itemCounts) => (
           <ScrollContent>
+            <AtlasHeroCard />
             {listVisibleGroups(itemCounts).map(({name, tiles}) => (
               <Fragment key={name}>
                 <GroupLabel title={t(`reference.groups.${name}`)} />

@@ -8,13 +8,18 @@ import {TabHeader} from '../../components/ScreenHeader';
 import {GroupLabel} from '../../components/SectionTitle';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
 import {CALCULATOR_CATEGORY_TONES} from '../../theme';
+import {DryEyeHeroCard} from '../dryEye/DryEyeHeroCard';
 import {SearchButton} from '../search/SearchButton';
 import {listCalculatorEntries} from './toolRepository';
 
+// The one ocular surface calculator is the card at the top.
+const LISTED_CATEGORIES = Object.keys(CALCULATOR_CATEGORY_TONES).filter((category) => category !== 'ocularSurface');
+
 function groupByCategory(calculators) {
-  return Object.keys(CALCULATOR_CATEGORY_TONES)
-    .map((category) => ({category, entries: calculators.filter(({details}) => details.category === category)}))
-    .filter(({entries}) => entries.length > 0);
+  return LISTED_CATEGORIES.map((category) => ({
+    category,
+    entries: calculators.filter(({details}) => details.category === category),
+  })).filter(({entries}) => entries.length > 0);
 }
 
 export function ToolsScreen() {
@@ -27,6 +32,7 @@ export function ToolsScreen() {
       <QueryView query={useReferenceQuery(['calculatorEntries'], listCalculatorEntries)}>
         {(calculators) => (
           <ScrollContent>
+            <DryEyeHeroCard />
             {groupByCategory(calculators).map(({category, entries}) => (
               <Fragment key={category}>
                 <GroupLabel title={t(`tools.categories.${category}`)} />

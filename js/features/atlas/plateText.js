@@ -1,0 +1,22 @@
+import {t} from 'i18next';
+import {marked} from 'marked';
+
+const getPlainText = (token) => token.tokens?.map(getPlainText).join('') ?? token.text ?? '';
+
+/** Returns each list item or paragraph of a plate's body as plain text. */
+export function listTeachingPoints(bodyMd) {
+  return marked
+    .lexer(bodyMd)
+    .flatMap((token) => token.items ?? [token])
+    .map(getPlainText)
+    .filter(Boolean);
+}
+
+/** "Color fundus" for a plate; the region for a diagram, which has no modality. */
+export function formatPlateType({modality, region}) {
+  return t(modality ? `taxonomy.modalities.${modality}` : `taxonomy.regions.${region}`);
+}
+
+export function formatPlateView(details) {
+  return [formatPlateType(details), details.eye && t(`taxonomy.eyes.${details.eye}`)].filter(Boolean).join(' · ');
+}
