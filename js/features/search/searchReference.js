@@ -11,11 +11,11 @@ const PREVIEW_ENTRY_LIMIT = 20;
 export const MAX_GROUP_RESULT_COUNT = 100;
 const FULL_ENTRY_LIMIT = 600;
 
-async function findMatches(database, spellings, entryLimit) {
+export async function findMatches(database, spellings, entryLimit, partitions = PARTITIONS) {
   const matchLists = await Promise.all(
     spellings.map(async (spelling) => {
       const [matchingRows, namedRows] = await Promise.all([
-        findMatchingEntries(database, spelling.tokens, {partitions: PARTITIONS, entryLimit}),
+        findMatchingEntries(database, spelling.tokens, {partitions, entryLimit}),
         findNamedEntries(database, spelling.phrases),
       ]);
       return [
