@@ -1,0 +1,129 @@
+import {buildCode} from '../../../../dev/testing/builders';
+import {createTestDatabase} from '../../../../dev/testing/createTestDatabase';
+import {resolveSelections} from '../codeBuilder';
+import {convertText} from '../conversion';
+import {loadShippedCodes, openCodeDatabase} from './codeDatabase';
+
+const convertShippedCode = async (text) => convertText(await openCodeDatabase(), text);
+const listFamilies = async (text) => (await convertShippedCode(text)).conversion.alternatives.families;
+const listTargetCodes = ({conversion}) => conversion.targets.map(({icd10}) => icd10);
+
+test('36511 has 20 approximate targets in one family', async () => {
+  const {conversion} = await convertShippedCode('36511');
+
+  expect(conversion.targets.map(({flag}) => flag)).toEqual(Array(20).fill('approximate'));
+  expect(conversion.alternatives.families).toMatchObject([{label: 'H40.11–', warnings: []}]);
+});
+
+test('an exact billable target has no warning', async () => {
+  const {conversion} = await convertShippedCode('367.4');
+
+  expect(conversion.alternatives).toMatchObject({flag: 'exact', families: [{label: 'H52.4', warnings: []}]});
+});
+
+test.each(['077.0', '0770'])('%s keeps its leading zero', async (text) => {
+  expect(listTargetCodes(await convertShippedCode(text))).toEqual(['A74.0']);
+});
+
+test('the heading 365.1 offers its children', async () => {
+  const {type, codes} = await convertShippedCode('365.1');
+
+  expect(type).toBe('heading');
+  expect(codes.map(({code}) => code)).toEqual(['365.10', '365.11', '365.12', '365.13', '365.14', '365.15']);
+});
+
+test('365.70 is a known code without targets', async () => {
+  expect((await convertShippedCode('365.70')).conversion).toMatchObject({targets: [], alternatives: null});
+});
+
+test.each(['365.19', '770'])('%s has no match', async (text) => {
+  expect(await convertShippedCode(text)).toEqual({type: 'noMatch', icd10Code: null});
+});
+
+test('an ICD-10 code has no match, and is recognized', async () => {
+  expect(await convertShippedCode(' h40.1132 ')).toMatchObject({type: 'noMatch', icd10Code: {code: 'H40.1132'}});
+});
+
+test('a name suggests the codes to convert', async () => {
+  expect(await convertShippedCode('POAG')).toMatchObject({type: 'suggestions', codes: [{code: '365.11'}]});
+});
+
+test.each([
+  ['362.31', 'eye.bilateral', {eye: 'right'}, 'H34.11'],
+  ['374.34', 'eye.left', {eye: 'right', eyelid: 'upper'}, 'H02.31'],
+  ['365.12', 'eye.unspecified', {eye: 'left', stage: 'Severe'}, 'H40.1223'],
+  ['918.1', 'eye.unspecified', {eye: 'left', encounter: 'Subsequent'}, 'S05.02XD'],
+  ['371.57', 'notBillable', {eye: 'bilateral'}, 'H18.513'],
+  ['362.04', 'diabetes.E11', {diabetes: 'E10', type6: 'With macular edema', eye: 'right'}, 'E10.3211'],
+])('%s warns of %s, and its builder turns %j into %s', async (text, reason, selections, expectedCode) => {
+  const [{warnings, candidates}] = await listFamilies(text);
+
+  expect(warnings).toMatchObject([{reason}]);
+  expect(resolveSelections(candidates, {}).code).toBeNull();
+  expect(resolveSelections(candidates, selections).code.code).toBe(expectedCode);
+});
+
+test('the outdated target of 371.57 keeps its official flag', async () => {
+  const {conversion} = await convertShippedCode('371.57');
+
+  expect(conversion.targets).toMatchObject([{icd10: 'H18.51', flag: 'exact', code: {billable: false}}]);
+});
+
+test('targets in every diabetes category form one family that assumes no type', async () => {
+  expect(await listFamilies('366.41')).toMatchObject([
+    {title: 'Diabetes mellitus with diabetic cataract', warnings: []},
+  ]);
+});
+
+test.each([
+  ['115.02', [['B39.4'], ['H32']]],
+  ['250.52', [['E11.311', 'E11.319', 'E11.36', 'E11.39'], ['E11.65']]],
+])('%s is one scenario with the choice lists %j', async (text, expectedLists) => {
+  const {scenarios} = (await convertShippedCode(text)).conversion;
+
+  expect(scenarios).toMatchObject([expectedLists.map((labels) => labels.map((label) => ({label})))]);
+});
+
+test('249.51 has alternatives and a combination', async () => {
+  const {conversion} = await convertShippedCode('249.51');
+
+  expect(conversion.alternatives.families).toMatchObject([{label: 'E08.39'}, {label: 'E09.39'}]);
+  expect(conversion.scenarios).toHaveLength(1);
+});
+
+function createMappedDatabase(icd9, icd10, icd10Codes) {
+  return createTestDatabase({
+    codes: [buildCode({system: 'icd9', code: icd9}), ...icd10Codes.map((code) => buildCode({code}))],
+    codeMaps: [{id: 'mapping', icd9, icd10, flag: 'exact', scenario: 0, choiceList: 0}],
+  });
+}
+
+test('V72.0 converts as an ICD-9 code although ICD-10 has it too', async () => {
+  const database = await createMappedDatabase('V72.0', 'Z01.00', ['V72.0', 'Z01.00']);
+
+  const outcome = await convertText(database, 'V72.0');
+
+  expect(outcome.conversion.source.system).toBe('icd9');
+  expect(listTargetCodes(outcome)).toEqual(['Z01.00']);
+});
+
+test('a deleted target leads to the nearest code above it', async () => {
+  const database = await createMappedDatabase('386.2', 'H81.49', ['H81.4']);
+
+  const {conversion} = await convertText(database, '386.2');
+
+  expect(conversion.alternatives.families).toMatchObject([
+    {label: 'H81.4', warnings: [{reason: 'deleted', code: 'H81.49'}]},
+  ]);
+});
+
+test('every shipped target is among the codes that its conversion can end in', async () => {
+  for (const {code} of loadShippedCodes().codes.filter(({system, billable}) => system === 'icd9' && billable)) {
+    const {targets, alternatives, scenarios} = (await convertShippedCode(code)).conversion;
+    const candidates = [...(alternatives?.families ?? []), ...scenarios.flat(2)].flatMap((family) => family.candidates);
+
+    expect(targets.filter(({icd10}) => !candidates.some((candidate) => candidate.code.code.startsWith(icd10)))).toEqual(
+      [],
+    );
+  }
+});
