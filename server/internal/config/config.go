@@ -15,7 +15,7 @@ const minTokenSecretLength = 32
 // Storage holds the settings that every command needs.
 type Storage struct {
 	DatabaseURL            string `env:"DATABASE_URL,notEmpty"`
-	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
+	DatabaseMaxConnections int32  `env:"DATABASE_MAX_CONNECTIONS" envDefault:"10"`
 	MediaDirectory         string `env:"MEDIA_DIRECTORY,notEmpty"`
 }
 

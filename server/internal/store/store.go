@@ -15,41 +15,53 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 )
 
 // Store is a connection pool, or one transaction inside Transact.
 type Store struct {
-	db   *gorm.DB
-	pool *sql.DB
-	now  func() time.Time
-	// connectionConfig opens the connections that hold session state, outside the pool.
-	connectionConfig *pgx.ConnConfig
+	db    *gorm.DB
+	sqlDB *sql.DB
+	pool  *pgxpool.Pool
+	now   func() time.Time
 }
 
 // Open connects to databaseURL. The store takes every timestamp from now.
-func Open(databaseURL string, maxConnections int, now func() time.Time) (*Store, error) {
-	connectionConfig, err := pgx.ParseConfig(databaseURL)
+func Open(databaseURL string, maxConnections int32, now func() time.Time) (*Store, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimesAsUTC))
-	pool.SetMaxOpenConns(maxConnections)
-	pool.SetMaxIdleConns(maxConnections)
-
-	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	poolConfig.MaxConns, poolConfig.AfterConnect = maxConnections, scanTimesAsUTC
+	// pgxpool serves waiting requests in order of arrival. database/sql's own pool picks one at random, so some wait far longer.
+	pool, err := pgxpool.NewWithConfig(context.Background(), poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_MAX_CONNECTIONS: %w", err)
+	}
+	store := &Store{sqlDB: stdlib.OpenDBFromPool(pool), pool: pool, now: now}
+	store.db, err = gorm.Open(postgres.New(postgres.Config{Conn: store.sqlDB}), &gorm.Config{
+		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": buildLiteralLimit},
 		Logger:                 logger.Discard,
 		NowFunc:                now,
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
 	})
 	if err != nil {
-		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
+		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), store.Close())
 	}
-	return &Store{db: db, pool: pool, now: now, connectionConfig: connectionConfig}, nil
+	return store, nil
+}
+
+// buildLiteralLimit writes LIMIT as a constant. With a parameter there, PostgreSQL plans a paged query on every call.
+func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	limit := limitClause.Expression.(clause.Limit)
+	clause.Expr{SQL: fmt.Sprintf("LIMIT %d ", *limit.Limit)}.Build(builder)
+	clause.Limit{Offset: limit.Offset}.Build(builder)
 }
 
 func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
@@ -65,12 +77,13 @@ func Now() time.Time {
 
 // Close closes every connection.
 func (s *Store) Close() error {
-	return s.pool.Close()
+	defer s.pool.Close()
+	return s.sqlDB.Close()
 }
 
 // Ping checks that the database answers.
 func (s *Store) Ping(ctx context.Context) error {
-	return s.pool.PingContext(ctx)
+	return s.pool.Ping(ctx)
 }
 
 // Transact runs action in one transaction, and commits it unless action returns an error. Calls can be nested.
