@@ -284,6 +284,7 @@ paths:
         '200': {$ref: '#/components/responses/Page'}
         '404': {$ref: '#/components/responses/Page'}
         '410': {$ref: '#/components/responses/Page'}
+        '503': {$ref: '#/components/responses/Page'}
         default: {$ref: '#/components/responses/Failure'}
   /assets/{key}:
     get:

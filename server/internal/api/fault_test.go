@@ -50,6 +50,15 @@ func TestDatabaseRestart_AnswersUnavailableAndThenRecovers(t *testing.T) {
 	forum.sendReply(forum.author, newPostRequest()).requireSuccess()
 }
 
+func TestDatabaseRestart_ShowsAPatientAPage(t *testing.T) {
+	server := newTestServer(t)
+	_, link := server.createShareLink()
+
+	stopDatabase(t)
+
+	assert.Contains(t, server.get("/s/"+link.Token).Body.String(), "<h1>We cannot show this page right now.</h1>")
+}
+
 func TestDatabaseRestart_ClosesSocketsAndThenDeliversEventsAgain(t *testing.T) {
 	forum := newTestForum(t)
 	url := forum.startSecondInstance()

@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"net/http"
 	"strings"
@@ -24,7 +25,9 @@ func (s *server) logRequest(c *gin.Context) {
 		slog.Int("status", c.Writer.Status()),
 		slog.Int64("durationMs", time.Since(startTime).Milliseconds()),
 	}
-	if err := c.Errors.Last(); err != nil && c.Writer.Status() >= http.StatusInternalServerError {
+	// A canceled request is a client that went away, not a fault of the server.
+	err := c.Errors.Last()
+	if err != nil && c.Writer.Status() >= http.StatusInternalServerError && !errors.Is(err, context.Canceled) {
 		level = slog.LevelError
 		attributes = append(attributes, slog.String("error", err.Error()))
 	}

@@ -41,6 +41,9 @@ func (s *server) GetSharePage(ctx context.Context, request openapi.GetSharePageR
 	case errors.Is(err, model.ErrNotFound):
 		page.status = http.StatusNotFound
 		page.html, err = sharepage.RenderNotFound()
+	case toPublicError(err).Kind == model.KindUnavailable:
+		page.status = http.StatusServiceUnavailable
+		page.html, err = sharepage.RenderUnavailable()
 	}
 	return page, err
 }

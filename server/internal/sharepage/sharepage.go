@@ -61,6 +61,15 @@ func RenderNotFound() ([]byte, error) {
 	})
 }
 
+// RenderUnavailable returns the page of a link that cannot be looked up at the moment.
+func RenderUnavailable() ([]byte, error) {
+	return renderTemplate(noticeTemplate, noticePage{
+		Title:       "We cannot show this page right now.",
+		Explanation: "The problem is on our side. Please open the link again in a few minutes.",
+		Icon:        "clock",
+	})
+}
+
 func renderTemplate(pageTemplate *template.Template, data any) ([]byte, error) {
 	var html bytes.Buffer
 	err := pageTemplate.Execute(&html, data)
