@@ -89,3 +89,34 @@ items:
       - Lissamine green marks damaged cells and those that have lost their mucin coat. It stings less than rose bengal.
       - Read it 1 to 4 minutes after instillation in low white light, because a bright beam washes out the color.
       - More than 9 conjunctival spots is a diagnostic sign of dry eye. Grade the nasal and temporal zones separately on the Oxford scale.
+
+  - id: plate-chalazion
+    title: Chalazion
+    summary: A firm, round nodule within the upper tarsus, under intact and mildly red skin.
+    aliases: [meibomian cyst, tarsal cyst, eyelid lump, lipogranuloma]
+    tags: [eyelid, meibomian glands, inflammation]
+    region: eyelid
+    eye: OS
+    conditionIds: [chalazion-and-hordeolum]
+    lookAlikeIds: [plate-collarettes, plate-horner-syndrome]
+    normalPlateId: plate-normal-eye-dark-iris
+    body: |
+      - A chalazion is a sterile lipogranuloma of a blocked meibomian gland and is not tender. A hordeolum is an acute, tender infection.
+      - The skin moves freely over the nodule. Evert the lid to see its conjunctival side.
+      - Biopsy a nodule that recurs at one site or comes with lash loss or a thickened margin, because sebaceous carcinoma mimics it.
+
+  - id: plate-collarettes
+    title: Collarettes
+    summary: Waxy sleeves around the bases of the upper lashes in Demodex blepharitis, seen with the lid lowered.
+    aliases: [cylindrical dandruff, Demodex sleeves, lash mites]
+    tags: [eyelid, dry eye, infection]
+    region: eyelid
+    eye: OD
+    conditionIds: [demodex-blepharitis, blepharitis]
+    calculatorIds: [dryEye]
+    lookAlikeIds: [plate-chalazion, plate-conjunctival-injection]
+    normalPlateId: plate-normal-eye
+    body: |
+      - Ask the patient to look down. The bases of the upper lashes are hidden in primary gaze.
+      - Demodex collarettes are cylindrical and stay at the lash base. Staphylococcal crusts are brittle and ride up the lash as it grows.
+      - Collarettes are enough to make the diagnosis, and their number tracks the response to treatment.

@@ -27,7 +27,7 @@ export function renderEye({base, lesions = []}, imageSize) {
   applyIllumination(eye, image);
   if (image.green.includes(NaN)) throw new RangeError('image contains NaN; check for a missing lesion parameter');
   return {
-    canvas: captureImage(eye, image, base.focus),
+    canvas: captureImage(eye, image, base),
     getAnchorPoint: (name) => getImagePoint(eye.view, requireEntry(anchors, 'anchor', name)),
   };
 }

@@ -8,12 +8,14 @@ export function getLandmarks({lids, pupil, gaze, meniscusHeight}) {
     pupil: movePoint(gaze, 1.2, 0.5 * pupil.getRadius(1.2)),
     iris: movePoint(gaze, -0.4, lerp(pupil.getRadius(-0.4), IRIS_RADIUS, 0.45)),
     superiorCornea: movePoint(gaze, -1.1, 3.4),
+    inferiorCornea: movePoint(gaze, 1.7, 3.4),
     limbus: movePoint(gaze, 2.7, CORNEA_RADIUS - 0.1),
-    temporalConjunctiva: {x: -9, y: -0.2},
-    nasalConjunctiva: {x: 8.3, y: 1},
+    peripheralConjunctiva: {x: -10.6, y: 1.2},
+    nasalConjunctiva: {x: 8.3, y: 1 + gaze.y},
     caruncle: CARUNCLE,
     meniscus: {x: -2, y: lids.aperture.getLowerY(-2) - meniscusHeight / 2},
     upperLidMargin: {x: -3, y: lids.margin.getUpperY(-3) - 0.4},
+    nasalUpperLid: {x: 5, y: lids.margin.getUpperY(5) - 1.5},
     lowerLidMargin: {x: 4, y: lids.margin.getLowerY(4) + 0.5},
   };
 }

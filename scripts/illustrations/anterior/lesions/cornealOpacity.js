@@ -1,15 +1,18 @@
-import {createList, findNearest, getFalloff, getLength, movePoint, smoothstep} from '../../common/math.js';
+import {clamp, createList, findNearest, getFalloff, getLength, lerp, movePoint, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
-import {getLimbusDistance} from '../anatomy/dimensions.js';
+import {getClockAngle, getLimbusDistance} from '../anatomy/dimensions.js';
 import {mixColors, parseColor} from '../core/color.js';
-import {paintMask, paintPixel} from '../core/layer.js';
-import {drawDots} from '../core/mask.js';
+import {getGradient} from '../core/field.js';
+import {paintPixel} from '../core/layer.js';
+import {drawDots, drawStrokes} from '../core/mask.js';
+import {createMeander, removeOverlaps} from '../core/shapes.js';
 import {forEachPixel} from '../core/view.js';
 
 const HAZE_COLOR = parseColor('#a4adb3');
 const INFILTRATE_COLOR = parseColor('#d8d3c2');
 const NECROSIS_COLOR = parseColor('#d3c6a4');
-const PRECIPITATE_COLOR = parseColor('#ddd5c2');
+const PRECIPITATE_COLOR = parseColor('#c9bd9f');
+const PRECIPITATE_SHADE_COLOR = parseColor('#94805c');
 
 /** A suppurative stromal infiltrate with an excavated epithelial defect and a halo of edema. */
 export function addCornealUlcer({view, seed, cornea, conjunctiva}, {center, radius}) {
@@ -27,7 +30,7 @@ export function addCornealUlcer({view, seed, cornea, conjunctiva}, {center, radi
     paintPixel(cornea, index, mixColors(INFILTRATE_COLOR, NECROSIS_COLOR, necrosis), 0.93 * infiltrate);
     conjunctiva.height[index] += crater * (0.03 * granularity - 0.018);
   });
-  return {infiltrate: center, infiltrateHalo: movePoint(center, -0.9, 1.35 * radius)};
+  return {infiltrate: center, infiltrateHalo: movePoint(center, -2.3, 1.2 * radius)};
 }
 
 /** Diffuse ground-glass haze that also blurs the iris and the corneal reflex. severity is 0..1. */
@@ -41,22 +44,77 @@ export function addCornealEdema(eye, {severity}) {
     const backscatter = 0.12 + 0.14 * getFalloff(getLength(x + 1.2, y + 0.6), 3.6);
     paintPixel(eye.cornea, index, HAZE_COLOR, severity * backscatter * extent * texture);
   });
-  return {cornealEdema: {x: -3.7, y: 1.2}};
 }
 
-/** Endothelial deposits in the inferior, base-down triangle of Arlt. */
+/** A ring-shaped stromal infiltrate around a hazy center, with infiltrates along the radial corneal nerves. */
+export function addRingInfiltrate({view, seed, cornea}, {center, radius, nerveClockHours}) {
+  const random = createRandom(`${seed}:ringInfiltrate`);
+  const nerves = nerveClockHours.map(getClockAngle).map((heading) => ({
+    points: createMeander(random, {
+      start: movePoint(center, heading, radius),
+      heading,
+      length: 2.2,
+      width: 0.11,
+      tortuosity: 0.7,
+    }),
+  }));
+  const perineuritis = drawStrokes(view, nerves, 0.05);
+  forEachPixel(view, (x, y, index) => {
+    if (getLimbusDistance(x, y) > 0.5) return;
+    const offset =
+      getLength(x - center.x, 1.06 * (y - center.y)) - radius + 0.2 * random.sampleFractal(x / 2.5, y / 2.5);
+    const granularity = random.sampleFractal(x * 1.6, y * 1.6, 5);
+    const density = 0.5 + 0.17 * random.sampleNoise(x / 3 + 9, y / 3);
+    const ring = getFalloff(offset, offset > 0 ? 0.7 * density : density) * density;
+    const haze = 0.05 * smoothstep(1.3, -0.2, offset) + 0.08 * getFalloff(offset, 1.1);
+    paintPixel(cornea, index, HAZE_COLOR, haze * (1 + 0.25 * granularity));
+    paintPixel(
+      cornea,
+      index,
+      INFILTRATE_COLOR,
+      0.72 * ring * (1 + 0.25 * granularity) + 0.26 * perineuritis[index] * (1 + 0.8 * granularity),
+    );
+  });
+  const [{points}] = nerves;
+  return {
+    ring: movePoint(center, 2.6, radius),
+    ringCenter: center,
+    perineuritis: points[Math.floor(0.6 * points.length)],
+  };
+}
+
+/** Mutton-fat endothelial deposits in the inferior, base-down triangle of Arlt. */
 export function addKeraticPrecipitates({view, seed, cornea}, {count}) {
   const random = createRandom(`${seed}:precipitates`);
-  const precipitates = createList(count, () => {
-    const descent = Math.sqrt(random.sampleUniform());
-    const radius = 0.015 + 0.045 * descent * random.sampleUniform() ** 2;
-    return {
-      x: random.sampleNormal(1.1 * descent),
-      y: 0.9 + 3.6 * descent,
-      radius,
-      opacity: random.sampleUniform(0.35, 1),
-    };
+  const precipitates = removeOverlaps(
+    createList(count, () => {
+      const descent = Math.sqrt(random.sampleUniform());
+      return {
+        x: 2.5 * descent * random.sampleUniform(-1, 1),
+        y: 0.1 + 4 * descent + random.sampleNormal(0.15),
+        radius: random.sampleSkewed(0.025, lerp(0.1, 0.22, descent)),
+        aspect: random.sampleUniform(1, 1.25),
+        rotation: random.sampleAngle(),
+        opacity: random.sampleUniform(0.65, 1),
+      };
+    }),
+  );
+  const thickness = drawDots(view, precipitates, 0.045);
+  forEachPixel(view, (x, y, index) => {
+    if (thickness[index] < 0.001) return;
+    const clumping = random.sampleFractal(x * 5, y * 5);
+    const light = clamp(0.65 + 0.06 * getGradient(view, thickness, index).x + 0.25 * clumping);
+    paintPixel(
+      cornea,
+      index,
+      mixColors(PRECIPITATE_SHADE_COLOR, PRECIPITATE_COLOR, light),
+      0.62 * smoothstep(0.1, 1, thickness[index] * (1 + 0.3 * clumping)),
+    );
   });
-  paintMask(cornea, drawDots(view, precipitates, 0.02), PRECIPITATE_COLOR, 0.5);
-  return {precipitates: findNearest(precipitates, {x: 0, y: 3.8})};
+  return {
+    precipitate: findNearest(
+      precipitates.filter(({radius}) => radius > 0.11),
+      {x: 0, y: 3.2},
+    ),
+  };
 }

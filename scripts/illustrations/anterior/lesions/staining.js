@@ -38,7 +38,7 @@ export function addGradedStaining(eye, {grade}) {
 export function addPunctateErosions(eye, {count, centerY, halfHeight}) {
   const random = createRandom(`${eye.seed}:punctateErosions`);
   const getDensity = createCornealBand(centerY, halfHeight);
-  return stainCornea(eye, random, scatterDots(random, {count, radius: 0.021, getDensity}));
+  return stainCornea(eye, random, scatterDots(random, {count, radius: 0.025, getDensity}));
 }
 
 function createCornealBand(centerY, halfHeight) {
@@ -56,7 +56,9 @@ function stainCornea({view, fluoresceinStain}, random, dots) {
   const countNeighbors = (dot) => dots.filter((other) => getDistance(dot, other) < 0.8).length;
   return {
     erosion: findNearest(dots, {x: -2.5, y: 0.8}),
-    densestErosions: maxBy(
+    centralErosion: findNearest(dots, {x: 0, y: 0}),
+    densestCluster: maxBy(dots, countNeighbors),
+    nasalCluster: maxBy(
       dots.filter(({x}) => x > 1.8),
       countNeighbors,
     ),

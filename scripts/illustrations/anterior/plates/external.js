@@ -1,3 +1,5 @@
+import {addChalazion} from '../lesions/chalazion.js';
+import {addCollarettes} from '../lesions/collarettes.js';
 import {addFollicles} from '../lesions/follicles.js';
 import {addSubconjunctivalHemorrhage} from '../lesions/hemorrhage.js';
 import {addConjunctivalInjection} from '../lesions/hyperemia.js';
@@ -5,7 +7,7 @@ import {addLidErythema} from '../lesions/lidErythema.js';
 import {addPterygium} from '../lesions/pterygium.js';
 import {addLissamineStaining} from '../lesions/staining.js';
 import {addWateryDischarge} from '../lesions/tearFilm.js';
-import {HELD_OPEN, NASAL_EYE, WHOLE_EYE} from './presets.js';
+import {HELD_OPEN, LID_MARGINS, NASAL_EYE, WHOLE_EYE} from './presets.js';
 
 export const EXTERNAL_PLATES = [
   {
@@ -79,6 +81,44 @@ export const EXTERNAL_PLATES = [
       cap: ['Cap', 'Gray, avascular zone at the leading edge'],
       head: ['Head', 'Raised tissue that has crossed the limbus onto the cornea'],
       body: ['Body', 'Fleshy nasal wing with straightened vessels'],
+    },
+  },
+  {
+    id: 'plate-chalazion',
+    isLeftEye: true,
+    base: {
+      seed: 21,
+      view: {...WHOLE_EYE, centerY: -2},
+      skinTone: 'olive',
+      irisColor: 'brown',
+      reflex: {x: -1.4, y: -0.9},
+      lids: {upperRetraction: -2.3, skew: -0.4, creaseDepth: 0.3},
+    },
+    lesions: [[addChalazion, {center: {x: -2.6, y: -7.2}, radius: 3}]],
+    labels: {
+      nodule: ['Tarsal nodule', 'A smooth, round lump set back from the lashes'],
+      upperLidMargin: ['Intact lid margin', 'No pustule, ulcer or lash loss'],
+      nasalConjunctiva: ['Quiet eye', 'The inflammation stays within the lid'],
+    },
+  },
+  {
+    id: 'plate-collarettes',
+    base: {
+      seed: 11,
+      view: LID_MARGINS,
+      focus: 'lids',
+      skinTone: 'light',
+      irisColor: 'blue',
+      reflex: {y: -3},
+      lids: {upperRetraction: -2.9, upperMarginWidth: 0.45, upperLashPose: 'lowered'},
+    },
+    lesions: [
+      [addLidErythema, {severity: 1}],
+      [addCollarettes, {affectedFraction: 0.55}],
+    ],
+    labels: {
+      collarette: ['Collarette', 'A waxy, translucent sleeve around the base of a lash'],
+      lidErythema: ['Lid erythema', 'Pink skin with fine, dilated vessels above the lashes'],
     },
   },
   {

@@ -34,16 +34,16 @@ const STAINING_LABELS_BY_GRADE = [
     superiorCornea: ['Spared upper cornea', 'The upper lid protects this zone'],
   },
   {
-    densestErosions: ['Numerous dots', 'About 100 dots across the exposed cornea, still separate'],
+    nasalCluster: ['Numerous dots', 'About 100 dots across the exposed cornea, still separate'],
     superiorCornea: ['Spared upper cornea', 'The upper lid protects this zone'],
   },
   {
-    densestErosions: ['Dense dots', 'About 300 dots, crowded into clusters'],
-    pupil: ['Central staining', 'Dots over the pupil blur vision'],
+    nasalCluster: ['Dense dots', 'About 300 dots, crowded into clusters'],
+    centralErosion: ['Central staining', 'Dots over the pupil blur vision'],
   },
   {
-    densestErosions: ['Confluent patch', 'Dots merge and can no longer be counted'],
-    erosion: ['Diffuse staining', 'Dots run from limbus to limbus and cross the pupil'],
+    densestCluster: ['Confluent patch', 'Dots merge and can no longer be counted'],
+    nasalCluster: ['Diffuse staining', 'Dots run from limbus to limbus and cross the pupil'],
   },
 ];
 const GLAND_LABELS_BY_GRADE = [

@@ -1,5 +1,10 @@
+import {BINOCULAR_PLATES} from './binocular.js';
+import {CHAMBER_PLATES} from './chamber.js';
+import {CORNEA_PLATES} from './cornea.js';
 import {EXTERNAL_PLATES} from './external.js';
+import {FLUORESCEIN_PLATES} from './fluorescein.js';
 import {GRADED_PLATES} from './graded.js';
+import {LENS_PLATES} from './lens.js';
 
 /**
  * A plate is {id, isLeftEye, base, lesions, labels}. Lengths are millimeters and angles are radians, always given for
@@ -17,5 +22,15 @@ import {GRADED_PLATES} from './graded.js';
  * lesions             [addLesion, parameters] pairs, applied in order. addLesion(eye, parameters) modifies the unlit
  *                     eye and returns its anchors: the scene points of what it drew, by name.
  * labels              {anchorName: [text, description]}; anatomy/landmarks.js has the anchors of every eye.
+ *
+ * A plate of both eyes is {id, rows}. A row is {rightEye, leftEye}, each {base, lesions, labels} without base.view.
  */
-export const PLATES = [...EXTERNAL_PLATES, ...GRADED_PLATES];
+export const PLATES = [
+  ...EXTERNAL_PLATES,
+  ...CORNEA_PLATES,
+  ...CHAMBER_PLATES,
+  ...LENS_PLATES,
+  ...BINOCULAR_PLATES,
+  ...FLUORESCEIN_PLATES,
+  ...GRADED_PLATES,
+];
