@@ -1,12 +1,14 @@
-// Usage: npm run dev. Starts Metro and the browser preview; Ctrl-C stops both.
+// Usage: npm run dev. Starts the Go server, the mail sink, Metro and the browser preview; Ctrl-C stops them all.
 const {spawn} = require('node:child_process');
+const {API_URL, startDevelopmentServer} = require('./servers/developmentServer');
 const {startPreviewServer} = require('./servers/previewServer');
+const {TEST_LOGINS} = require('./testLogins');
 
 require('dotenv').config({quiet: true});
 
 const METRO_PORT = 8081;
-const API_PORT = 8080;
 const previewPort = Number(process.env.PREVIEW_PORT ?? 8090);
+const mailbox = {messages: [], serverNotice: 'Starting. The first build takes a few minutes.'};
 
 function startMetro() {
   const metro = spawn(
@@ -21,15 +23,32 @@ function startMetro() {
   console.log(`Metro:   http://localhost:${METRO_PORT}`);
 }
 
-async function startDevelopment() {
-  ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, () => process.exit()));
-  startMetro();
+async function startServer() {
+  try {
+    await startDevelopmentServer((message) => {
+      mailbox.messages.push(message);
+      console.log(`Mail:    code ${message.code} for ${message.to}`);
+    });
+    mailbox.serverNotice = null;
+    console.log(`Server:  ${API_URL}`);
+    console.log(`Logins:  ${TEST_LOGINS.clinician.email}, ${TEST_LOGINS.editor.email} (codes are printed here)`);
+  } catch (error) {
+    mailbox.serverNotice = `Not started, so the app uses its bundled content. ${error.message.trim()}`;
+    console.error(`Server:  ${mailbox.serverNotice}`);
+  }
+}
+
+async function startPreview() {
   const preview = await startPreviewServer({
     port: previewPort,
-    apiUrl: `http://127.0.0.1:${API_PORT}`,
+    apiUrl: API_URL,
+    getMailbox: () => mailbox,
     reloadsOnChange: true,
   });
   console.log(`Preview: ${preview.url}`);
 }
 
-startDevelopment();
+['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => process.exit()));
+startMetro();
+startServer();
+startPreview();

@@ -33,8 +33,15 @@ function createLocalSettings({port, smtpPort}) {
   };
 }
 
+const exitController = new AbortController();
+process.on('exit', () => exitController.abort());
+
 function runProgram(file, args, settings) {
-  return promisify(execFile)(file, args, {cwd: PROJECT_DIRECTORY, env: {...process.env, ...settings}});
+  return promisify(execFile)(file, args, {
+    cwd: PROJECT_DIRECTORY,
+    signal: exitController.signal,
+    env: {...process.env, ...settings},
+  });
 }
 
 async function buildBinary() {

@@ -5,7 +5,7 @@ const {Client, escapeIdentifier} = require('pg');
 // Debian's socket directory. Homebrew and source builds use /tmp.
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 const UNKNOWN_DATABASE_CODE = '3D000';
-const CONNECTION_TIMEOUT_MS = 10_000;
+const CONNECTION_TIMEOUT_MS = 30_000;
 
 /** Returns the address of databaseName on the local socket, as the current user. */
 function getLocalDatabaseUrl(databaseName) {
