@@ -6,7 +6,7 @@ import {ErrorState} from './components/EmptyState';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {useSessionEffects} from './features/account/useSessionEffects';
 import {StartupGate} from './features/startup/StartupGate';
-import {SyncProvider} from './features/sync/SyncProvider';
+import {useBackgroundSync} from './features/sync/useBackgroundSync';
 import {AppNavigator} from './navigation/AppNavigator';
 import {createQueryClient} from './state/createQueryClient';
 
@@ -15,11 +15,8 @@ const renderAppFailure = (retry) => <ErrorState message={t('common.error.appMess
 function AppContent() {
   const navigationRef = useNavigationContainerRef();
   useSessionEffects(navigationRef);
-  return (
-    <SyncProvider>
-      <AppNavigator navigationRef={navigationRef} />
-    </SyncProvider>
-  );
+  useBackgroundSync();
+  return <AppNavigator navigationRef={navigationRef} />;
 }
 
 /** @param {{services: import('./services/ServicesContext').Services}} props */

@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import {deleteAccount} from '../../api/account';
 import {createApiClient} from '../../api/client';
 import {createDiscardAllStatement} from '../outbox/outboxRepository';
 import {assignOwner, eraseAccountData, readOwner, writeOwner} from './accountData';
@@ -26,12 +27,23 @@ export function startSession(services, {token, user}) {
   });
 }
 
+async function eraseSession(services) {
+  await services.keychain.deleteSecret();
+  await eraseAccountData(services, [createDiscardAllStatement(getOwnerId())]);
+  useAccountStore.setState({user: null, token: null});
+}
+
 /** Signs out, and erases the account's data and outbox entries from this phone. */
 export function endSession(services) {
+  return runWithAccountLock(() => eraseSession(services));
+}
+
+/** Deletes the account on the server, then signs out. */
+export function deleteCurrentAccount(services) {
+  // The lock keeps a 401 on a concurrent request from opening the sign-in screen.
   return runWithAccountLock(async () => {
-    await services.keychain.deleteSecret();
-    await eraseAccountData(services, [createDiscardAllStatement(getOwnerId())]);
-    useAccountStore.setState({user: null, token: null});
+    await deleteAccount(createSessionApi(services));
+    await eraseSession(services);
   });
 }
 

@@ -1,4 +1,7 @@
+import {createInsertStatements, createListStatements} from '../../database/statements';
 import {commitWithChange} from '../outbox/commitWithChange';
+
+export const BOOKMARKS_QUERY_KEY = ['bookmarks'];
 
 /** Resolves to {targetId, createdAt} of each bookmark, newest first. */
 export function listBookmarks(database) {
@@ -12,10 +15,18 @@ export function createBookmarkChange(action, targetId, changedAt = new Date().to
   return {kind: 'bookmark', payload: {itemId: targetId, action, changedAt}};
 }
 
+export function createBookmarkStatements({bookmarks = [], removedIds = []}) {
+  const valueRows = bookmarks.map(({targetId, createdAt}) => [targetId, new Date(createdAt).toISOString()]);
+  return [
+    ...createInsertStatements('INSERT OR REPLACE INTO bookmark(target_id, created_at)', valueRows),
+    ...createListStatements('DELETE FROM bookmark WHERE target_id IN (?)', removedIds),
+  ];
+}
+
 export function addBookmark(database, {targetId, createdAt}) {
   return commitWithChange(
     database,
-    [['INSERT OR REPLACE INTO bookmark(target_id, created_at) VALUES (?, ?)', [targetId, createdAt]]],
+    createBookmarkStatements({bookmarks: [{targetId, createdAt}]}),
     // The change is dated now: Undo restores an old createdAt, and the server ignores an addition older than a removal.
     createBookmarkChange('add', targetId),
   );
@@ -24,7 +35,7 @@ export function addBookmark(database, {targetId, createdAt}) {
 export function removeBookmark(database, targetId) {
   return commitWithChange(
     database,
-    [['DELETE FROM bookmark WHERE target_id = ?', [targetId]]],
+    createBookmarkStatements({removedIds: [targetId]}),
     createBookmarkChange('remove', targetId),
   );
 }

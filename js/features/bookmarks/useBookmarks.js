@@ -3,9 +3,7 @@ import {keepPreviousData, useMutation, useQuery, useQueryClient} from '@tanstack
 import {useServices} from '../../services/ServicesContext';
 import {showSnackbar} from '../../state/snackbarStore';
 import {useListEntries} from '../../state/useListEntries';
-import {addBookmark, listBookmarks, removeBookmark} from './bookmarkRepository';
-
-export const BOOKMARKS_QUERY_KEY = ['bookmarks'];
+import {addBookmark, BOOKMARKS_QUERY_KEY, listBookmarks, removeBookmark} from './bookmarkRepository';
 
 function useBookmarks() {
   const {database} = useServices();

@@ -1,5 +1,8 @@
 import {defineTable} from '../../database/defineTable';
+import {createListStatements} from '../../database/statements';
 import {commitWithChange} from '../outbox/commitWithChange';
+
+export const HISTORY_QUERY_KEY = ['history'];
 
 /**
  * A saved calculator run or vision test. It holds no patient identifier and no typed text.
@@ -13,7 +16,7 @@ import {commitWithChange} from '../outbox/commitWithChange';
  * @property {{headline: string}} result `headline` is the line that the history list shows.
  * @property {string} createdAt
  */
-export const historyEntryTable = defineTable('history_entry', {
+const historyEntryTable = defineTable('history_entry', {
   id: 'plain',
   kind: 'plain',
   toolId: 'plain',
@@ -48,11 +51,18 @@ export function createRunChange({id, kind, toolId, version, inputs, result, crea
   return {kind: 'run', payload: {id, kind, toolId, version, inputs, result, createdAt}};
 }
 
+export function createHistoryStatements({entries = [], deletedIds = []}) {
+  return [
+    ...historyEntryTable.createWriteStatements(entries),
+    ...createListStatements('DELETE FROM history_entry WHERE id IN (?)', deletedIds),
+  ];
+}
+
 export function addHistoryEntry(database, entry) {
-  return commitWithChange(database, historyEntryTable.createWriteStatements([entry]), createRunChange(entry));
+  return commitWithChange(database, createHistoryStatements({entries: [entry]}), createRunChange(entry));
 }
 
 export function deleteHistoryEntry(database, entryId) {
   const change = {kind: 'runDeletion', payload: {id: entryId}};
-  return commitWithChange(database, [['DELETE FROM history_entry WHERE id = ?', [entryId]]], change);
+  return commitWithChange(database, createHistoryStatements({deletedIds: [entryId]}), change);
 }

@@ -3,9 +3,13 @@ import uuid from 'react-native-uuid';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useServices} from '../../services/ServicesContext';
 import {showSnackbar} from '../../state/snackbarStore';
-import {addHistoryEntry, deleteHistoryEntry, findHistoryEntry, listHistoryEntries} from './historyRepository';
-
-export const HISTORY_QUERY_KEY = ['history'];
+import {
+  addHistoryEntry,
+  deleteHistoryEntry,
+  findHistoryEntry,
+  HISTORY_QUERY_KEY,
+  listHistoryEntries,
+} from './historyRepository';
 
 export function useHistoryEntries() {
   const {database} = useServices();

@@ -1,35 +1,58 @@
 import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
 import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {GroupLabel} from '../../components/SectionTitle';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {AccountActions} from '../account/AccountActions';
+import {AccountCard} from '../account/AccountCard';
+import {useAccount} from '../account/accountStore';
+import {SyncStatusCard} from '../sync/SyncStatusCard';
+import {ME_SECTIONS} from './meSections';
 import {APPEARANCES, useAppearance} from './useAppearance';
 
-export function MeScreen({navigation}) {
+function LinkSection({section}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const rows = section.rows.filter(({requires}) => !requires || account[requires]);
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <GroupLabel title={t(section.titleKey)} />
+      <CardList>
+        {rows.map(({route, params, icon, tone, titleKey, hintKey}) => (
+          <ListRow
+            key={titleKey}
+            icon={icon}
+            tone={tone}
+            title={t(titleKey)}
+            subtitle={hintKey && t(hintKey)}
+            onPress={() => navigation.navigate(route, params)}
+          />
+        ))}
+      </CardList>
+    </>
+  );
+}
+
+export function MeScreen() {
+  const {t} = useTranslation();
+  const {user} = useAccount();
   const [appearance, setAppearance] = useAppearance();
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Me')} />
       <ScrollContent>
-        <GroupLabel title={t('me.saved')} />
-        <CardList>
-          <ListRow
-            icon="history"
-            title={t('history.title')}
-            subtitle={t('me.historyHint')}
-            onPress={() => navigation.navigate('History')}
-          />
-          <ListRow
-            icon="bookmark-outline"
-            tone="warning"
-            title={t('bookmarks.title')}
-            subtitle={t('me.bookmarksHint')}
-            onPress={() => navigation.navigate('Bookmarks')}
-          />
-        </CardList>
+        <AccountCard />
+        <SyncStatusCard />
+        {ME_SECTIONS.map((section) => (
+          <LinkSection key={section.titleKey} section={section} />
+        ))}
         <GroupLabel title={t('me.appearance.title')} />
         <SegmentedControl
           label={t('me.appearance.title')}
@@ -37,6 +60,12 @@ export function MeScreen({navigation}) {
           value={appearance}
           onChange={setAppearance}
         />
+        {user && (
+          <>
+            <GroupLabel title={t('me.account')} />
+            <AccountActions />
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -1,0 +1,27 @@
+/**
+ * The links of the Me tab. `titleKey` and `hintKey` are translation keys. A row with `requires`, which is 'isSignedIn'
+ * or 'isEditor', is hidden from other users, as is a section without rows.
+ */
+export const ME_SECTIONS = [
+  {
+    titleKey: 'me.saved',
+    rows: [
+      {route: 'History', icon: 'history', tone: 'primary', titleKey: 'history.title', hintKey: 'me.historyHint'},
+      {
+        route: 'Bookmarks',
+        icon: 'bookmark-outline',
+        tone: 'warning',
+        titleKey: 'bookmarks.title',
+        hintKey: 'me.bookmarksHint',
+      },
+    ],
+  },
+  {
+    titleKey: 'me.app',
+    rows: [
+      {route: 'Storage', icon: 'database-outline', tone: 'info', titleKey: 'me.storage.title'},
+      {route: 'Feedback', icon: 'message-text-outline', tone: 'violet', titleKey: 'me.feedback.title'},
+      {route: 'About', icon: 'information-outline', tone: 'neutral', titleKey: 'me.about.title'},
+    ],
+  },
+];

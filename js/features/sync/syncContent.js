@@ -1,0 +1,61 @@
+import partition from 'lodash/partition';
+import {createApiClient} from '../../api/client';
+import {readChangePages} from '../../api/readChangePages';
+import {getSyncPage} from '../../api/sync';
+import {applySyncPage, SYNC_CURSOR_KEY} from '../../database/applySyncPage';
+import {readMetadata} from '../../database/metadata';
+import {OPTIMIZE_INDEX_STATEMENT} from '../../database/search/indexStatements';
+import {createListStatements} from '../../database/statements';
+import {REFERENCE_QUERY_KEY} from '../../state/useReferenceQuery';
+import {isDefinitionUsable} from './isDefinitionUsable';
+import {syncImages} from './syncImages';
+
+const MIN_CHANGE_COUNT_TO_OPTIMIZE = 500;
+
+async function applyUsableRows({database, bundledContent}, page) {
+  if (page.calculatorDefs.length === 0) {
+    return applySyncPage(database, page);
+  }
+  const snapshot = await bundledContent.loadSnapshot();
+  const [calculatorDefs, unusableDefinitions] = partition(page.calculatorDefs, (definition) =>
+    isDefinitionUsable(definition, snapshot.calculatorDefs),
+  );
+  // The stored definition is no longer the server's, so the snapshot of the next app update may replace it.
+  await database.executeBatch(
+    createListStatements(
+      "DELETE FROM server_row WHERE collection = 'calculatorDefs' AND id IN (?)",
+      unusableDefinitions.map(({id}) => id),
+    ),
+  );
+  return applySyncPage(database, {...page, calculatorDefs});
+}
+
+/**
+ * Applies the server's changes to the reference data, a page a transaction, then fetches the new images.
+ * Resolves to {missingImageCount}. Calls must not overlap.
+ */
+export async function syncContent({services, queryClient}) {
+  const {database} = services;
+  const api = createApiClient({baseUrl: services.apiBaseUrl});
+  const refreshScreens = () => queryClient.invalidateQueries({queryKey: [REFERENCE_QUERY_KEY]});
+  let changeCount = 0;
+  try {
+    await readChangePages(await readMetadata(database, SYNC_CURSOR_KEY), async (cursor) => {
+      const page = await getSyncPage(api, cursor);
+      changeCount += await applyUsableRows(services, page);
+      return page;
+    });
+  } finally {
+    if (changeCount >= MIN_CHANGE_COUNT_TO_OPTIMIZE) {
+      await database.executeBatch([OPTIMIZE_INDEX_STATEMENT]);
+    }
+    if (changeCount > 0) {
+      refreshScreens();
+    }
+  }
+  const {downloadCount, missingImageCount} = await syncImages(services);
+  if (downloadCount > 0) {
+    refreshScreens();
+  }
+  return {missingImageCount};
+}
