@@ -47,3 +47,30 @@ export function buildUser(fields) {
     ...fields,
   };
 }
+
+export function buildSyncPage(fields) {
+  return {
+    contentItems: [],
+    ddxRules: [],
+    codes: [],
+    codeMaps: [],
+    calculatorDefs: [],
+    deletions: [],
+    cursor: 'last',
+    hasMore: false,
+    ...fields,
+  };
+}
+
+export function buildHistoryEntry(fields) {
+  return {
+    id: '0b9d5c1e-3f0a-4c53-8d3b-6f2f3c6b9a10',
+    kind: 'calculator',
+    toolId: 'iopCct',
+    version: 1,
+    inputs: {iopMmHg: 20, cctUm: 545},
+    result: {headline: '20 mmHg'},
+    createdAt: '2027-01-09T00:00:00.000Z',
+    ...fields,
+  };
+}
