@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/Button';
 import {CardList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
 import {formatDay, formatTime} from '../../format/dates';
 import {useIsOnline} from '../../state/connectivityStore';
 import {useSetting} from '../../state/settingsStore';
