@@ -17,7 +17,7 @@ export function OutcomeBars({outcomes}) {
           <View key={label} accessible style={styles.column}>
             <FigureText isEmphasized>{percent}%</FigureText>
             <View style={[styles.bar, percent === maxPercent && styles.likeliest, {height}]} />
-            <FigureText>{label}</FigureText>
+            <FigureText style={styles.label}>{label}</FigureText>
           </View>
         );
       })}
@@ -29,5 +29,6 @@ const useStyles = createThemedStyles((colors) => ({
   chart: {flexDirection: 'row', alignItems: 'flex-end', gap: 6},
   column: {flex: 1, gap: 2},
   bar: {borderRadius: 2, borderTopLeftRadius: 6, borderTopRightRadius: 6, backgroundColor: colors.chartMuted},
+  label: {marginHorizontal: -6},
   likeliest: {backgroundColor: colors.primary},
 }));
