@@ -3,34 +3,18 @@ modality: fundus
 region: retina
 normalPlateId: plate-normal-fundus
 items:
-  - id: plate-moderate-npdr
-    title: Moderate NPDR
-    summary: Microaneurysms, blot hemorrhages, hard exudates and a cotton-wool spot in moderate nonproliferative diabetic retinopathy.
-    aliases: [moderate nonproliferative diabetic retinopathy, background diabetic retinopathy, dot and blot hemorrhages]
-    tags: [diabetes, hemorrhage, exudate]
+  - id: plate-hypertensive-retinopathy
+    title: Hypertensive retinopathy
+    summary: Narrow, copper-colored arteries nick the veins, with flame hemorrhages and cotton-wool spots around a flat disc.
+    aliases: [AV nicking, arteriovenous nipping, copper wiring]
+    tags: [hypertension, hemorrhage]
     eye: OD
-    conditionIds: [nonproliferative-diabetic-retinopathy]
-    calculatorIds: [diabeticRetinopathy]
-    lookAlikeIds: [plate-severe-npdr, plate-mild-npdr, plate-hypertensive-retinopathy]
-    nextGradeId: plate-severe-npdr
+    conditionIds: [hypertensive-retinopathy]
+    lookAlikeIds: [plate-moderate-npdr, plate-crvo, plate-macular-star]
     body: |
-      - Moderate means more than microaneurysms alone, but no part of the 4-2-1 rule for severe disease.
-      - Hard exudates are yellow, sharp and deep to the vessels. Cotton-wool spots are white, fluffy and can cover them.
-      - Macular edema is graded separately and can occur at any stage. Exudates near the fovea call for OCT.
-
-  - id: plate-pdr
-    title: Proliferative diabetic retinopathy
-    summary: Fronds of new vessels grow from the disc, and a boat-shaped preretinal hemorrhage lies over the inferior arcade.
-    aliases: [PDR, NVD, neovascularization of the disc, subhyaloid hemorrhage, high-risk PDR]
-    tags: [diabetes, neovascularization, hemorrhage]
-    eye: OD
-    conditionIds: [proliferative-diabetic-retinopathy, vitreous-hemorrhage]
-    calculatorIds: [diabeticRetinopathy]
-    lookAlikeIds: [plate-severe-npdr, plate-crvo, plate-submacular-hemorrhage]
-    body: |
-      - New vessels lie on the retinal surface, cross over normal vessels and loop back on themselves. On or within one disc diameter of the disc they are called NVD.
-      - Any NVD with preretinal or vitreous hemorrhage is high-risk disease and needs prompt panretinal laser or anti-VEGF treatment.
-      - Preretinal blood hides the retinal vessels and settles to a level. Vessels stay visible over subretinal blood.
+      - Nicking and copper wiring reflect years of arteriolar sclerosis and persist after the pressure is controlled.
+      - Flame hemorrhages and cotton-wool spots reflect recent, marked elevation. Measure the blood pressure at the visit.
+      - Added disc swelling means malignant hypertension, a medical emergency.
 
   - id: plate-crao
     title: Central retinal artery occlusion
@@ -45,12 +29,25 @@ items:
       - Whitening takes hours to appear and fades over 4 to 6 weeks. Very early, an afferent pupillary defect may be the only sign.
       - This is a stroke. Send the patient to a stroke center at once, and exclude giant cell arteritis over age 50.
 
+  - id: plate-brao
+    title: Branch retinal artery occlusion
+    summary: An embolus at the lower edge of the disc has whitened the inferior retina up to the horizontal raphe.
+    aliases: [BRAO, Hollenhorst plaque, retinal embolus]
+    tags: [vascular occlusion, ischemia, emergency]
+    eye: OS
+    conditionIds: [branch-retinal-artery-occlusion]
+    lookAlikeIds: [plate-crao, plate-cmv-retinitis, plate-retinal-detachment]
+    body: |
+      - Whitening follows the territory of one artery. An inferior infarct causes a superior field defect.
+      - Cholesterol emboli glint yellow at bifurcations. Calcific emboli are white and lodge near the disc, and platelet-fibrin plugs are long and gray.
+      - An acute, symptomatic occlusion needs the same emergency stroke evaluation as a central one.
+
   - id: plate-crvo
     title: Central retinal vein occlusion
     summary: Hemorrhages fill all four quadrants, with dilated tortuous veins, cotton-wool spots and a swollen disc.
     aliases: [CRVO, blood and thunder fundus]
     tags: [vascular occlusion, hemorrhage, disc swelling]
-    eye: OD
+    eye: OS
     conditionIds: [central-retinal-vein-occlusion]
     lookAlikeIds: [plate-brvo, plate-severe-npdr, plate-papilledema]
     body: |

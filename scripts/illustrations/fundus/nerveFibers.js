@@ -6,7 +6,8 @@ import {absorbLight, blendColor, computeMask, createMask, findMaskPeak} from './
 const NERVE_FIBER_COLOR = [232, 190, 160];
 const FOVEAL_REFLEX_COLOR = [255, 220, 170];
 const DEFECT_ABSORBANCE = [0.03, 0.035, 0.03];
-const DEFECT_LABEL_TARGET = {x: 2, y: 0};
+const DEFECT_LABEL_TARGET = {x: 2.9, y: 1.1};
+const ARCUATE_BUNDLE_LABEL_POINT = {x: 2.5, y: -1.9};
 const ARCUATE_BUNDLE_ANGLE = toRadians(76);
 const ARCUATE_BUNDLE_SIGMA = toRadians(26);
 const MACULAR_RING_RADIUS = 1.25;
@@ -36,7 +37,10 @@ export function drawNerveFibers({view, image, base}, random) {
   });
   blendColor(image, mask, NERVE_FIBER_COLOR, 0.4 * base.nerveFiberSheen);
   absorbLight(image, defectMask, DEFECT_ABSORBANCE);
-  return base.nerveFiberDefectDegrees ? {nerveFiberDefect: findMaskPeak(view, defectMask, DEFECT_LABEL_TARGET)} : {};
+  return {
+    arcuateBundle: ARCUATE_BUNDLE_LABEL_POINT,
+    ...(base.nerveFiberDefectDegrees && {nerveFiberDefect: findMaskPeak(view, defectMask, DEFECT_LABEL_TARGET)}),
+  };
 }
 
 function computeBundleMask(view, fiberDegrees) {

@@ -27,10 +27,10 @@ const MACULAR_REGION = {center: FOVEA, radius: 3.6};
  * `macularPhase` (0..1) rotates the macular branches so that arterioles and venules alternate around the fovea.
  * `warpPoint` moves the trunk control points, which gives each seed its own layout.
  */
-export function growTree(view, random, {trunks, rimVessels, macularPhase}, warpPoint) {
-  const tree = {branches: [], sites: []};
+export function growTree(view, random, {trunks, rimVessels, macularPhase, vascularZone}, warpPoint) {
+  const tree = {branches: [], sites: [], vascularZone};
   const region = {center: view.center, radius: Math.max(MIN_GROWTH_RADIUS, view.radius + VIEW_MARGIN)};
-  Object.values(trunks).forEach((coordinates) => addTrunk(tree, coordinates, warpPoint));
+  Object.values(trunks).forEach((coordinates) => addTrunk(tree, extendToPeriphery(coordinates), warpPoint));
   runGrowthPass(tree, random, region, MAJOR_PASS);
   addMacularBranches(tree, random, macularPhase);
   rimVessels.forEach((coordinates) => addTrunk(tree, coordinates, warpPoint));
@@ -41,9 +41,14 @@ export function growTree(view, random, {trunks, rimVessels, macularPhase}, warpP
 
 const isRapheCrossing = (from, to) => to.x < 0 && from.y * to.y < 0;
 
+const isVascularized = ({vascularZone}, point) =>
+  getDistance(FOVEA, point) >= AVASCULAR_ZONE_RADIUS && getDistance(vascularZone.center, point) < vascularZone.radius;
+
+const extendToPeriphery = (coordinates) => [...coordinates, coordinates.at(-1).map((value) => 1.3 * value)];
+
 function createNode({x, y}, parent) {
   const pathLength = parent ? parent.pathLength + NODE_SPACING : 0;
-  const node = {x, y, parent, children: [], pathLength, flow: 0, diameter: 0, tortuosity: 1, opacity: 1};
+  const node = {x, y, parent, children: [], pathLength, flow: 0, diameter: 0, tortuosity: 1, opacity: 1, reflex: 1};
   parent?.children.push(node);
   return node;
 }
@@ -68,7 +73,7 @@ function addMacularBranches(tree, random, phase) {
 function runGrowthPass(tree, random, region, {clearance, branchDegrees, minFoveaDistance}) {
   const targetCount = (1.5 * Math.PI * region.radius ** 2) / clearance ** 2;
   for (const target of sampleRegion(random, region, targetCount)) {
-    if (getDistance(FOVEA, target) < minFoveaDistance) continue;
+    if (getDistance(FOVEA, target) < minFoveaDistance || !isVascularized(tree, target)) continue;
     if (tree.sites.some((site) => getDistance(site, target) < clearance)) continue;
     const origin = findOrigin(tree.sites, target, branchDegrees);
     if (isRapheCrossing(origin, target)) continue;
@@ -86,13 +91,13 @@ function findOrigin(sites, target, branchDegrees) {
   return origin;
 }
 
-/** Appends a branch, cut short where it would enter the avascular zone or cross the temporal raphe. */
+/** Appends a branch, cut short where it would enter avascular retina or cross the temporal raphe. */
 function addBranch(tree, origin, controlPoints) {
   const points = sampleSpline([origin, ...controlPoints], NODE_SPACING).slice(1);
   const branch = [];
   for (const point of points) {
     const parent = branch.at(-1) ?? origin;
-    if (isRapheCrossing(parent, point) || getDistance(FOVEA, point) < AVASCULAR_ZONE_RADIUS) break;
+    if (isRapheCrossing(parent, point) || !isVascularized(tree, point)) break;
     branch.push(createNode(point, parent));
   }
   if (branch.length === 0) return;

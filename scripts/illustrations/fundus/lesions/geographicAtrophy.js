@@ -1,6 +1,7 @@
-import {getLength, smoothstep, toRadians} from '../../common/math.js';
+import {smoothstep, toRadians} from '../../common/math.js';
 import {drawChoroidalVesselMask} from '../background.js';
-import {absorbLight, blendColor, computeMask, drawMask, findMaskPeak, modulateMask, multiplyMasks} from '../raster.js';
+import {createPatch} from '../patch.js';
+import {absorbLight, blendColor, drawMask, findMaskPeak, modulateMask, multiplyMasks} from '../raster.js';
 import {sampleWalk, strokePolyline} from '../shapes.js';
 import {MELANIN_ABSORBANCE} from './drusen.js';
 
@@ -18,15 +19,10 @@ const EXPOSED_VESSEL_ORIGINS = [
 
 /** Sharply bordered RPE loss that exposes the choroid. The patch is the union of `lobes` (`{x, y, radius}`). */
 export function drawGeographicAtrophy({view, image}, random, {lobes}) {
-  const outlineNoise = random.createNoise(1, 4);
+  const patch = createPatch(view, random, {lobes, fillet: 0.04});
   const textureNoise = random.createNoise(0.7, 4);
   const pigmentNoise = random.createNoise(0.9, 5);
-  // Signed distance to the border, negative inside.
-  const borderDistances = computeMask(view, view, (x, y) => {
-    const distance = lobes.reduce((min, lobe) => Math.min(min, getLength(x - lobe.x, y - lobe.y) - lobe.radius), 1);
-    return distance < 1 ? distance + 0.075 * outlineNoise(x, y) : distance;
-  });
-  const patchMask = borderDistances.map((distance) => smoothstep(0.035, -0.035, distance));
+  const patchMask = patch.computeMask((offset) => smoothstep(0.035, -0.035, offset));
 
   const floorMask = modulateMask(view, patchMask, (x, y) => 0.68 + 0.13 * textureNoise(x, y));
   blendColor(image, floorMask, BARE_CHOROID_COLOR);
@@ -34,7 +30,7 @@ export function drawGeographicAtrophy({view, image}, random, {lobes}) {
   blendColor(image, deepVesselMask, CHOROIDAL_VESSEL_COLOR, 0.32);
   const vesselMask = multiplyMasks(drawExposedVesselMask(view, random), patchMask);
   blendColor(image, vesselMask, CHOROIDAL_VESSEL_COLOR, 0.64);
-  const borderMask = borderDistances.map((distance) => smoothstep(0.18, 0, Math.abs(distance - 0.04)));
+  const borderMask = patch.computeMask((offset) => smoothstep(0.18, 0, Math.abs(offset - 0.04)));
   const pigmentMask = modulateMask(view, borderMask, (x, y) => smoothstep(-0.3, 1.4, pigmentNoise(x, y)));
   absorbLight(image, pigmentMask, MELANIN_ABSORBANCE, 0.55);
 

@@ -4,7 +4,7 @@ import {FOVEA} from '../anatomy.js';
 import {drawChoroidalVesselMask} from '../background.js';
 import {absorbLight, blendColor, computeMask, drawMask, erodeMask, modulateMask, multiplyMasks} from '../raster.js';
 import {sampleRegion, selectLabelPoint} from '../regions.js';
-import {fillTaperedStroke} from '../shapes.js';
+import {createWarp, fillTaperedStroke} from '../shapes.js';
 
 const ATROPHIC_RPE_COLOR = [142, 110, 80];
 const CHOROIDAL_VESSEL_COLOR = [214, 124, 70];
@@ -24,7 +24,7 @@ export function drawPeripheralAtrophy({view, image}, random, {sparedRadius}) {
   const vesselMask = multiplyMasks(drawChoroidalVesselMask(view, random, 0.035), atrophyMask);
   blendColor(image, vesselMask, CHOROIDAL_VESSEL_COLOR, 0.45);
   absorbLight(image, modulateMask(view, atrophyMask, mottleNoise), MOTTLE_ABSORBANCE);
-  return {sparedMacula: FOVEA, atrophy: movePoint(FOVEA, 0.8 * Math.PI, 2 * sparedRadius)};
+  return {sparedMacula: FOVEA, atrophy: movePoint(FOVEA, 0.44 * Math.PI, 1.95 * sparedRadius)};
 }
 
 /**
@@ -33,8 +33,7 @@ export function drawPeripheralAtrophy({view, image}, random, {sparedRadius}) {
  */
 export function drawBoneSpicules({view, image, vessels}, random, {region}) {
   const spots = sampleSpicules(random, region, vessels.veins);
-  const warpNoise = random.createNoise(0.4, 2);
-  const warpPoint = ({x, y}) => ({x: x + 0.05 * warpNoise(x, y), y: y + 0.05 * warpNoise(y, x)});
+  const warpPoint = createWarp(random, 0.4, 0.05);
   const mask = drawMask(view, 0.016, (context) => {
     for (const spot of spots) {
       context.globalAlpha = random.sampleUniform(0.5, 1);

@@ -1,5 +1,6 @@
 export const NORMAL_FUNDUS_PLATE = {
   id: 'plate-normal-fundus',
+  eye: 'OD',
   seed: 111,
   base: {
     nerveFiberSheen: 1,
