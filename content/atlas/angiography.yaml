@@ -19,7 +19,7 @@ items:
     title: Smokestack leak
     summary: Dye rises from a pinpoint RPE leak and spreads under the roof of a serous detachment in central serous chorioretinopathy.
     aliases: [smokestack sign, central serous angiogram, CSC, CSR]
-    tags: [leakage, subretinal fluid]
+    tags: [leakage, fluid]
     normalPlateId: plate-normal-angiogram
     eye: OD
     conditionIds: [central-serous-chorioretinopathy]

@@ -4,7 +4,7 @@ region: macula
 normalPlateId: plate-normal-fundus
 items:
   - id: plate-soft-drusen
-    title: Soft drusen
+    title: Soft drusen in intermediate AMD
     summary: Large, partly confluent drusen and clumps of pigment in intermediate age-related macular degeneration.
     aliases: [intermediate AMD, dry AMD, large drusen, ARMD]
     tags: [macular degeneration, drusen]
@@ -18,7 +18,7 @@ items:
       - Drusen lie under the RPE and look dull and round. Hard exudates lie in the retina and look bright and angular.
 
   - id: plate-geographic-atrophy
-    title: Geographic atrophy
+    title: Geographic atrophy in dry AMD
     summary: A sharply bordered patch of RPE loss exposes the choroidal vessels, with drusen around it.
     aliases: [GA, advanced dry AMD, atrophic AMD]
     tags: [macular degeneration, atrophy, drusen]

@@ -20,7 +20,7 @@ items:
     title: Rhegmatogenous retinal detachment
     summary: Wide-field view of a bullous, corrugated superotemporal detachment from a horseshoe tear. The fovea is still attached.
     aliases: [RRD, RD, detached retina, macula-on detachment]
-    tags: [retinal break, periphery, emergency]
+    tags: [retinal detachment, retinal break, periphery, emergency]
     eye: OD
     conditionIds: [rhegmatogenous-retinal-detachment]
     lookAlikeIds: [plate-choroidal-melanoma, plate-brao]
@@ -59,7 +59,7 @@ items:
     title: Retinopathy of prematurity
     summary: Wide-field view of stage 3 with plus disease. A vascular ridge in zone II separates tortuous vessels from avascular retina.
     aliases: [ROP, stage 3 ROP, plus disease]
-    tags: [pediatric, neovascularization, periphery]
+    tags: [pediatrics, neovascularization, periphery]
     eye: OD
     conditionIds: [retinopathy-of-prematurity]
     lookAlikeIds: [plate-pdr, plate-retinal-detachment]

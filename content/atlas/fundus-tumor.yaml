@@ -33,7 +33,7 @@ items:
     title: Retinoblastoma
     summary: A lobulated white macular tumor with chalky calcification, dilated feeder vessels and nearby vitreous seeds.
     aliases: [RB, endophytic retinoblastoma, vitreous seeds]
-    tags: [tumor, pediatric]
+    tags: [tumor, pediatrics]
     eye: OD
     conditionIds: [retinoblastoma]
     calculatorIds: [retinoblastoma]
