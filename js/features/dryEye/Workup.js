@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {createCalculatorTargetId} from '../../database/targetIds';
@@ -12,15 +13,18 @@ import {useWorkup} from './state/WorkupContext';
 import {StepTabs} from './StepTabs';
 import {SchirmerCountdown} from './timers/SchirmerCountdown';
 
+const MIN_FULL_TITLE_WIDTH = 350;
+
 export function Workup({onNewPatient}) {
   const {t} = useTranslation();
   const {definition, draft, editDraft, openStep} = useWorkup();
   const [isInfoVisible, setIsInfoVisible] = useState(false);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const {width, fontScale} = useWindowDimensions();
   const {step, editedAt, schirmerStartedAt} = draft;
   return (
     <>
-      <ScreenHeader title={definition.name}>
+      <ScreenHeader title={width / fontScale < MIN_FULL_TITLE_WIDTH ? t('dryEye.shortTitle') : definition.name}>
         <IconButton
           icon="refresh"
           label={t('dryEye.newPatient.action')}

@@ -1,6 +1,7 @@
 import intersection from 'lodash/intersection';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Notice} from '../../../components/Notice';
 import {listInputIds} from '../../calculators/form/formInputs';
 import {expandFields} from '../../calculators/formulas/dryEye/fields';
@@ -26,13 +27,33 @@ const TEST_CARDS_BY_KIND = {
   rating: RatingCard,
 };
 
+function ScrollTarget({testKey, children}) {
+  const {scrollIntoView} = useKeypad();
+  const viewRef = useRef(null);
+  const isTarget = useWorkup().fieldTarget?.testKeys[0] === testKey;
+  useEffect(() => {
+    if (isTarget) {
+      scrollIntoView(viewRef.current);
+    }
+  }, [isTarget, scrollIntoView]);
+  return (
+    <View ref={viewRef} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
 function Section({section}) {
   const testKeys = intersection(section.testKeys, useWorkup().draft.testKeys);
   if (section.kind === 'eyeTests') {
     return testKeys.length > 0 && <EyeTestCard section={section} testKeys={testKeys} />;
   }
   const Card = TEST_CARDS_BY_KIND[section.kind];
-  return testKeys.map((testKey) => <Card key={testKey} section={section} testKey={testKey} />);
+  return testKeys.map((testKey) => (
+    <ScrollTarget key={testKey} testKey={testKey}>
+      <Card section={section} testKey={testKey} />
+    </ScrollTarget>
+  ));
 }
 
 function StepContent({step}) {

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ContentImage} from '../../../components/ContentImage';
@@ -9,12 +9,12 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles, radii, useTheme} from '../../../theme';
 import {meetsCutoff, UNKNOWN} from '../../calculators/formulas/dryEye/status';
-import {useKeypad} from '../../calculators/keypad/KeypadContext';
 import {getMissingTestTarget} from '../state/fieldTargets';
 import {useWorkup} from '../state/WorkupContext';
 import {findField, formatCutoff, formatFieldLabel, getEyeLabel, listOptions} from '../text/describeFields';
 import {CopyEyeAction} from './CopyEyeAction';
 import {TestCard} from './TestCard';
+import {useSelectValue} from './useSelectValue';
 
 const MIN_TILE_WIDTH = 76;
 
@@ -46,12 +46,9 @@ function PictureTile({mediaKey, label, description, selectedTone, onPress}) {
 /** Grades one test, an eye at a time, by the closest picture. */
 export function PicturePickerCard({section, testKey}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'dryEye'});
-  const {definition, values, measurements, eyes, cutoffs, result, fieldTarget, changeInput, openField} = useWorkup();
-  const {scrollIntoView} = useKeypad();
-  const cardRef = useRef(null);
-  const isTarget = Boolean(fieldTarget?.testKeys.includes(testKey));
-  const [selectedEye, setSelectedEye] = useState(isTarget ? fieldTarget.eye : undefined);
-  useEffect(() => scrollIntoView(isTarget ? cardRef.current : null), [isTarget, scrollIntoView]);
+  const {definition, values, measurements, eyes, cutoffs, result, fieldTarget, openField} = useWorkup();
+  const selectValue = useSelectValue();
+  const [selectedEye, setSelectedEye] = useState(fieldTarget?.eye);
 
   const field = findField(definition, testKey);
   const options = listOptions(field);
@@ -87,7 +84,7 @@ export function PicturePickerCard({section, testKey}) {
               label={t('pictures.grade', {grade: value})}
               description={description}
               selectedTone={value === grade ? gradeTone : undefined}
-              onPress={() => changeInput(`${eye}.${testKey}`, value === grade ? undefined : value)}
+              onPress={() => selectValue(`${eye}.${testKey}`, value === grade ? undefined : value)}
             />
           ))}
         </Grid>
@@ -103,15 +100,13 @@ export function PicturePickerCard({section, testKey}) {
   );
   const subtitle = `${t('pictures.instruction')} · ${t('form.gradeCutoff', {cutoff: formatCutoff(cutoffs[testKey])})}`;
   return (
-    <View ref={cardRef} collapsable={false}>
-      <TestCard
-        title={field.label}
-        subtitle={subtitle}
-        body={body}
-        fields={[field]}
-        actions={<CopyEyeAction field={field} isInFooter />}
-      />
-    </View>
+    <TestCard
+      title={field.label}
+      subtitle={subtitle}
+      body={body}
+      fields={[field]}
+      actions={<CopyEyeAction field={field} isInFooter />}
+    />
   );
 }
 

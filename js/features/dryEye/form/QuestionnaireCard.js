@@ -15,6 +15,7 @@ import {STATUS_TONES} from '../statusTones';
 import {findField, formatCutoff, getInstrumentLabel} from '../text/describeFields';
 import {TestCard} from './TestCard';
 import {TotalField} from './TotalField';
+import {useSelectValue} from './useSelectValue';
 
 const ENTRY_MODES = ['total', 'items'];
 const MIN_TILE_WIDTH = 48;
@@ -41,7 +42,8 @@ function ItemRow({label, item, value, onChange}) {
 
 export function QuestionnaireCard({testKey: instrument}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'dryEye'});
-  const {definition, draft, inputs, values, cutoffs, changeInput, editDraft} = useWorkup();
+  const {definition, draft, inputs, values, cutoffs, editDraft} = useWorkup();
+  const selectValue = useSelectValue();
   const title = getInstrumentLabel(definition, instrument);
   const totalField = findField(definition, `${instrument}.total`);
   const itemsField = findField(definition, `${instrument}.items`);
@@ -53,7 +55,7 @@ export function QuestionnaireCard({testKey: instrument}) {
   const hint = cutoff ? t('questionnaire.cutoff', {cutoff: formatCutoff(cutoff)}) : t('questionnaire.monitoringOnly');
 
   function changeAnswer(changedIndex, value = null) {
-    changeInput(
+    selectValue(
       itemsField.key,
       answers.map((answer, index) => (index === changedIndex ? value : answer)),
     );

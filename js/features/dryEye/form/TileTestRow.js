@@ -12,11 +12,13 @@ import {useWorkup} from '../state/WorkupContext';
 import {formatCutoff, formatFieldLabel, listOptions} from '../text/describeFields';
 import {CopyEyeAction} from './CopyEyeAction';
 import {CardActions} from './TestCard';
+import {useSelectValue} from './useSelectValue';
 
 /** A boolean, a choice or a grade, as tiles for each examined eye. No selection means not tested. */
 export function TileTestRow({field}) {
   const {t} = useTranslation();
-  const {measurements, eyes, cutoffs, changeInput} = useWorkup();
+  const {measurements, eyes, cutoffs} = useWorkup();
+  const selectValue = useSelectValue();
   const isStacked = useStackedLayout();
   const {key, label} = field;
   const options = listOptions(field);
@@ -41,7 +43,7 @@ export function TileTestRow({field}) {
                   options={options}
                   value={measurements[eye][key]}
                   columnCount={isStacked ? 2 : options.length}
-                  onChange={(value) => changeInput(`${eye}.${key}`, value)}
+                  onChange={(value) => selectValue(`${eye}.${key}`, value)}
                 />
               </View>
             </View>

@@ -5,6 +5,7 @@ import {Chip} from '../../../components/Chip';
 import {useWorkup} from '../state/WorkupContext';
 import {findField} from '../text/describeFields';
 import {TestCard} from './TestCard';
+import {useSelectValue} from './useSelectValue';
 
 function CheckboxChip({isSelected, ...props}) {
   return <Chip role="checkbox" aria-checked={isSelected} isSelected={isSelected} {...props} />;
@@ -13,14 +14,15 @@ function CheckboxChip({isSelected, ...props}) {
 /** An empty list of findings means "None of these"; no list means that triage was skipped. */
 export function TriageCard() {
   const {t} = useTranslation(undefined, {keyPrefix: 'dryEye.triage'});
-  const {definition, inputs, changeInput} = useWorkup();
+  const {definition, inputs} = useWorkup();
+  const selectValue = useSelectValue();
   const field = findField(definition, 'triageFindings');
   const findings = inputs.triageFindings;
   const hasNoFindings = findings?.length === 0;
 
   function toggleFinding(finding) {
     const nextFindings = xor(findings, [finding]);
-    changeInput(field.key, nextFindings.length > 0 ? nextFindings : undefined);
+    selectValue(field.key, nextFindings.length > 0 ? nextFindings : undefined);
   }
 
   const chips = (
@@ -29,7 +31,7 @@ export function TriageCard() {
         icon={hasNoFindings ? 'check-circle' : 'circle-outline'}
         label={t('none')}
         isSelected={hasNoFindings}
-        onPress={() => changeInput(field.key, hasNoFindings ? undefined : [])}
+        onPress={() => selectValue(field.key, hasNoFindings ? undefined : [])}
       />
       {field.options.map(({value, label}) => (
         <CheckboxChip

@@ -40,7 +40,7 @@ function Reading({reading: {eye, text, isAbnormal}, scale, hasLegend}) {
 
 function FindingRow({finding: {label, detail, cutoffText, scale, readings}}) {
   const {t} = useTranslation();
-  const caption = compact([cutoffText && t('dryEye.result.cutoff', {cutoff: cutoffText}), detail]).join(' · ');
+  const caption = compact([detail, cutoffText && t('dryEye.result.cutoff', {cutoff: cutoffText})]).join(' · ');
   return (
     <View style={styles.row}>
       <View style={styles.heading}>

@@ -38,7 +38,7 @@ export function OutcomeCard({run}) {
         <View style={styles.tags}>
           <Tag label={t(`subtypes.${subtype}`)} isAccented={subtype !== 'undetermined'} />
           {listPositiveDrivers(run).map(({driver}) => (
-            <Tag key={driver} label={t(`indications.${driver}`)} />
+            <Tag key={driver} label={t(`indications.${driver}`, {context: 'short'})} />
           ))}
         </View>
       )}

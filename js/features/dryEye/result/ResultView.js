@@ -17,9 +17,9 @@ export function ResultView({run, actions = {}}) {
       <MissingTestSection run={run} onOpen={actions.openMissingTest} />
       <FindingList run={run} />
       <CriteriaSection run={run} onSelect={actions.selectCriteria} />
+      <PlanSection run={run} onToggle={actions.toggleOption} />
       <DriverSection run={run} onOpenTests={actions.openDriverTests} />
       <SeveritySection run={run} onOpenRatings={actions.openRatings} />
-      <PlanSection run={run} onToggle={actions.toggleOption} />
       <ScoreChangeSection run={run} onOpen={actions.openPreviousScore} />
     </>
   );
