@@ -25,7 +25,7 @@ function listItemLinks({bodyMd, details}) {
     ...itemIds.map((id) => `canthus://item/${id}`),
     ...calculatorIds.map((id) => `canthus://calculator/${id}`),
     ...icd10Families.map((code) => `canthus://code/icd10/${code}`),
-  ].filter((link) => !link.startsWith('canthus://code/'));
+  ];
 }
 
 /** Returns one message for each duplicate identifier, broken link and missing image. */

@@ -12,7 +12,7 @@ const MIN_SHORTCUT_WIDTH = 62;
 const SHORTCUTS = [
   {name: 'dryEye', route: ['Calculator', {calculatorId: 'dryEye'}], icon: 'water-outline', tone: 'primary'},
   {name: 'atlas', route: ['Atlas'], ...KIND_APPEARANCES.atlas},
-  {name: 'wiki', route: ['KindList', {kind: 'wiki'}], ...KIND_APPEARANCES.wiki},
+  {name: 'codes', route: ['Codes'], ...KIND_APPEARANCES.code},
   {name: 'drug', route: ['KindList', {kind: 'drug'}], ...KIND_APPEARANCES.drug},
 ];
 

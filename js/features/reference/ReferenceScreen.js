@@ -15,7 +15,13 @@ import {SearchButton} from '../search/SearchButton';
 const createKindTile = (kind, route = ['KindList', {kind}]) => ({name: kind, kind, route, ...KIND_APPEARANCES[kind]});
 
 const TILE_GROUPS = {
-  clinical: ['wiki', 'workup', 'treatment', 'drug'].map((kind) => createKindTile(kind)),
+  clinical: [
+    createKindTile('wiki'),
+    createKindTile('workup'),
+    createKindTile('treatment'),
+    createKindTile('drug'),
+    {name: 'codes', route: ['Codes'], ...KIND_APPEARANCES.code},
+  ],
   study: [
     createKindTile('diagram', ['Diagrams']),
     ...['term', 'acronym', 'eponym', 'gene', 'mnemonic', 'journal'].map((kind) => createKindTile(kind)),
