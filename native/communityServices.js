@@ -1,1 +1,3 @@
-export const communityServices = {};
+import {imagePicker} from './imagePicker';
+
+export const communityServices = {imagePicker};
