@@ -1,7 +1,7 @@
 import {correctQuery} from '../search/correctQuery';
 import {parseQuery} from '../search/parseQuery';
-import {createMatch, groupMatches} from '../search/rankMatches';
-import {findMatchingEntries, findNamedEntries} from '../search/searchRepository';
+import {groupMatches} from '../search/rankMatches';
+import {findMatches} from '../search/searchReference';
 import {normalizeCode} from './codeFormat';
 import {findCodesById, listCodesByPrefix} from './codeRepository';
 
@@ -9,22 +9,12 @@ export const MAX_RESULT_COUNT = 100;
 // A code has several index entries.
 const ENTRY_LIMIT = 3 * MAX_RESULT_COUNT;
 
-async function findMatches(database, system, spelling) {
-  const findNames = async (names) =>
-    (await findNamedEntries(database, names)).filter((row) => row.target_id.startsWith(`${system}:`));
-  const scope = {partitions: [`${system}Eye`, `${system}Other`], entryLimit: ENTRY_LIMIT};
-  const rows = [
-    ...(await findNames([spelling.name])),
-    ...(await findMatchingEntries(database, spelling.tokens, scope)),
-  ];
-  // No entry has every word of "POAG left", but the query contains the alias of a family.
-  const isContained = rows.length === 0;
-  return (isContained ? await findNames(spelling.phrases) : rows).map((row) => createMatch(row, spelling, isContained));
-}
-
 async function findCodesByText(database, system, text) {
-  const matchLists = await Promise.all(parseQuery(text).map((spelling) => findMatches(database, system, spelling)));
-  const ids = groupMatches(matchLists.flat()).flatMap(({targetIds}) => targetIds);
+  const partitions = [`${system}Eye`, `${system}Other`];
+  const matches = await findMatches(database, parseQuery(text), ENTRY_LIMIT, partitions);
+  const ids = groupMatches(matches)
+    .flatMap(({targetIds}) => targetIds)
+    .filter((id) => id.startsWith(`${system}:`));
   return findCodesById(database, ids.slice(0, MAX_RESULT_COUNT));
 }
 
