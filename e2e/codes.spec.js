@@ -47,7 +47,7 @@ test('a target that assumes an eye or a diabetes type, or is outdated, opens the
   await captureScreen(page, 'codes-convert-outdated');
 
   await page.getByRole('searchbox').fill('362.04');
-  await expect(page.getByText('It assumes type 2 diabetes.')).toBeVisible();
+  await expect(page.getByText('The mapping assumes type 2 diabetes.')).toBeVisible();
   await captureScreen(page, 'codes-convert-diabetes');
   await selectTile(page, 'Diabetes', 'Type 1');
   await selectTile(page, 'Diagnosis', 'With macular edema');

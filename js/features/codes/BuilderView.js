@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {useColumnCount} from '../../components/Grid';
 import {OptionGrid} from '../../components/OptionGrid';
@@ -10,6 +10,7 @@ import {createThemedStyles, radii, spacing} from '../../theme';
 import {FIXED_VALUES} from './codeAxes';
 import {resolveSelections} from './codeBuilder';
 import {CodeCard} from './CodeCard';
+import {PinnedCode} from './CodeList';
 
 // The first layout whose maxLabelLength fits every label of an axis applies.
 const TILE_LAYOUTS = [
@@ -41,7 +42,7 @@ function AxisTiles({axis: {kind, values, selectedValue}, label, onChange}) {
 }
 
 /** Tiles that narrow candidates to one billable code, and that code. `header` is shown above the tiles. */
-export function BuilderView({candidates, header}) {
+export function BuilderView({candidates, header, isResultPinned}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const [selections, setSelections] = useState({});
@@ -50,6 +51,13 @@ export function BuilderView({candidates, header}) {
   const getAxisLabel = (axis) =>
     t(`codes.axes.${axis.kind === 'type' && axis !== firstTypeAxis ? 'subtype' : axis.kind}`);
   const pendingAxis = axes.find(({selectedValue}) => !selectedValue);
+  const Result = isResultPinned ? PinnedCode : CodeCard;
+
+  function selectValue(axisKey, value) {
+    Keyboard.dismiss();
+    setSelections({...selections, [axisKey]: value});
+  }
+
   return (
     <>
       {(header || axes.length > 0) && (
@@ -60,22 +68,20 @@ export function BuilderView({candidates, header}) {
               key={axis.axisKey}
               axis={axis}
               label={getAxisLabel(axis)}
-              onChange={(value) => setSelections({...selections, [axis.axisKey]: value})}
+              onChange={(value) => selectValue(axis.axisKey, value)}
             />
           ))}
         </Card>
       )}
-      <View aria-live="polite">
-        {code ? (
-          <CodeCard code={code} />
-        ) : (
-          <View style={styles.placeholder}>
-            <Text color="muted" align="center">
-              {t(`codes.prompts.${pendingAxis?.kind ?? 'type'}`)}
-            </Text>
-          </View>
-        )}
-      </View>
+      {code ? (
+        <Result code={code} />
+      ) : (
+        <View style={styles.placeholder}>
+          <Text color="muted" align="center">
+            {t(`codes.prompts.${pendingAxis?.kind ?? 'type'}`)}
+          </Text>
+        </View>
+      )}
     </>
   );
 }

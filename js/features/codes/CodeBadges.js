@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 
+const BILLABLE_TONES = {icd10: 'success', icd9: 'info'};
 const FLAG_APPEARANCES = {
   exact: {tone: 'success', icon: 'equal'},
   approximate: {tone: 'warning', icon: 'alert-outline'},
@@ -15,7 +16,12 @@ export function FlagBadge({flag, style}) {
 
 export const getBillableKey = ({system, billable}) => (billable ? `codes.billable.${system}` : 'codes.notBillable');
 
+/** Only a code that can be billed today is green. */
+export const getBillableTone = ({system, billable}) => (billable ? BILLABLE_TONES[system] : 'neutral');
+
 export function BillableBadge({code}) {
   const {t} = useTranslation();
-  return <Badge label={t(getBillableKey(code))} {...(code.billable && {tone: 'success', icon: 'check'})} />;
+  return (
+    <Badge label={t(getBillableKey(code))} tone={getBillableTone(code)} icon={code.billable ? 'check' : undefined} />
+  );
 }

@@ -1,29 +1,51 @@
+import {createContext, useContext, useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GroupedList} from '../../components/GroupedList';
+import {ContentColumn, useBottomInset} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {spacing} from '../../theme';
+import {CodeCard} from './CodeCard';
 import {CodeRow} from './CodeRow';
+
+const PinCodeContext = createContext(null);
 
 const getRowKey = (row) => row.id ?? row.targetId;
 const renderCodeRow = (code) => <CodeRow code={code} />;
 
 /** The scrolling body of every code screen: children, then the sections that have items, then a footnote. */
 export function CodeList({sections, renderItem = renderCodeRow, footnote, children}) {
+  const [pinnedCode, setPinnedCode] = useState(null);
+  const marginBottom = useBottomInset();
   return (
-    <GroupedList
-      sections={sections.filter(({items}) => items.length > 0)}
-      getItemKey={getRowKey}
-      renderItem={renderItem}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      ListFooterComponent={
-        footnote ? (
-          <Text variant="secondary" color="muted" style={styles.footnote}>
-            {footnote}
-          </Text>
-        ) : null
-      }
-    />
+    <PinCodeContext value={setPinnedCode}>
+      <GroupedList
+        sections={sections.filter(({items}) => items.length > 0)}
+        getItemKey={getRowKey}
+        renderItem={renderItem}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+        ListFooterComponent={
+          footnote ? (
+            <Text variant="secondary" color="muted" style={styles.footnote}>
+              {footnote}
+            </Text>
+          ) : null
+        }
+      />
+      <ContentColumn aria-live="polite" style={pinnedCode && [styles.pinned, {marginBottom}]}>
+        {pinnedCode && <CodeCard code={pinnedCode} />}
+      </ContentColumn>
+    </PinCodeContext>
   );
+}
+
+/** Shows code below the enclosing CodeList, where it stays visible while the tiles scroll. */
+export function PinnedCode({code}) {
+  const setPinnedCode = useContext(PinCodeContext);
+  useLayoutEffect(() => {
+    setPinnedCode(code);
+    return () => setPinnedCode(null);
+  }, [code, setPinnedCode]);
+  return null;
 }
 
 /** The quiet line under the search field. */
@@ -33,6 +55,7 @@ export function ListCaption(props) {
 
 const styles = StyleSheet.create({
   header: {gap: spacing.md},
+  pinned: {paddingVertical: spacing.sm},
   caption: {paddingHorizontal: 2},
   footnote: {paddingHorizontal: 2, paddingTop: spacing.md},
 });

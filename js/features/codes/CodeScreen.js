@@ -68,7 +68,9 @@ function CodeDetails({details: {code, parent, children, candidates, conversion, 
       footnote={mayLackChildren && t('codes.partialSet')}
     >
       <CodeSummary code={code} />
-      {candidates && <BuilderView candidates={candidates} header={<SectionTitle title={t('codes.build')} />} />}
+      {candidates && (
+        <BuilderView isResultPinned candidates={candidates} header={<SectionTitle title={t('codes.build')} />} />
+      )}
     </CodeList>
   );
 }

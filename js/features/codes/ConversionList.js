@@ -1,11 +1,13 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {GroupLabel, SectionTitle} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
+import {useOpenTarget} from '../../components/useOpenTarget';
 import {spacing} from '../../theme';
 import {FlagBadge} from './CodeBadges';
 import {CodeList} from './CodeList';
@@ -13,19 +15,26 @@ import {CodeRow} from './CodeRow';
 import {FamilyChoice} from './FamilyChoice';
 
 const GLAUCOMA_STAGE_HEADING = '365.7';
+const GLAUCOMA_CATEGORY_ID = 'icd10:H40';
 
 function NoMapCard({source}) {
   const {t} = useTranslation();
+  const openTarget = useOpenTarget();
+  const isGlaucomaStage = source.parentCode === GLAUCOMA_STAGE_HEADING;
   return (
     <Card>
       <FlagBadge flag="noMap" style={styles.flag} />
       <Text role="heading" variant="section">
         {t('codes.convert.noMap.title')}
       </Text>
-      <Notice
-        tone="warning"
-        message={t(`codes.convert.noMap.${source.parentCode === GLAUCOMA_STAGE_HEADING ? 'glaucomaStage' : 'message'}`)}
-      />
+      <Notice tone="warning" message={t(`codes.convert.noMap.${isGlaucomaStage ? 'glaucomaStage' : 'message'}`)} />
+      {isGlaucomaStage && (
+        <Button
+          variant="tonal"
+          label={t('codes.convert.noMap.openGlaucoma')}
+          onPress={() => openTarget(GLAUCOMA_CATEGORY_ID)}
+        />
+      )}
     </Card>
   );
 }
@@ -81,7 +90,7 @@ export function ConversionList({conversion: {source, targets, alternatives, scen
     >
       {header}
       {targets.length === 0 && <NoMapCard source={source} />}
-      {alternatives && <FamilyChoice {...alternatives} />}
+      {alternatives && <FamilyChoice {...alternatives} isResultPinned={scenarios.length === 0} />}
       {scenarios.length > 0 && <Combination scenarios={scenarios} hasAlternatives={Boolean(alternatives)} />}
     </CodeList>
   );

@@ -9,7 +9,7 @@ import {BuilderView} from './BuilderView';
 import {FlagBadge} from './CodeBadges';
 
 /** Leads from alternative families to one billable code. A choice list of a combination has no flag of its own. */
-export function FamilyChoice({families, flag}) {
+export function FamilyChoice({families, flag, isResultPinned}) {
   const {t} = useTranslation();
   const [selectedKey, setSelectedKey] = useState();
   const hasChoice = families.length > 1;
@@ -57,7 +57,7 @@ export function FamilyChoice({families, flag}) {
       {warning}
     </>
   );
-  return <BuilderView candidates={family?.candidates ?? []} header={header} />;
+  return <BuilderView candidates={family?.candidates ?? []} header={header} isResultPinned={isResultPinned} />;
 }
 
 const styles = StyleSheet.create({
