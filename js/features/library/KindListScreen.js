@@ -1,56 +1,86 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
-import {EntryRow, getEntryKey} from '../../components/EntryRow';
-import {GroupedList} from '../../components/GroupedList';
+import {getEntryKey} from '../../components/EntryRow';
+import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
-import {ContentColumn, Screen} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SearchField} from '../../components/SearchField';
-import {createTextFilter} from '../../database/search/filterByText';
-import {spacing} from '../../theme';
 import {useContentItems} from '../reference/useContentItems';
+import {FacetChips} from './FacetChips';
+import {filterByFacets} from './facets';
+import {FilterBar} from './FilterBar';
+import {FilteredList} from './FilteredList';
+import {getKindLayout} from './kindLayouts';
+import {createRankedFilter} from './rankedFilter';
 
-function FilteredList({items, query, onClear}) {
+function KindList({kind, items}) {
   const {t} = useTranslation();
-  const filterItems = useMemo(() => createTextFilter(items), [items]);
-  const matchingItems = filterItems(query);
-  if (matchingItems.length === 0) {
-    return (
-      <EmptyState
-        icon="magnify"
-        title={t('search.empty.title', {query})}
-        message={t('search.empty.message')}
-        actionLabel={t('search.empty.action')}
-        onAction={onClear}
-      />
-    );
+  const {Row, facets, hasIndex, groupItems} = getKindLayout(kind);
+  const [query, setQuery] = useState('');
+  const [selection, setSelection] = useState({});
+  const searchItems = useMemo(() => createRankedFilter(items), [items]);
+  const isSearching = query.trim() !== '';
+  const sections = isSearching
+    ? [{items: filterByFacets(searchItems(query), selection)}]
+    : groupItems(filterByFacets(items, selection));
+
+  function clearFilters() {
+    setQuery('');
+    setSelection({});
   }
+
   return (
-    <GroupedList
-      sections={[{items: matchingItems}]}
-      getItemKey={getEntryKey}
-      renderItem={(item) => <EntryRow entry={item} />}
-    />
+    <>
+      <FilterBar
+        query={query}
+        onChangeQuery={setQuery}
+        placeholder={t([`library.placeholders.${kind}`, 'common.filterList'])}
+      >
+        {facets.map((facet) => (
+          <FacetChips
+            key={facet}
+            facet={facet}
+            items={items}
+            value={selection[facet]}
+            onChange={(value) => setSelection({...selection, [facet]: value})}
+          />
+        ))}
+      </FilterBar>
+      <FilteredList
+        sections={sections}
+        filterKey={JSON.stringify([query, selection])}
+        hasIndex={hasIndex && !isSearching}
+        getItemKey={getEntryKey}
+        renderItem={(item) => <Row item={item} />}
+        ListHeaderComponent={selection.capColor ? <Notice message={t('library.capColorNotice')} /> : null}
+        onClearFilters={clearFilters}
+      />
+    </>
   );
 }
 
-export function KindListScreen({route}) {
+export function KindListScreen({route, navigation}) {
   const {kind} = route.params;
   const {t} = useTranslation();
-  const [query, setQuery] = useState('');
   return (
     <Screen>
-      <ScreenHeader title={t(`taxonomy.kinds.${kind}.plural`)} />
-      <ContentColumn style={styles.filter}>
-        <SearchField value={query} onChangeText={setQuery} placeholder={t('common.filterList')} />
-      </ContentColumn>
+      <ScreenHeader title={t([`taxonomy.kinds.${kind}.plural`, 'common.tabs.Reference'])} />
       <QueryView query={useContentItems(kind)}>
-        {(items) => <FilteredList items={items} query={query} onClear={() => setQuery('')} />}
+        {(items) =>
+          items.length > 0 ? (
+            <KindList key={kind} kind={kind} items={items} />
+          ) : (
+            <EmptyState
+              icon="bookshelf"
+              title={t('library.empty.title')}
+              message={t('library.empty.message')}
+              actionLabel={t('search.title')}
+              onAction={() => navigation.navigate('Search')}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({filter: {paddingBottom: spacing.sm}});
