@@ -1,0 +1,14 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useIsOnline} from './connectivityStore';
+
+/** The options of an infinite query over the API's {cursor, hasMore} pages. */
+export const CURSOR_PAGING_OPTIONS = {
+  initialPageParam: '',
+  getNextPageParam: ({cursor, hasMore}) => (hasMore ? cursor : undefined),
+};
+
+/** Returns the options of a query that runs only online on a focused screen, and again when either state returns. */
+export function useServerQueryOptions() {
+  // An unsubscribed query counts as unused, and collecting it would drop the pages of a covered screen.
+  return {enabled: useIsOnline(), subscribed: useIsFocused(), gcTime: Infinity};
+}
