@@ -1,3 +1,4 @@
+const path = require('node:path');
 const webpack = require('webpack');
 const WebpackDevServer = require('webpack-dev-server');
 const webpackConfig = require('../webpack.config');
@@ -7,6 +8,15 @@ const HASHED_ASSET_PATTERN = /^\/[\da-f]{20}\./;
 function simulateAirplaneMode(request, response, next) {
   if (request.url.startsWith('/api/') && request.headers.cookie?.includes('connection=airplane')) {
     request.socket.destroy();
+  } else {
+    next();
+  }
+}
+
+// Every page address opens the app, which reads the path as a link.
+function serveAppPage({url, headers}, response, next) {
+  if (url === '/' || (headers.accept?.includes('text/html') && !url.startsWith('/api/'))) {
+    response.sendFile('index.html', {root: path.dirname(__dirname)});
   } else {
     next();
   }
@@ -24,12 +34,11 @@ async function startPreviewServer({port, apiUrl, getMailbox, reloadsOnChange}) {
       static: false,
       compress: false,
       hot: false,
-      // Code links such as /code/icd10/H40.11 have a dot.
-      historyApiFallback: {disableDotRule: true, htmlAcceptHeaders: ['text/html']},
       headers: ({url}) => (HASHED_ASSET_PATTERN.test(url) ? {'Cache-Control': 'max-age=31536000, immutable'} : {}),
       proxy: [{context: ['/api'], target: apiUrl, pathRewrite: {'^/api': ''}, ws: true, logLevel: 'silent'}],
       setupMiddlewares: (middlewares) => [
         simulateAirplaneMode,
+        serveAppPage,
         {path: '/mailbox', middleware: (request, response) => response.json(getMailbox())},
         ...middlewares,
       ],
