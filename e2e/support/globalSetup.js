@@ -4,12 +4,12 @@ const os = require('node:os');
 const path = require('node:path');
 const {createLocalSettings, startApiServer} = require('../../dev/servers/apiServer');
 const {startMailSink} = require('../../dev/servers/mailSink');
-const {dropDatabase, getLocalDatabaseUrl, replaceDatabaseName} = require('../../dev/servers/postgres');
+const {getLocalDatabaseUrl, replaceDatabaseName} = require('../../dev/servers/postgres');
 const {startPreviewServer} = require('../../dev/servers/previewServer');
 
 /**
  * Starts the mail sink, the Go server on a new database, and the preview, on free ports, unless PREVIEW_URL names a
- * running preview. Resolves to the function that removes them.
+ * running preview. Resolves to the function that stops them.
  */
 module.exports = async function startServers() {
   if (process.env.PREVIEW_URL) {
@@ -27,6 +27,8 @@ module.exports = async function startServers() {
     MEDIA_DIRECTORY: await fs.mkdtemp(path.join(os.tmpdir(), 'canthus-e2e-')),
     TOKEN_SECRET: randomBytes(32).toString('hex'),
   };
+  process.env.E2E_DATABASE_URL = settings.DATABASE_URL;
+  process.env.E2E_MEDIA_DIRECTORY = settings.MEDIA_DIRECTORY;
   const [preview, apiServer] = await Promise.allSettled([
     startPreviewServer({port: await getPort(), apiUrl: settings.PUBLIC_URL, getMailbox: () => ({messages})}),
     startApiServer(settings),
@@ -35,17 +37,14 @@ module.exports = async function startServers() {
   async function stopServers() {
     await Promise.all([preview.value?.stop(), apiServer.value?.stop()]);
     await mailSink.stop();
-    await fs.rm(settings.MEDIA_DIRECTORY, {recursive: true});
-    await dropDatabase(settings.DATABASE_URL);
   }
 
   const startError = preview.reason ?? apiServer.reason;
   if (startError) {
-    await Promise.allSettled([stopServers()]);
+    await stopServers();
     throw startError;
   }
   process.env.PREVIEW_URL = preview.value.url;
   process.env.E2E_API_URL = settings.PUBLIC_URL;
-  process.env.E2E_DATABASE_URL = settings.DATABASE_URL;
   return stopServers;
 };
