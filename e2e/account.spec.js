@@ -1,3 +1,4 @@
+const {RESPONSES} = require('../dev/servers/fakeServer');
 const {
   callApi,
   captureScreen,
@@ -146,7 +147,7 @@ test('sign-out asks about unsent changes, and the next account gets none of them
   expect((await callApi('GET', '/bookmarks', {account: nextAccount})).items).toEqual([]);
 });
 
-test('feedback written offline without an account is sent after a restart', async ({page}) => {
+test('feedback written offline without an account survives a restart and a refusal', async ({page}) => {
   const text = `Please add a toric calculator. Reply to ${createUniqueEmail()}`;
   await openApp(page, '/me', {connection: 'airplane'});
   await getButton(page, 'Send feedback').click();
@@ -162,7 +163,12 @@ test('feedback written offline without an account is sent after a restart', asyn
   await restartApp(page, '/outbox');
   await expect(page.getByText('Queued')).toBeVisible();
   await captureScreen(page, 'me-outbox');
+  const {status, body} = RESPONSES.duplicateId;
+  await page.route('**/api/feedback', (route) => route.fulfill({status, json: body}), {times: 1});
   await setDeviceState(page, {connection: 'cellular'});
+  await expect(page.getByText(body.message)).toBeVisible();
+  await captureScreen(page, 'me-outbox-failed');
+  await getButton(page, 'Retry').click();
 
   await expect(page.getByText('Everything is sent')).toBeVisible();
   await captureScreen(page, 'me-outbox-empty');

@@ -24,7 +24,9 @@ function SignOutRow() {
   });
 
   async function startSignOut() {
-    const {data: entries = []} = await outboxQuery.refetch();
+    const {data = []} = await outboxQuery.refetch();
+    // An entry without an owner survives the sign-out.
+    const entries = data.filter(({ownerId}) => ownerId !== null);
     if (entries.length > 0) {
       setUnsentCount(entries.length);
       setIsAsking(true);

@@ -38,7 +38,8 @@ export function CodeStep({flow}) {
             {t('account.code.title')}
           </Text>
           <Text color="muted" align="center">
-            {t('account.code.sentTo')} <Text weight="semibold">{flow.mailedAddress}</Text>
+            {`${t('account.code.sentTo')}\n`}
+            <Text weight="semibold">{flow.mailedAddress}</Text>
           </Text>
         </View>
         <TextField

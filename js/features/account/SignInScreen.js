@@ -64,7 +64,7 @@ function DetailsStep({flow, reason}) {
         />
       </ScrollContent>
       <BottomBar>
-        <RequestError error={flow.error} />
+        {flow.error?.code !== 'account_not_found' && <RequestError error={flow.error} />}
         <Button
           label={t(isEmailVerified ? 'account.create' : 'account.requestCode')}
           isLoading={flow.isPending}

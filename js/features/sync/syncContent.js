@@ -7,6 +7,7 @@ import {readMetadata} from '../../database/metadata';
 import {OPTIMIZE_INDEX_STATEMENT} from '../../database/search/indexStatements';
 import {createListStatements} from '../../database/statements';
 import {REFERENCE_QUERY_KEY} from '../../state/useReferenceQuery';
+import {HISTORY_QUERY_KEY} from '../history/historyRepository';
 import {isDefinitionUsable} from './isDefinitionUsable';
 import {syncImages} from './syncImages';
 
@@ -37,7 +38,9 @@ async function applyUsableRows({database, bundledContent}, page) {
 export async function syncContent({services, queryClient}) {
   const {database} = services;
   const api = createApiClient({baseUrl: services.apiBaseUrl});
-  const refreshScreens = () => queryClient.invalidateQueries({queryKey: [REFERENCE_QUERY_KEY]});
+  // The history compares each run with the current version of its calculator.
+  const invalidateQueries = () =>
+    [[REFERENCE_QUERY_KEY], HISTORY_QUERY_KEY].forEach((queryKey) => queryClient.invalidateQueries({queryKey}));
   let changeCount = 0;
   try {
     await readChangePages(await readMetadata(database, SYNC_CURSOR_KEY), async (cursor) => {
@@ -50,12 +53,12 @@ export async function syncContent({services, queryClient}) {
       await database.executeBatch([OPTIMIZE_INDEX_STATEMENT]);
     }
     if (changeCount > 0) {
-      refreshScreens();
+      invalidateQueries();
     }
   }
   const {downloadCount, missingImageCount} = await syncImages(services);
   if (downloadCount > 0) {
-    refreshScreens();
+    invalidateQueries();
   }
   return {missingImageCount};
 }

@@ -1,8 +1,10 @@
+import times from 'lodash/times';
 import iopCct from '../../../../content/calculators/iopCct.json';
 import {RESPONSES} from '../../../../dev/servers/fakeServer';
 import {buildContentItem, buildSyncPage} from '../../../../dev/testing/builders';
 import {setUpDevice} from '../../../../dev/testing/setUpDevice';
 import {applyBundledSnapshot} from '../../../database/applyBundledSnapshot';
+import {OPTIMIZE_INDEX_STATEMENT} from '../../../database/search/indexStatements';
 import {REFERENCE_QUERY_KEY} from '../../../state/useReferenceQuery';
 import {syncContent} from '../syncContent';
 
@@ -50,6 +52,14 @@ test.each([
   await expect(syncWith(response)).rejects.toMatchObject({isRetryable: true});
 
   expect(await listItemIds()).toEqual(['hyphema']);
+});
+
+test('optimizes the search index after a large sync', async () => {
+  const executeBatch = jest.spyOn(device.database, 'executeBatch');
+
+  await syncWith(createPage({contentItems: times(500, (index) => buildContentItem({title: `Item ${index}`}))}));
+
+  expect(executeBatch).toHaveBeenLastCalledWith([OPTIMIZE_INDEX_STATEMENT]);
 });
 
 test('resumes an interrupted sync after its last complete page', async () => {
