@@ -1,7 +1,7 @@
 const {captureScreen, expect, getArticle, openApp, setDeviceState, test} = require('./support');
 
 test('finds wiki results under the offline banner in airplane mode', async ({page}) => {
-  await openApp(page);
+  await openApp(page, '/', {skipsFirstLaunch: false});
   await captureScreen(page, 'home-first-launch');
   await setDeviceState(page, {connection: 'airplane'});
 

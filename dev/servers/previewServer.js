@@ -3,6 +3,7 @@ const webpack = require('webpack');
 const WebpackDevServer = require('webpack-dev-server');
 const webpackConfig = require('../webpack.config');
 
+const INSTALLED_DATA_DIRECTORY = path.join(webpackConfig.context, 'build/installed');
 const HASHED_ASSET_PATTERN = /^\/[\da-f]{20}\./;
 
 function simulateAirplaneMode(request, response, next) {
@@ -31,7 +32,7 @@ async function startPreviewServer({port, apiUrl, getMailbox, reloadsOnChange}) {
     {
       host: '127.0.0.1',
       port,
-      static: false,
+      static: {directory: INSTALLED_DATA_DIRECTORY, publicPath: '/installed', watch: false},
       compress: false,
       hot: false,
       headers: ({url}) => (HASHED_ASSET_PATTERN.test(url) ? {'Cache-Control': 'max-age=31536000, immutable'} : {}),
@@ -61,4 +62,4 @@ async function startPreviewServer({port, apiUrl, getMailbox, reloadsOnChange}) {
   };
 }
 
-module.exports = {startPreviewServer};
+module.exports = {INSTALLED_DATA_DIRECTORY, startPreviewServer};

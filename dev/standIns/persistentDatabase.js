@@ -1,16 +1,22 @@
 import debounce from 'lodash/debounce';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+import {getDeviceState} from '../deviceState';
 import {createSqlJsDatabase} from './database';
-import {readBlob, writeBlob} from './files';
+import {fetchBlob, readBlob, writeBlob} from './files';
 
 const DATABASE_PATH = 'canthus.db';
 const SAVE_DELAY_MS = 150;
 const MAX_SAVE_DELAY_MS = 5000;
 
+async function readDatabaseFile() {
+  const file = await readBlob(DATABASE_PATH);
+  return !file?.size && getDeviceState().skipsFirstLaunch ? fetchBlob(`/installed/${DATABASE_PATH}`) : file;
+}
+
 /** sql.js holds the database in memory, so each burst of writes ends with a copy of the whole file. */
 export async function openPersistentDatabase() {
-  const [SQL, file] = await Promise.all([initSqlJs({locateFile: () => wasmUrl}), readBlob(DATABASE_PATH)]);
+  const [SQL, file] = await Promise.all([initSqlJs({locateFile: () => wasmUrl}), readDatabaseFile()]);
   let lastSave = Promise.resolve();
   const scheduleSave = debounce(
     () => {

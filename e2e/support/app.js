@@ -7,13 +7,14 @@ async function waitForFirstScreen(page) {
 /**
  * Launches the app at a canthus:// path, such as "/item/hyphema", on a phone in deviceState (dev/deviceState.js).
  * The default connection is cellular, on which a new installation does not sync its content for 24 hours.
+ * The bundled content is already stored, unless skipsFirstLaunch is false.
  */
 async function openApp(page, path = '/', deviceState = {}) {
   await page.addInitScript(
     (state) => {
       localStorage['canthus.device'] ??= JSON.stringify(state);
     },
-    {skipsImageCache: true, connection: 'cellular', ...deviceState},
+    {skipsImageCache: true, skipsFirstLaunch: true, connection: 'cellular', ...deviceState},
   );
   await page.goto(path);
   await waitForFirstScreen(page);

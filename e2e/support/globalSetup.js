@@ -6,12 +6,14 @@ const {createLocalSettings, startApiServer} = require('../../dev/servers/apiServ
 const {startMailSink} = require('../../dev/servers/mailSink');
 const {getLocalDatabaseUrl, replaceDatabaseName} = require('../../dev/servers/postgres');
 const {startPreviewServer} = require('../../dev/servers/previewServer');
+const {writeInstalledDatabase} = require('./installedDatabase');
 
 /**
  * Starts the mail sink, the Go server on a new database, and the preview, on free ports, unless PREVIEW_URL names a
  * running preview. Resolves to the function that stops them.
  */
 module.exports = async function startServers() {
+  await writeInstalledDatabase();
   if (process.env.PREVIEW_URL) {
     return undefined;
   }
