@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {Grid} from '../../components/Grid';
 import {IconBadge} from '../../components/IconBadge';
 import {Text} from '../../components/Text';
-import {KIND_APPEARANCES, spacing} from '../../theme';
+import {KIND_APPEARANCES, spacing, URGENCY_APPEARANCES} from '../../theme';
 
 const MIN_SHORTCUT_WIDTH = 62;
 
@@ -13,7 +13,7 @@ const SHORTCUTS = [
   {name: 'dryEye', route: ['Calculator', {calculatorId: 'dryEye'}], icon: 'water-outline', tone: 'primary'},
   {name: 'atlas', route: ['Atlas'], ...KIND_APPEARANCES.atlas},
   {name: 'codes', route: ['Codes'], ...KIND_APPEARANCES.code},
-  {name: 'drug', route: ['KindList', {kind: 'drug'}], ...KIND_APPEARANCES.drug},
+  {name: 'onCall', route: ['OnCall'], ...URGENCY_APPEARANCES.emergency},
 ];
 
 export function HomeShortcuts() {

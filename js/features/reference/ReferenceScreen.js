@@ -17,6 +17,7 @@ const createKindTile = (kind, route = ['KindList', {kind}]) => ({name: kind, kin
 const TILE_GROUPS = {
   clinical: [
     createKindTile('wiki'),
+    {name: 'ddx', route: ['Ddx'], icon: 'source-branch', tone: 'error'},
     createKindTile('workup'),
     createKindTile('treatment'),
     createKindTile('drug'),
