@@ -79,6 +79,12 @@ describe('findings', () => {
     expect(readings.map(({position}) => Math.sign(position - scale.cutoffPosition))).toEqual([-1, 1]);
   });
 
+  test('Oxford grade 1 without a spot count is not presented as normal', () => {
+    const [finding] = listFindings(calculateRun({od: {oxfordCornea: 1}}));
+
+    expect(finding.detail).toBe('Undecided without a spot count');
+  });
+
   test('an abnormal difference between two normal osmolarities is its own finding', () => {
     const [, difference] = listFindings(calculateRun({od: {osmolarity: 290}, os: {osmolarity: 299}}));
 

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {OptionGrid} from '../../../components/OptionGrid';
 import {spacing} from '../../../theme';
@@ -14,12 +14,16 @@ import {CopyEyeAction} from './CopyEyeAction';
 import {CardActions} from './TestCard';
 import {useSelectValue} from './useSelectValue';
 
+// Below this window width, a single row of tiles would break their words.
+const MIN_SINGLE_ROW_WIDTH = 360;
+
 /** A boolean, a choice or a grade, as tiles for each examined eye. No selection means not tested. */
 export function TileTestRow({field}) {
   const {t} = useTranslation();
   const {measurements, eyes, cutoffs} = useWorkup();
   const selectValue = useSelectValue();
   const isStacked = useStackedLayout();
+  const {width, fontScale} = useWindowDimensions();
   const {key, label} = field;
   const options = listOptions(field);
   const cutoff = formatCutoff(cutoffs[key]);
@@ -42,7 +46,7 @@ export function TileTestRow({field}) {
                   label={formatFieldLabel({label, eye})}
                   options={options}
                   value={measurements[eye][key]}
-                  columnCount={isStacked ? 2 : options.length}
+                  columnCount={width / fontScale < MIN_SINGLE_ROW_WIDTH ? 2 : options.length}
                   onChange={(value) => selectValue(`${eye}.${key}`, value)}
                 />
               </View>

@@ -2,11 +2,12 @@ import {t} from 'i18next';
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import {calculateOsmolarityDifference, collectMeasurements} from '../../calculators/formulas/dryEye/measurements';
-import {assessTest, POSITIVE} from '../../calculators/formulas/dryEye/status';
+import {assessTest, POSITIVE, UNKNOWN} from '../../calculators/formulas/dryEye/status';
 import {findField, formatAmount, formatCutoff, formatValue} from './describeFields';
 import {listScores} from './describeResult';
 
 const OSMOLARITY_DIFFERENCE_SCALE_MAX = 30;
+const MARKERS_BY_OXFORD_KEY = {oxfordCornea: 'cornea', oxfordNasal: 'conjunctiva', oxfordTemporal: 'conjunctiva'};
 
 /**
  * An entered test as the result shows it. Positions on the scale are fractions of its length.
@@ -56,7 +57,7 @@ export function listFindings(run) {
   const {
     definition,
     inputs,
-    result: {cutoffs},
+    result: {cutoffs, markers},
   } = run;
   const measurements = collectMeasurements(inputs);
   const scoreFindings = listScores(run).map((score) => ({
@@ -70,6 +71,9 @@ export function listFindings(run) {
   function listFieldFindings(field) {
     const entries = Object.entries(measurements).map(([eye, values]) => ({eye, value: values[field.key]}));
     const finding = createFinding(field, cutoffs[field.key], entries);
+    if (entries.some(({eye, value}) => value > 0 && markers[eye][MARKERS_BY_OXFORD_KEY[field.key]] === UNKNOWN)) {
+      return [{...finding, detail: t('dryEye.result.needsCount')}];
+    }
     if (field.key !== 'osmolarity') {
       return [finding];
     }
