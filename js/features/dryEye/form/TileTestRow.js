@@ -28,11 +28,12 @@ export function TileTestRow({field}) {
   const options = listOptions(field);
   const cutoff = formatCutoff(cutoffs[key]);
   const hint = upperFirst(compact([field.hint, cutoff && t('dryEye.form.gradeCutoff', {cutoff})]).join(' · '));
+  const isWrapped = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const isSideBySide = field.type === 'boolean' && !isStacked;
   return (
     <View>
       <InputRow label={label} hint={hint} isStacked>
-        <View style={[styles.eyes, isSideBySide && styles.sideBySide]}>
+        <View style={[styles.eyes, isWrapped && styles.wrappedEyes, isSideBySide && styles.sideBySide]}>
           {eyes.map((eye) => (
             <View key={eye} style={[styles.eye, isSideBySide && styles.fill]}>
               <View style={styles.heading}>
@@ -46,7 +47,7 @@ export function TileTestRow({field}) {
                   label={formatFieldLabel({label, eye})}
                   options={options}
                   value={measurements[eye][key]}
-                  columnCount={width / fontScale < MIN_SINGLE_ROW_WIDTH ? 2 : options.length}
+                  columnCount={isWrapped ? 2 : options.length}
                   onChange={(value) => selectValue(`${eye}.${key}`, value)}
                 />
               </View>
@@ -63,6 +64,7 @@ export function TileTestRow({field}) {
 
 const styles = StyleSheet.create({
   eyes: {gap: spacing.sm},
+  wrappedEyes: {gap: spacing.xl},
   sideBySide: {flexDirection: 'row', gap: spacing.md},
   eye: {flexDirection: 'row', alignItems: 'center', gap: 6},
   heading: {minWidth: 21, alignItems: 'center'},
