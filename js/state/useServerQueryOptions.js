@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useIsOnline} from './connectivityStore';
+import {useIsForeground} from './useIsForeground';
 
 /** The options of an infinite query over the API's {cursor, hasMore} pages. */
 export const CURSOR_PAGING_OPTIONS = {
@@ -7,8 +8,9 @@ export const CURSOR_PAGING_OPTIONS = {
   getNextPageParam: ({cursor, hasMore}) => (hasMore ? cursor : undefined),
 };
 
-/** Returns the options of a query that runs only online on a focused screen, and again when either state returns. */
+/** Returns the options of a query that runs only online on a visible screen, and again when either state returns. */
 export function useServerQueryOptions() {
+  const isForeground = useIsForeground();
   // An unsubscribed query counts as unused, and collecting it would drop the pages of a covered screen.
-  return {enabled: useIsOnline(), subscribed: useIsFocused(), gcTime: Infinity};
+  return {enabled: useIsOnline(), subscribed: useIsFocused() && isForeground, gcTime: Infinity};
 }

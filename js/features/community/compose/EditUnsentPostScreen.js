@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import pick from 'lodash/pick';
+import {useResendEntry} from '../../outbox/useOutbox';
+import {DiscardEntryButton} from './DiscardEntryButton';
+import {PostForm, PostFormScreen, usePostDraft} from './PostForm';
+
+function UnsentPostForm({entry: {id, payload, errorMessage}}) {
+  const {t} = useTranslation();
+  const draft = usePostDraft(`unsent:${id}`, pick(payload, ['title', 'body', 'image']));
+  const resend = useResendEntry();
+  // The payload's imageKey is dropped, because the image may have been replaced.
+  const destination = pick(payload, ['forumId', 'threadId']);
+  return (
+    <PostForm
+      draft={draft}
+      error={{userMessage: errorMessage}}
+      submitLabel={t('community.compose.post')}
+      isPending={resend.isPending}
+      onSubmit={(values) => resend.mutate({id, payload: {...destination, ...values}}, {onSuccess: draft.closeForm})}
+    />
+  );
+}
+
+/** Edits the failed outbox entry params.entry and queues it again. */
+export function EditUnsentPostScreen({route, navigation}) {
+  const {t} = useTranslation();
+  const {entry} = route.params;
+  return (
+    <PostFormScreen
+      title={t('community.post.edit')}
+      action={<DiscardEntryButton entryId={entry.id} onDiscarded={() => navigation.goBack()} />}
+    >
+      <UnsentPostForm entry={entry} />
+    </PostFormScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {Button} from '../../../components/Button';
+import {DraftNotice} from '../../../components/DraftNotice';
+import {FormTextField} from '../../../components/FormTextField';
+import {Notice, OfflineBanner} from '../../../components/Notice';
+import {BottomBar, Screen, ScrollContent} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {useIsOnline} from '../../../state/connectivityStore';
+import {useDraftForm} from '../../../state/useDraftForm';
+import {useAccount} from '../../account/accountStore';
+import {RequestError} from '../../account/RequestError';
+import {SignInRequired} from '../../account/SignInRequired';
+import {AttachmentField} from './AttachmentField';
+import {replySchema, threadSchema} from './postSchemas';
+
+/** Returns the `draft` of a PostForm, which has a title if defaultValues does. closeForm clears it and goes back. */
+export function usePostDraft(draftId, defaultValues) {
+  const navigation = useNavigation();
+  const hasTitle = 'title' in defaultValues;
+  const draft = useDraftForm(draftId, {schema: hasTitle ? threadSchema : replySchema, defaultValues});
+
+  function closeForm() {
+    draft.clearDraft();
+    navigation.goBack();
+  }
+
+  return {...draft, hasTitle, closeForm};
+}
+
+export function PostFormScreen({title, action, children}) {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={title} backIcon="close">
+        {action}
+      </ScreenHeader>
+      <SignInRequired message={t('community.compose.signInReason')}>{children}</SignInRequired>
+    </Screen>
+  );
+}
+
+export function PostForm({draft, offlineMessage, error, submitLabel, isPending, onSubmit}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const {isSuspended} = useAccount().user;
+  const {control, handleSubmit, setFocus} = draft.form;
+  const image = useWatch({control, name: 'image'});
+  const [isChoosingImage, setIsChoosingImage] = useState(false);
+  return (
+    <>
+      <ScrollContent>
+        {!isOnline && <OfflineBanner message={offlineMessage ?? t('community.compose.offline')} />}
+        {isSuspended && <Notice tone="warning" message={t('community.compose.suspended')} />}
+        <DraftNotice draft={draft} />
+        <Notice tone="primary" icon="shield-account-outline" message={t('community.compose.reminderDetail')} />
+        {draft.hasTitle && (
+          <FormTextField
+            control={control}
+            name="title"
+            label={t('community.compose.title')}
+            placeholder={t('community.compose.titlePlaceholder')}
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('body')}
+          />
+        )}
+        <FormTextField
+          multiline
+          control={control}
+          name="body"
+          label={t('community.compose.body')}
+          placeholder={t('community.compose.bodyPlaceholder')}
+        />
+        <AttachmentField
+          control={control}
+          isChoosing={isChoosingImage}
+          onChoosingEnd={() => setIsChoosingImage(false)}
+        />
+        {!image && (
+          <Button
+            variant="tonal"
+            icon="image-plus-outline"
+            label={t('community.image.attach')}
+            onPress={() => setIsChoosingImage(true)}
+          />
+        )}
+      </ScrollContent>
+      <BottomBar>
+        <RequestError error={error} />
+        <Button
+          label={submitLabel}
+          disabled={isSuspended}
+          isLoading={isPending}
+          onPress={handleSubmit((values) => onSubmit(values))}
+        />
+      </BottomBar>
+    </>
+  );
+}

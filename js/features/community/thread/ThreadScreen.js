@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {IconButton} from '../../../components/IconButton';
+import {Screen} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {ServerDataView} from '../../../components/ServerDataView';
+import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
+import {useAccount} from '../../account/accountStore';
+import {ReplyBar} from '../compose/ReplyBar';
+import {useToggleFollow} from '../useForumMutations';
+import {useForum, useThread} from '../useForumQueries';
+import {PostList} from './PostList';
+
+function FollowButton({thread}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isSignedIn} = useAccount();
+  const toggleFollow = useToggleFollow();
+  const openSignIn = () => navigation.navigate('SignIn', {reason: t('community.following.signInReason')});
+  return (
+    <IconButton
+      icon={thread.isFollowed ? 'bell-check' : 'bell-plus-outline'}
+      color={thread.isFollowed ? 'primary' : 'text'}
+      label={t(thread.isFollowed ? 'community.following.unfollow' : 'community.following.follow')}
+      disabled={toggleFollow.isPending}
+      onPress={isSignedIn ? () => toggleFollow.mutate(thread) : openSignIn}
+    />
+  );
+}
+
+function ThreadSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="80%" height={28} />
+      <SkeletonBlock height={180} />
+      <SkeletonBlock height={100} />
+      <SkeletonBlock height={100} />
+    </Skeleton>
+  );
+}
+
+function Conversation({thread, ...props}) {
+  const [lastReplyId, setLastReplyId] = useState(null);
+  return (
+    <>
+      <PostList thread={thread} lastReplyId={lastReplyId} {...props} />
+      <ReplyBar thread={thread} onQueued={(entry) => setLastReplyId(entry.id)} />
+    </>
+  );
+}
+
+export function ThreadScreen({route}) {
+  const {threadId, unreadCount = 0} = route.params;
+  const {data, serverQuery} = useThread(threadId);
+  const forum = useForum(data?.thread.forumId);
+  return (
+    <Screen>
+      <ScreenHeader title={forum?.title}>{data && <FollowButton thread={data.thread} />}</ScreenHeader>
+      <ServerDataView data={data} serverQuery={serverQuery} skeleton={<ThreadSkeleton />}>
+        {() => <Conversation key={threadId} {...data} serverQuery={serverQuery} unreadCount={unreadCount} />}
+      </ServerDataView>
+    </Screen>
+  );
+}
