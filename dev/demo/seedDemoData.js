@@ -1,6 +1,10 @@
-/** Prepares the test logins' data. It runs at every `npm run dev`, so a second run must change nothing. */
-async function seedDemoData({callApi, clinician, editor}) {
-  await Promise.all([clinician, editor].map((account) => callApi('PUT', '/me/rules-acceptance', {account})));
+const {seedDirectory} = require('./seedDirectory');
+const {seedFeeds} = require('./seedFeeds');
+const {seedThreads} = require('./seedThreads');
+
+/** Adds the sample threads, directory entries and feeds. It runs at every `npm run dev`, and adds nothing twice. */
+async function seedDemoData(context) {
+  await Promise.all([seedThreads(context), seedDirectory(context), seedFeeds(context)]);
 }
 
 module.exports = {seedDemoData};

@@ -9,8 +9,8 @@ export const CURSOR_PAGING_OPTIONS = {
 };
 
 /** Returns the options of a query that runs only online on a visible screen, and again when either state returns. */
-export function useServerQueryOptions() {
+export function useServerQueryOptions(isEnabled = true) {
   const isForeground = useIsForeground();
   // An unsubscribed query counts as unused, and collecting it would drop the pages of a covered screen.
-  return {enabled: useIsOnline(), subscribed: useIsFocused() && isForeground, gcTime: Infinity};
+  return {enabled: useIsOnline() && isEnabled, subscribed: useIsFocused() && isForeground, gcTime: Infinity};
 }

@@ -23,9 +23,13 @@ function useCachedData(key, read) {
   return useQuery({queryKey, queryFn: () => read(database), staleTime: Infinity, gcTime: 0, throwOnError: true}).data;
 }
 
-function useFetch(queryKey, fetchIntoCache) {
+function useFetch(queryKey, fetchIntoCache, isEnabled) {
   const context = useForumContext();
-  return useQuery({queryKey, queryFn: () => fetchIntoCache(context).then(() => null), ...useServerQueryOptions()});
+  return useQuery({
+    queryKey,
+    queryFn: () => fetchIntoCache(context).then(() => null),
+    ...useServerQueryOptions(isEnabled),
+  });
 }
 
 const useCachedForums = () => useCachedData(['forums'], readForums);
@@ -78,7 +82,10 @@ export function useThread(threadId) {
   };
 }
 
-/** Returns the forum with forumId, or undefined until it is stored. */
+/** Returns the forum with forumId, or undefined until it has been read or fetched. */
 export function useForum(forumId) {
-  return useForums().data?.find(({id}) => id === forumId);
+  const forums = useCachedForums();
+  const forum = forums?.find(({id}) => id === forumId);
+  useFetch(FORUMS_QUERY_KEY, fetchForums, Boolean(forumId && forums && !forum));
+  return forum;
 }

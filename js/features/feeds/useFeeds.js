@@ -23,7 +23,6 @@ export function useFeedFetch({isEnabled = true} = {}) {
   const {database} = useServices();
   const queryClient = useQueryClient();
   const {subscribedIds} = useSubscriptions();
-  const options = useServerQueryOptions();
   return useQuery({
     queryKey: ['feedServer', subscribedIds],
     async queryFn() {
@@ -33,8 +32,7 @@ export function useFeedFetch({isEnabled = true} = {}) {
       return null;
     },
     staleTime: STALE_TIME_MS,
-    ...options,
-    enabled: options.enabled && isEnabled,
+    ...useServerQueryOptions(isEnabled),
   });
 }
 
