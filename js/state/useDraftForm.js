@@ -9,6 +9,9 @@ const DRAFTS_KEY = 'account.drafts';
 const NO_DRAFTS = {};
 const SAVE_INTERVAL_MS = 1000;
 
+/** Like useState, for the values of every draft, keyed by draft identifier. */
+export const useDrafts = () => useSetting(DRAFTS_KEY, NO_DRAFTS);
+
 export const listDrafts = () => Object.values(useSettingsStore.getState()[DRAFTS_KEY] ?? NO_DRAFTS);
 
 /**
@@ -16,7 +19,7 @@ export const listDrafts = () => Object.values(useSettingsStore.getState()[DRAFTS
  * they survive leaving the screen and a restart. `isRestored` is true if it started from stored values.
  */
 export function useDraftForm(draftId, {schema, defaultValues}) {
-  const [drafts, setDrafts] = useSetting(DRAFTS_KEY, NO_DRAFTS);
+  const [drafts, setDrafts] = useDrafts();
   const [initialValues] = useState(defaultValues);
   const [isRestored, setIsRestored] = useState(draftId in drafts);
   const form = useForm({resolver: zodResolver(schema), defaultValues: drafts[draftId] ?? initialValues});
