@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import flatten from 'lodash/flatten';
 
 // SQLite 3.9, on Android 7, binds at most 999 parameters to a statement.
 const MAX_PARAMETER_COUNT = 999;
@@ -16,7 +17,7 @@ export function createInsertStatements(insertClause, valueRows) {
   const rowPlaceholder = `(${createPlaceholders(columnCount)})`;
   return chunk(valueRows, Math.floor(MAX_PARAMETER_COUNT / columnCount)).map((rows) => [
     `${insertClause} VALUES ${Array(rows.length).fill(rowPlaceholder).join(',')}`,
-    rows.flat(),
+    flatten(rows),
   ]);
 }
 

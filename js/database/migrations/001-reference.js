@@ -28,7 +28,7 @@ export const referenceMigration = [
   'CREATE TABLE server_row(collection TEXT, id TEXT, PRIMARY KEY(collection, id)) WITHOUT ROWID',
   'CREATE TABLE search_entry(id INTEGER PRIMARY KEY, partition_id INTEGER, target_id TEXT, text TEXT)',
   'CREATE INDEX search_entry_target ON search_entry(target_id)',
-  'CREATE INDEX search_entry_name ON search_entry(text) WHERE (id >> 32) & 255 < 254',
+  'CREATE INDEX search_entry_name ON search_entry(text) WHERE (id >> 32) & 1023 < 400',
   `CREATE VIRTUAL TABLE search_index USING fts4(
     content="search_entry", text, prefix="1,2,3", matchinfo=fts3, languageid="partition_id")`,
   'CREATE TABLE search_term(length INTEGER, term TEXT, PRIMARY KEY(length, term)) WITHOUT ROWID',

@@ -24,7 +24,7 @@ function createItemDocument(item) {
   const {labels = [], letters = [], drugClass, modality} = details;
   return {
     partition: kind,
-    titles: [title],
+    title,
     aliases: listItemAliases(item),
     summary: [summary, kind, drugClass, modality, ...tags, ...labels.map(({text}) => text)].join(' '),
     body: [
@@ -37,16 +37,16 @@ function createItemDocument(item) {
 }
 
 function createCalculatorDocument({name, aliases, summary, sourceNote}) {
-  return {partition: 'calculator', titles: [name], aliases, summary: `${summary} calculator`, body: sourceNote};
+  return {partition: 'calculator', title: name, aliases, summary: `${summary} calculator`, body: sourceNote};
 }
 
 function createCodeDocument(row) {
   const partition = row.system + (isEyeCode(row) ? 'Eye' : 'Other');
-  // The second title lets a query mix the code with words: "h40 left".
-  return {partition, titles: [row.code, `${row.title} ${row.code}`], aliases: row.aliases};
+  // The label repeats the code, so that a query can mix it with words: "h40 left".
+  return {partition, title: row.code, aliases: row.aliases, label: `${row.title} ${row.code}`};
 }
 
-/** How the rows of each searchable collection become documents: {partition, titles, aliases, summary?, body?}. */
+/** Each searchable collection's documents: {partition, title, aliases}, with a label or else a summary and body. */
 export const searchableCollections = {
   contentItems: {getTargetId: (id) => id, createDocument: createItemDocument},
   calculatorDefs: {getTargetId: createCalculatorTargetId, createDocument: createCalculatorDocument},

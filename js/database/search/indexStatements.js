@@ -1,9 +1,8 @@
-import uniqBy from 'lodash/uniqBy';
 import {createMetadataStatement, readMetadata} from '../metadata';
 import {createInsertStatements, createListStatements} from '../statements';
 import {searchableCollections} from './documents';
+import {createEntryBuilder} from './entryBuilder';
 import {encodeEntryId, PARTITIONS} from './entryIds';
-import {joinCompoundWords, splitWords, tokenizeText} from './tokenize';
 
 const SEQUENCE_KEY = 'searchSequence';
 
@@ -12,35 +11,6 @@ export const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,}$/;
 
 /** Merges the index segments. Run it after a large write. */
 export const OPTIMIZE_INDEX_STATEMENT = ["INSERT INTO search_index(search_index) VALUES('optimize')"];
-
-const createEntry = (field, text) => ({field, text: tokenizeText(text).join(' ')});
-
-function createNameEntries(field, names) {
-  const spellings = new Set(names.flatMap((name) => [name, joinCompoundWords(name)]));
-  return [...spellings].map((name) => createEntry(field, name));
-}
-
-// Each broader entry repeats the narrower ones, so that a query can take its words from several fields.
-function createEntries({titles, aliases, summary, body}) {
-  const nameEntries = uniqBy([...createNameEntries('title', titles), ...createNameEntries('alias', aliases)], 'text');
-  if (summary === undefined) {
-    return nameEntries;
-  }
-  const summaryTokens = new Set([...nameEntries.flatMap(({text}) => text.split(' ')), ...tokenizeText(summary)]);
-  const bodyTokens = new Set([...summaryTokens, ...tokenizeText(body)]);
-  return [
-    ...nameEntries,
-    {field: 'summary', text: [...summaryTokens].join(' ')},
-    ...(bodyTokens.size > summaryTokens.size ? [{field: 'body', text: [...bodyTokens].join(' ')}] : []),
-  ];
-}
-
-function listTerms(documents) {
-  const words = new Set(
-    documents.flatMap(({titles, aliases, summary}) => splitWords([...titles, ...aliases, summary].join(' '))),
-  );
-  return [...words].filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
-}
 
 /** Resolves to the statements that bring the search index in line with {changedRows, obsoleteIds} by collection. */
 export async function createIndexStatements(database, changesByCollection) {
@@ -56,6 +26,7 @@ export async function createIndexStatements(database, changesByCollection) {
     // A newer server can send a kind that this version cannot show.
     .filter(({partition}) => PARTITIONS.includes(partition));
 
+  const {createEntries, vocabulary} = createEntryBuilder();
   let sequence = (await readMetadata(database, SEQUENCE_KEY)) ?? 0;
   const entryRows = documents.flatMap((searchDocument) => {
     const partitionId = PARTITIONS.indexOf(searchDocument.partition);
@@ -84,7 +55,7 @@ export async function createIndexStatements(database, changesByCollection) {
     ),
     ...createInsertStatements(
       'INSERT OR IGNORE INTO search_term(length, term)',
-      listTerms(documents).map((term) => [term.length, term]),
+      [...vocabulary].filter((word) => CORRECTABLE_WORD_PATTERN.test(word)).map((term) => [term.length, term]),
     ),
     createMetadataStatement(SEQUENCE_KEY, sequence),
   ];

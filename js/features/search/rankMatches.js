@@ -55,7 +55,7 @@ function getMatchCost({text, field, isContained}, {name, tokens}) {
   if (field === 'summary' || field === 'body') {
     return MATCH_COSTS[field];
   }
-  const isTitle = field === 'title';
+  const isTitle = field !== 'alias';
   const words = text.split(' ');
   if (text === name) {
     return isTitle ? MATCH_COSTS.exactTitle : MATCH_COSTS.exactAlias;

@@ -1,4 +1,4 @@
-import {NAME_ENTRY_CONDITION, PARTITIONS} from '../../database/search/entryIds';
+import {NAME_ENTRY_CONDITION, PARTITIONS, SHORT_ENTRY_CONDITION} from '../../database/search/entryIds';
 import {createPlaceholders} from '../../database/statements';
 
 // Android's SQLite has no enhanced query syntax, so terms are joined with spaces and never with AND.
@@ -14,7 +14,7 @@ function createMatchesClause(partitions, entryLimit) {
 /** Resolves to {id, target_id, text} of the best entries of each partition that have every token as a prefix. */
 export function findMatchingEntries(database, tokens, {partitions, entryLimit}) {
   return database.queryRows(
-    `SELECT id, target_id, CASE WHEN ${NAME_ENTRY_CONDITION} THEN text END AS text
+    `SELECT id, target_id, CASE WHEN ${SHORT_ENTRY_CONDITION} THEN text END AS text
      FROM ${createMatchesClause(partitions, entryLimit)}`,
     [createMatchExpression(tokens)],
   );
