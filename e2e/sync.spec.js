@@ -3,10 +3,12 @@ const {openAsBlob} = require('node:fs');
 const {
   callApi,
   captureScreen,
+  createAccount,
   createEditor,
   expect,
   getArticle,
   openApp,
+  openAppSignedIn,
   restartApp,
   setDeviceState,
   syncNow,
@@ -76,4 +78,21 @@ test('a captive portal leaves the local copy searchable until a sync succeeds', 
   await setDeviceState(page, {connection: 'cellular'});
 
   await expect(page.getByText('Offline results')).toBeHidden({timeout: FIRST_SYNC_TIMEOUT_MS});
+});
+
+test('a result saved on one phone is deleted from another', async ({page, secondPage}) => {
+  const account = await createAccount();
+  const countRuns = async () => (await callApi('GET', '/runs', {account})).items.length;
+  await openAppSignedIn(page, account, '/calculator/ocularTraumaScore');
+  await page.getByRole('radio', {name: '20/200–20/50'}).click();
+  await page.getByRole('button', {name: 'Save to history'}).click();
+  await expect.poll(countRuns).toBe(1);
+
+  await openAppSignedIn(secondPage, account, '/history');
+  await secondPage.getByRole('button', {name: /^Ocular trauma score Category 4/}).click();
+  await secondPage.getByRole('button', {name: 'Delete result'}).click();
+  await expect.poll(countRuns).toBe(0);
+
+  await restartApp(page, '/history');
+  await expect(page.getByText('No saved results yet')).toBeVisible();
 });
