@@ -44,6 +44,9 @@ function runProgram(file, args, settings) {
   });
 }
 
+/** Runs a command of the built server, such as ['migrate'], with settings as environment variables. */
+const runServerCommand = (args, settings) => runProgram(BINARY_PATH, args, settings);
+
 async function buildBinary() {
   try {
     await runProgram('go', ['-C', 'server', 'build', '-buildvcs=false', '-o', BINARY_PATH, './cmd/canthus']);
@@ -83,8 +86,8 @@ function waitUntilListening(serverProcess) {
 async function startApiServer(settings) {
   await prepareDatabase(settings.DATABASE_URL);
   await buildBinary();
-  await runProgram(BINARY_PATH, ['migrate'], settings);
-  await runProgram(BINARY_PATH, ['import-content'], settings);
+  await runServerCommand(['migrate'], settings);
+  await runServerCommand(['import-content'], settings);
   const serverProcess = spawn(BINARY_PATH, ['serve'], {
     env: {...process.env, ...settings},
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -100,4 +103,4 @@ async function startApiServer(settings) {
   };
 }
 
-module.exports = {createLocalSettings, startApiServer};
+module.exports = {createLocalSettings, runServerCommand, startApiServer};
