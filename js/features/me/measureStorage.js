@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import {SYNCED_IMAGE_DIRECTORY} from '../../services/images';
+import {PHOTO_DIRECTORY} from '../camera/photoRepository';
 
 async function measureDatabase({database}) {
   const [{page_count: pageCount}] = await database.queryRows('PRAGMA page_count');
@@ -13,6 +14,7 @@ const measureDirectory = async ({files}, directory) => sumBy(await files.listFil
 const CATEGORIES = [
   {key: 'database', icon: 'book-open-page-variant-outline', tone: 'primary'},
   {key: 'images', icon: 'image-multiple-outline', tone: 'violet', directory: SYNCED_IMAGE_DIRECTORY},
+  {key: 'photos', icon: 'camera-outline', tone: 'warning', directory: PHOTO_DIRECTORY},
 ];
 
 /** Resolves to {categories, usedBytes, freeBytes}. Each category has its byteCount. */
