@@ -5,6 +5,7 @@ import {AppProviders} from './AppProviders';
 import {ErrorState} from './components/EmptyState';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {useSessionEffects} from './features/account/useSessionEffects';
+import {ForumUpdates} from './features/community/ForumUpdates';
 import {StartupGate} from './features/startup/StartupGate';
 import {useBackgroundSync} from './features/sync/useBackgroundSync';
 import {AppNavigator} from './navigation/AppNavigator';
@@ -27,6 +28,7 @@ export function App({services}) {
       <ErrorBoundary renderFallback={renderAppFailure}>
         <StartupGate>
           <AppContent />
+          <ForumUpdates />
         </StartupGate>
       </ErrorBoundary>
     </AppProviders>

@@ -1,4 +1,5 @@
 import {BookmarksScreen} from '../features/bookmarks/BookmarksScreen';
+import {CommunityScreen} from '../features/community/CommunityScreen';
 import {HistoryScreen} from '../features/history/HistoryScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import {KindListScreen} from '../features/library/KindListScreen';
@@ -26,6 +27,7 @@ export const TABS = [
   {name: 'Home', component: HomeScreen, path: '', icon: 'home-variant'},
   {name: 'Reference', component: ReferenceScreen, path: 'reference', icon: 'book-open-page-variant'},
   {name: 'Tools', component: ToolsScreen, path: 'tools', icon: 'calculator-variant'},
+  {name: 'Community', component: CommunityScreen, path: 'community', icon: 'forum'},
   {name: 'Me', component: MeScreen, path: 'me', icon: 'account-circle'},
 ];
 

@@ -9,6 +9,7 @@ import {useOpenTab} from '../../components/useOpenTab';
 import {useListEntries} from '../../state/useListEntries';
 import {PlateOfTheDay} from '../atlas/PlateOfTheDay';
 import {useBookmarkedEntries} from '../bookmarks/useBookmarks';
+import {HeadlinesSection} from '../feeds/HeadlinesSection';
 import {useRecentEntries} from '../recents/useRecents';
 import {EntryCarousel} from './EntryCarousel';
 import {HomeHeader} from './HomeHeader';
@@ -93,6 +94,7 @@ export function HomeScreen() {
         <HomeShortcuts />
         <RecentSection />
         <BookmarkSection />
+        <HeadlinesSection />
         <PlateOfTheDay />
       </ScrollContent>
     </Screen>

@@ -17,6 +17,25 @@ export const ME_SECTIONS = [
     ],
   },
   {
+    titleKey: 'common.tabs.Community',
+    rows: [
+      {
+        route: 'DirectoryEntry',
+        icon: 'card-account-details-outline',
+        tone: 'info',
+        titleKey: 'community.directory.entry.title',
+        requires: 'isSignedIn',
+      },
+      {
+        route: 'BlockedMembers',
+        icon: 'account-cancel-outline',
+        tone: 'neutral',
+        titleKey: 'community.blocks.title',
+        requires: 'isSignedIn',
+      },
+    ],
+  },
+  {
     titleKey: 'me.app',
     rows: [
       {route: 'Storage', icon: 'database-outline', tone: 'info', titleKey: 'me.storage.title'},
