@@ -1,17 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {createThemedStyles, radii, spacing, useTheme} from '../theme';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
+const SHORT_WINDOW_HEIGHT = 640;
+
 /** Fills its parent with an icon, what is missing, and the action that fixes it. */
 export function EmptyState({icon, tone = 'primary', title, message, actionLabel, onAction, children}) {
   const {colors} = useTheme();
   const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      <View style={[styles.outerCircle, {backgroundColor: colors[`${tone}Container`]}]}>
+      <View
+        style={[styles.outerCircle, isShortWindow && styles.smallCircle, {backgroundColor: colors[`${tone}Container`]}]}
+      >
         <View style={styles.innerCircle}>
           <Icon name={icon} size={38} color={tone} />
         </View>
@@ -46,6 +51,7 @@ export function ErrorState({error, title, message, onRetry}) {
 const useStyles = createThemedStyles((colors) => ({
   container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.xl},
   outerCircle: {padding: spacing.xl, borderRadius: radii.round},
+  smallCircle: {marginTop: -spacing.md, padding: spacing.xs},
   innerCircle: {
     width: 84,
     height: 84,

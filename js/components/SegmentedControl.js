@@ -39,6 +39,6 @@ const useStyles = createThemedStyles((colors) => ({
   track: {flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.surfaceVariant},
   touchArea: {flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3},
   segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.tile - 3},
-  selected: {backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}`},
+  selected: {backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}`},
   label: {fontSize: 14, lineHeight: 18},
 }));

@@ -5,7 +5,7 @@ import {decodeEntryId} from '../../database/search/entryIds';
 // A match costs the sum of how it matches and which partition it is in. The lowest cost is shown first.
 const MATCH_COSTS = {
   exactTitle: 0,
-  exactAlias: 2,
+  exactAlias: 9,
   titleWords: 10,
   aliasWords: 20,
   titlePrefix: 24,

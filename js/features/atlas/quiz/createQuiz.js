@@ -7,7 +7,7 @@ const CHOICE_COUNT = 4;
 
 // A choice that names one of the plate's own findings would be a second right answer.
 function isFindingOf(plate, other) {
-  return [...plate.aliases, ...plate.details.labels.map(({text}) => text)].some((text) =>
+  return [plate.title, ...plate.aliases, ...plate.details.labels.map(({text}) => text)].some((text) =>
     text.toLowerCase().includes(other.title.toLowerCase()),
   );
 }
