@@ -34,7 +34,9 @@ function listAddedWords(parent, child, words) {
 
 function getSide(parent, child) {
   const sides = listAddedWords(parent, child, SIDES);
-  return sides.includes('right') && sides.includes('left') ? undefined : sides[0];
+  // A title with both sides names the affected one first: "Blindness, left eye, normal vision right eye".
+  const hasBothSides = sides.includes('right') && sides.includes('left');
+  return hasBothSides ? /\b(right|left)\b/.exec(child.title.toLowerCase())[0] : sides[0];
 }
 
 function getEyelid(parent, child) {

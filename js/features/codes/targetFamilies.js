@@ -6,6 +6,7 @@ import {getCategory, loadCandidates} from './codeBuilder';
 import {listCodePrefixes} from './codeFormat';
 import {findCodesById, listIcd10ChildCodes} from './codeRepository';
 
+const STATED_SIDE_PATTERN = /\b(right|left|bilateral)\b/;
 const STATED_DIABETES_TYPE_PATTERN = /\btype I|^Secondary diabetes/;
 // "E11.32" names the retinopathy. Macular edema and the eye follow it.
 const DIABETES_FAMILY_LENGTH = 6;
@@ -61,12 +62,13 @@ function locateDiabetesTarget({icd10, path}) {
   };
 }
 
-// The mapping assumes a value when it offers no other.
-function listAssumptions(targets) {
+// The mapping assumes a value when it offers no other, unless the ICD-9 title states that side.
+function listAssumptions(source, targets) {
+  const [statedSide] = STATED_SIDE_PATTERN.exec(source.title.toLowerCase()) ?? [];
   const attributes = targets.flatMap((target) => target.attributes);
   return ASSUMABLE_KINDS.flatMap((kind) => {
     const values = uniq(attributes.filter((attribute) => attribute.kind === kind).map(({value}) => value));
-    return values.length === 1 ? [{reason: `${kind}.${values[0]}`}] : [];
+    return values.length === 1 && values[0] !== statedSide ? [{reason: `${kind}.${values[0]}`}] : [];
   });
 }
 
@@ -92,7 +94,7 @@ export function loadFamilies(database, source, targets) {
       return {
         ...family,
         candidates: await loadCandidates(database, codes),
-        warnings: [...listOutdatedTargets(familyTargets), ...listAssumptions(familyTargets)],
+        warnings: [...listOutdatedTargets(familyTargets), ...listAssumptions(source, familyTargets)],
       };
     }),
   );

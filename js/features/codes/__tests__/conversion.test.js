@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import {buildCode} from '../../../../dev/testing/builders';
 import {createTestDatabase} from '../../../../dev/testing/createTestDatabase';
 import {resolveSelections} from '../codeBuilder';
@@ -52,6 +53,7 @@ test.each([
   ['362.31', 'eye.bilateral', {eye: 'right'}, 'H34.11'],
   ['374.34', 'eye.left', {eye: 'right', eyelid: 'upper'}, 'H02.31'],
   ['365.12', 'eye.unspecified', {eye: 'left', stage: 'Severe'}, 'H40.1223'],
+  ['369.8', 'eye.unspecified', {eye: 'left'}, 'H54.62'],
   ['918.1', 'eye.unspecified', {eye: 'left', encounter: 'Subsequent'}, 'S05.02XD'],
   ['371.57', 'notBillable', {eye: 'bilateral'}, 'H18.513'],
   ['362.04', 'diabetes.E11', {diabetes: 'E10', type6: 'With macular edema', eye: 'right'}, 'E10.3211'],
@@ -115,6 +117,35 @@ test('a deleted target leads to the nearest code above it', async () => {
   expect(conversion.alternatives.families).toMatchObject([
     {label: 'H81.4', warnings: [{reason: 'deleted', code: 'H81.49'}]},
   ]);
+});
+
+test('a side that the ICD-9 title states is not an assumption', async () => {
+  const database = await createTestDatabase({
+    codes: [
+      buildCode({system: 'icd9', code: '367.1', title: 'Myopia, bilateral'}),
+      ...loadShippedCodes().codes.filter(({code}) => code.startsWith('H52.1')),
+    ],
+    codeMaps: loadShippedCodes().codeMaps.filter(({icd9}) => icd9 === '367.1'),
+  });
+
+  const {conversion} = await convertText(database, '367.1');
+
+  expect(conversion.alternatives.families).toMatchObject([{label: 'H52.1–', warnings: []}]);
+});
+
+test('no shipped code converts to a single target with an eye in its title without a warning', async () => {
+  const {codes, codeMaps} = loadShippedCodes();
+  // A title that grades each eye, such as that of H54.0X33, assumes no side.
+  const hasSide = ({title}) =>
+    /\b(right|left|unspecified eye)|, bilateral/.test(title) && !/right eye.*left eye/.test(title);
+  const sidedCodes = new Set(codes.filter(hasSide).map(({code}) => code));
+  const targetCounts = countBy(codeMaps, 'icd9');
+
+  for (const {icd9} of codeMaps.filter((row) => targetCounts[row.icd9] === 1 && sidedCodes.has(row.icd10))) {
+    const [{warnings}] = await listFamilies(icd9);
+
+    expect({icd9, warnings}).not.toEqual({icd9, warnings: []});
+  }
 });
 
 test('every shipped target is among the codes that its conversion can end in', async () => {
