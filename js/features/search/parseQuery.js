@@ -6,7 +6,9 @@ export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 300;
 export const MAX_TOKEN_COUNT = 8;
 
-const STOP_WORDS = new Set('a an and are do for how in is of on or the to vs what when with'.split(' '));
+const STOP_WORDS = new Set(
+  'a after an and are at do for from how in is my of on or over the to vs what when with'.split(' '),
+);
 
 // The last token is kept, because it may be the start of a longer word.
 function removeStopWords(tokens) {

@@ -78,10 +78,10 @@ function getPartitionCost(partition, {tokens}) {
 export function createMatch({id, target_id: targetId, text}, spelling, isContained) {
   const {partition, field} = decodeEntryId(id);
   const cost = getMatchCost({text, field, isContained}, spelling) + getPartitionCost(partition, spelling);
-  return {id, targetId, groupName: getGroupName(partition), isContained, cost};
+  return {id, targetId, groupName: getGroupName(partition), isContained, isBodyMatch: field === 'body', cost};
 }
 
-/** Returns {name, targetIds} for each result group, best group and best target first. */
+/** Returns {name, targetIds, strongMatchCount} for each result group, best group and best target first. */
 export function groupMatches(matches) {
   const rankedMatches = uniqBy(
     [...matches].sort((first, second) => first.cost - second.cost || first.id - second.id),
@@ -90,5 +90,6 @@ export function groupMatches(matches) {
   return Object.entries(groupBy(rankedMatches, 'groupName')).map(([name, groupedMatches]) => ({
     name,
     targetIds: groupedMatches.map(({targetId}) => targetId),
+    strongMatchCount: groupedMatches.filter(({isBodyMatch}) => !isBodyMatch).length,
   }));
 }

@@ -36,17 +36,19 @@ async function findMatchesWithCorrection(database, text) {
   return correctedMatches.length > 0 ? {matches: correctedMatches, correctedText} : {matches, correctedText: null};
 }
 
+// Matches in body text alone are shown only in a group with nothing better, so they do not push other groups down.
+function createPreview({name, targetIds, strongMatchCount}) {
+  const resultCount = Math.min(PREVIEW_RESULT_COUNT, strongMatchCount || targetIds.length);
+  return {name, targetIds: targetIds.slice(0, resultCount), hasMore: targetIds.length > resultCount};
+}
+
 /**
  * Searches the local reference data for the best few results of each group.
  * Resolves to {searchedText, isCorrected, groups: {name, entries, hasMore}[]}.
  */
 export async function searchReference(database, text) {
   const {matches, correctedText} = await findMatchesWithCorrection(database, text);
-  const previews = groupMatches(matches).map(({name, targetIds}) => ({
-    name,
-    targetIds: targetIds.slice(0, PREVIEW_RESULT_COUNT),
-    hasMore: targetIds.length > PREVIEW_RESULT_COUNT,
-  }));
+  const previews = groupMatches(matches).map(createPreview);
   const entries = await findListEntries(
     database,
     previews.flatMap(({targetIds}) => targetIds),

@@ -80,7 +80,13 @@ test.each([
 });
 
 test('ranks a title match above a body match', async () => {
-  expect((await findTitles('uveitis')).slice(0, 2)).toEqual(['Anterior uveitis', 'Scleritis']);
+  expect((await listAllResultIds(database, 'uveitis')).wiki).toEqual(['anterior-uveitis', 'scleritis']);
+});
+
+test('keeps body matches out of the preview of a group that has a title match', async () => {
+  const {groups} = await searchReference(database, 'uveitis');
+
+  expect(groups[0]).toMatchObject({entries: [{title: 'Anterior uveitis'}], hasMore: true});
 });
 
 test('lists conditions before the dictionary', async () => {
