@@ -6,6 +6,7 @@ import {ErrorState} from './components/EmptyState';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {useSessionEffects} from './features/account/useSessionEffects';
 import {ForumUpdates} from './features/community/ForumUpdates';
+import {useResumeDownloads} from './features/media/downloads/useDownloads';
 import {StartupGate} from './features/startup/StartupGate';
 import {useBackgroundSync} from './features/sync/useBackgroundSync';
 import {AppNavigator} from './navigation/AppNavigator';
@@ -17,6 +18,7 @@ function AppContent() {
   const navigationRef = useNavigationContainerRef();
   useSessionEffects(navigationRef);
   useBackgroundSync();
+  useResumeDownloads();
   return <AppNavigator navigationRef={navigationRef} />;
 }
 

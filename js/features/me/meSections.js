@@ -14,6 +14,20 @@ export const ME_SECTIONS = [
         titleKey: 'bookmarks.title',
         hintKey: 'me.bookmarksHint',
       },
+      {
+        route: 'Photos',
+        icon: 'camera-outline',
+        tone: 'info',
+        titleKey: 'camera.photos.title',
+        hintKey: 'camera.photos.hint',
+      },
+      {
+        route: 'Downloads',
+        icon: 'tray-arrow-down',
+        tone: 'violet',
+        titleKey: 'media.downloads.title',
+        hintKey: 'media.downloads.hint',
+      },
     ],
   },
   {

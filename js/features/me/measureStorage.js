@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import {SYNCED_IMAGE_DIRECTORY} from '../../services/images';
 import {PHOTO_DIRECTORY} from '../camera/photoRepository';
+import {DOWNLOAD_DIRECTORY} from '../media/downloads/downloadRepository';
 
 async function measureDatabase({database}) {
   const [{page_count: pageCount}] = await database.queryRows('PRAGMA page_count');
@@ -14,7 +15,8 @@ const measureDirectory = async ({files}, directory) => sumBy(await files.listFil
 const CATEGORIES = [
   {key: 'database', icon: 'book-open-page-variant-outline', tone: 'primary'},
   {key: 'images', icon: 'image-multiple-outline', tone: 'violet', directory: SYNCED_IMAGE_DIRECTORY},
-  {key: 'photos', icon: 'camera-outline', tone: 'warning', directory: PHOTO_DIRECTORY},
+  {key: 'photos', icon: 'camera-outline', tone: 'warning', directory: PHOTO_DIRECTORY, route: 'Photos'},
+  {key: 'downloads', icon: 'tray-arrow-down', tone: 'info', directory: DOWNLOAD_DIRECTORY, route: 'Downloads'},
 ];
 
 /** Resolves to {categories, usedBytes, freeBytes}. Each category has its byteCount. */

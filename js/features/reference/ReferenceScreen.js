@@ -26,7 +26,9 @@ const TILE_GROUPS = {
   study: [
     createKindTile('diagram', ['Diagrams']),
     ...['term', 'acronym', 'eponym', 'gene', 'mnemonic', 'journal'].map((kind) => createKindTile(kind)),
+    {name: 'media', route: ['Media'], icon: 'play-box-multiple-outline', tone: 'violet'},
   ],
+  patients: [createKindTile('education'), createKindTile('symptomCard')],
 };
 
 // A kind without items has no tile.

@@ -2,6 +2,8 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardList} from '../../components/Card';
 import {EntryRow} from '../../components/EntryRow';
+import {Grid} from '../../components/Grid';
+import {LINK_TILE_MIN_WIDTH, LinkTile} from '../../components/LinkTile';
 import {QueryView} from '../../components/QueryView';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
@@ -22,7 +24,7 @@ function groupByCategory(calculators) {
   })).filter(({entries}) => entries.length > 0);
 }
 
-export function ToolsScreen() {
+export function ToolsScreen({navigation}) {
   const {t} = useTranslation();
   return (
     <Screen>
@@ -33,6 +35,15 @@ export function ToolsScreen() {
         {(calculators) => (
           <ScrollContent>
             <DryEyeHeroCard />
+            <Grid minCellWidth={LINK_TILE_MIN_WIDTH} maxColumnCount={2}>
+              <LinkTile
+                icon="camera-iris"
+                tone="info"
+                title={t('tools.camera.title')}
+                subtitle={t('tools.camera.subtitle')}
+                onPress={() => navigation.navigate('Camera')}
+              />
+            </Grid>
             {groupByCategory(calculators).map(({category, entries}) => (
               <Fragment key={category}>
                 <GroupLabel title={t(`tools.categories.${category}`)} />
