@@ -28,6 +28,12 @@ function listItemLinks({bodyMd, details}) {
   ];
 }
 
+function listCalculatorLinks({details: {itemIdsByPlanOption = {}, itemIdsByFlag = {}}}) {
+  return [...Object.values(itemIdsByPlanOption).flat(), ...Object.values(itemIdsByFlag)].map(
+    (id) => `canthus://item/${id}`,
+  );
+}
+
 /** Returns one message for each duplicate identifier, broken link and missing image. */
 export function findSnapshotErrors(snapshot, imageKeys) {
   const linkTargets = listLinkTargets(snapshot);
@@ -40,6 +46,9 @@ export function findSnapshotErrors(snapshot, imageKeys) {
     ),
     ...findDuplicates(imageKeys).map((key) => `images: duplicate file name "${key}"`),
     ...snapshot.contentItems.flatMap((item) => describeBrokenLinks(item.id, listItemLinks(item))),
+    ...snapshot.calculatorDefs.flatMap((definition) =>
+      describeBrokenLinks(definition.id, listCalculatorLinks(definition)),
+    ),
     ...snapshot.ddxRules.flatMap((rule) => describeBrokenLinks(rule.id, [`canthus://item/${rule.conditionId}`])),
     ...snapshot.contentItems.flatMap(({id, mediaKeys}) =>
       mediaKeys.filter((key) => !imageKeys.includes(key)).map((key) => `${id}: missing image "${key}"`),
