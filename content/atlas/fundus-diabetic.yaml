@@ -16,7 +16,7 @@ items:
     body: |
       - On the international scale, mild means microaneurysms only. Any hemorrhage, exudate or cotton-wool spot makes it at least moderate.
       - Red-free (green) light turns the dots black and makes them easier to find. Look temporal to the fovea first.
-      - Without macular edema, reexamine in 12 months and reinforce control of glucose and blood pressure.
+      - Without macular edema, reexamine in 6 to 12 months and reinforce control of glucose and blood pressure.
 
   - id: plate-moderate-npdr
     title: Moderate NPDR
@@ -47,7 +47,7 @@ items:
     body: |
       - The 4-2-1 rule needs any one of: more than 20 hemorrhages in each of 4 quadrants, venous beading in 2, or prominent IRMA in 1. Two or more, as here, is also called very severe.
       - IRMA lie within the retina, do not cross major vessels and leak little. New vessels lie on the surface and leak profusely.
-      - About half of these eyes become proliferative within a year. Reexamine every 2 to 4 months.
+      - About half of these eyes become proliferative within a year. Reexamine within 3 months.
 
   - id: plate-pdr
     title: Proliferative diabetic retinopathy

@@ -41,7 +41,7 @@ items:
     body: |
       - Retinal vessels run over subretinal blood. Preretinal blood hides them.
       - Other causes are polypoidal choroidal vasculopathy, a ruptured macroaneurysm, choroidal rupture and high myopia.
-      - Thick blood damages photoreceptors within days. Refer urgently for anti-VEGF treatment and possible displacement.
+      - Thick blood damages photoreceptors within days. Refer within 24 hours for anti-VEGF treatment and possible displacement.
 
   - id: plate-bulls-eye-maculopathy
     title: Bull's-eye maculopathy

@@ -28,7 +28,7 @@ items:
     body: |
       - The term means disc swelling from raised intracranial pressure. It is nearly always bilateral, and acuity is normal at first.
       - True edema clouds the nerve fibers and hides vessels at the margin. Over disc drusen the vessels stay sharp.
-      - Check the blood pressure, then obtain urgent brain imaging with venography before lumbar puncture.
+      - Check the blood pressure, then obtain same-day brain imaging with venography before lumbar puncture.
 
   - id: plate-disc-hemorrhage
     title: Disc hemorrhage

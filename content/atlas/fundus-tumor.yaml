@@ -41,4 +41,4 @@ items:
     body: |
       - A calcified retinal mass in a young child is retinoblastoma until proved otherwise. Leukocoria and strabismus are the usual first signs.
       - Vessels dip into the tumor. In Coats disease they stay on the surface, with aneurysms and yellow exudate.
-      - Refer urgently. Image with ultrasound and MRI, avoid CT, and never biopsy the tumor.
+      - Call ocular oncology the same day. Image with ultrasound and MRI, avoid CT, and never biopsy the tumor.

@@ -14,7 +14,7 @@ items:
     body: |
       - Nicking and copper wiring reflect years of arteriolar sclerosis and persist after the pressure is controlled.
       - Flame hemorrhages and cotton-wool spots reflect recent, marked elevation. Measure the blood pressure at the visit.
-      - Added disc swelling means malignant hypertension, a medical emergency.
+      - With a severe reading, usually above 180/120 mmHg, these signs in both eyes are a medical emergency even without disc swelling.
 
   - id: plate-crao
     title: Central retinal artery occlusion

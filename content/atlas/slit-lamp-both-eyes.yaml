@@ -13,8 +13,8 @@ items:
     lookAlikeIds: [plate-third-nerve-palsy, plate-ciliary-flush]
     body: |
       - Anisocoria that grows in the dark means that the smaller pupil is the abnormal one. Both pupils still constrict to light, and eye movements are full.
-      - Apraclonidine reverses the anisocoria, but the test can be falsely negative in the first days and is unsafe in infants.
-      - An acute or painful Horner syndrome needs same-day CT or MR angiography of the head and neck for carotid dissection.
+      - Apraclonidine reverses the anisocoria, but the test can be falsely negative in the first days and is unsafe under age 2.
+      - An acute or painful Horner syndrome needs emergency CT or MR angiography of the head and neck for carotid dissection.
 
   - id: plate-third-nerve-palsy
     title: Third nerve palsy
