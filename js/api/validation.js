@@ -22,6 +22,6 @@ export function createTextSchema({min = 0, max}) {
 /** Shows the details of an ApiError beside the fields of a react-hook-form form. Returns whether any has a field. */
 export function setFieldErrors(form, error) {
   const fieldErrors = (error.details ?? []).filter(({field}) => form.getValues(field) !== undefined);
-  fieldErrors.forEach(({field, message}) => form.setError(field, {message}));
+  fieldErrors.forEach(({field, message}) => form.setError(field, {message}, {shouldFocus: true}));
   return fieldErrors.length > 0;
 }

@@ -1,8 +1,4 @@
-import {useEffect} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {zodResolver} from '@hookform/resolvers/zod';
-import debounce from 'lodash/debounce';
 import {z} from 'zod';
 import {createTextSchema} from '../../api/validation';
 import {Button} from '../../components/Button';
@@ -13,41 +9,23 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
 import {useServices} from '../../services/ServicesContext';
 import {useIsOnline} from '../../state/connectivityStore';
-import {useSetting} from '../../state/settingsStore';
 import {showSnackbar} from '../../state/snackbarStore';
+import {useDraftForm} from '../../state/useDraftForm';
 import {useAccount} from '../account/accountStore';
 import {useEnqueue} from '../outbox/useOutbox';
 
-const DRAFT_SAVE_DELAY_MS = 1000;
-
 const feedbackSchema = z.object({text: createTextSchema({min: 10, max: 2000})});
-
-/** Returns a form whose text survives leaving the screen. */
-function useFeedbackForm() {
-  const [draft, saveDraft] = useSetting('account.feedbackDraft', '');
-  const form = useForm({resolver: zodResolver(feedbackSchema), defaultValues: {text: draft}});
-  const {subscribe} = form;
-  useEffect(() => {
-    const callback = debounce(({values}) => saveDraft(values.text), DRAFT_SAVE_DELAY_MS);
-    const unsubscribe = subscribe({formState: {values: true}, callback});
-    return () => {
-      unsubscribe();
-      callback.flush();
-    };
-  }, [subscribe, saveDraft]);
-  return form;
-}
 
 export function FeedbackScreen({navigation}) {
   const {t} = useTranslation();
   const {appVersion} = useServices();
   const {user} = useAccount();
   const isOnline = useIsOnline();
-  const form = useFeedbackForm();
+  const {form, clearDraft} = useDraftForm('feedback', {schema: feedbackSchema, defaultValues: {text: ''}});
   const enqueue = useEnqueue();
 
   function closeForm() {
-    form.setValue('text', '');
+    clearDraft();
     navigation.goBack();
     showSnackbar(t(isOnline ? 'me.feedback.thanks' : 'me.feedback.queued'));
   }
