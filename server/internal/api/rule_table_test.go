@@ -50,7 +50,7 @@ func TestPublishRuleTable_NeverSyncsAMalformedTable(t *testing.T) {
 
 	body := editor.publishRuleTable(`{"maxDose": "6.5"}`).requireError(http.StatusUnprocessableEntity, "invalid_rule_table")
 
-	assert.Equal(t, "Check maxDose. Expected number, but found string.", body.Message)
+	assert.Equal(t, "Check maxDose. Enter a number, without quotation marks.", body.Message)
 	assert.Empty(t, editor.getSyncPage(cursor).CalculatorDefs)
 }
 

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"regexp"
 	"strings"
 
 	"github.com/tailscale/hujson"
@@ -15,15 +16,17 @@ import (
 // punctuationRestorer undoes what phone keyboards and word processors do to JSON syntax.
 var punctuationRestorer = strings.NewReplacer("“", `"`, "”", `"`, "\u00a0", " ")
 
+// codeFencePattern matches the Markdown fences around a table that was copied from a message or a document.
+var codeFencePattern = regexp.MustCompile("^\\s*```\\w*|```\\s*$")
+
 // ParseRuleTable returns the table in text, which must satisfy the schema of definition.
 // text is the table itself, or a whole definition as in content/calculators.
 func ParseRuleTable(text string, definition model.CalculatorDef) (map[string]any, error) {
-	text = strings.TrimPrefix(text, "\ufeff")
+	text = codeFencePattern.ReplaceAllString(strings.TrimPrefix(text, "\ufeff"), "")
 	value, err := parseLenientJSON(text)
 	if err != nil {
 		// The first attempt is on the unchanged text, because typographic quotes are valid inside a string.
-		var retryErr error
-		if value, retryErr = parseLenientJSON(punctuationRestorer.Replace(text)); retryErr != nil {
+		if value, err = parseLenientJSON(punctuationRestorer.Replace(text)); err != nil {
 			return nil, newRuleTableError("This is not valid JSON: "+strings.TrimPrefix(err.Error(), "hujson: ")+".", nil)
 		}
 	}
@@ -45,10 +48,15 @@ func ParseRuleTable(text string, definition model.CalculatorDef) (map[string]any
 // parseLenientJSON also accepts comments and trailing commas.
 func parseLenientJSON(text string) (any, error) {
 	// The line break ends a comment on the last line.
-	standardJSON, err := hujson.Standardize([]byte(text + "\n"))
+	syntaxTree, err := hujson.Parse([]byte(text + "\n"))
 	if err != nil {
 		return nil, err
 	}
+	if err := checkUniqueKeys(syntaxTree); err != nil {
+		return nil, err
+	}
+	syntaxTree.Standardize()
+	standardJSON := syntaxTree.Pack()
 	var value any
 	if err := json.Unmarshal(standardJSON, &value); err != nil {
 		return nil, err
@@ -58,6 +66,25 @@ func parseLenientJSON(text string) (any, error) {
 		return nil, errors.New(`a string contains \u0000`)
 	}
 	return value, nil
+}
+
+// checkUniqueKeys refuses an object that repeats a key, of which json.Unmarshal would silently keep the last value.
+func checkUniqueKeys(root hujson.Value) error {
+	for node := range root.All() {
+		object, isObject := node.Value.(*hujson.Object)
+		if !isObject {
+			continue
+		}
+		isSeen := map[string]bool{}
+		for _, member := range object.Members {
+			key := member.Name.Value.(hujson.Literal).String()
+			if isSeen[key] {
+				return fmt.Errorf("the field %q appears twice", key)
+			}
+			isSeen[key] = true
+		}
+	}
+	return nil
 }
 
 func newRuleTableError(message string, violations []model.FieldError) error {

@@ -15,6 +15,7 @@ func TestParseRuleTable_ReadsAFileAsEditorsSaveIt(t *testing.T) {
 		"byte order mark and CRLF":    "\ufeff{\r\n\t\"maxDose\": 6\r\n}\r\n",
 		"comments and trailing comma": "{/* mg/kg */ \"maxDose\": 6,} // 2027",
 		"phone keyboard":              "{“maxDose”:\u00a06}",
+		"code fence":                  "```json\n{\"maxDose\": 6}\n```\n",
 		"whole definition":            `{"id": "dose", "ruleTable": {"maxDose": 6}}`,
 	} {
 		table, err := ParseRuleTable(text, storetest.NewCalculatorDef("dose"))
@@ -34,6 +35,9 @@ func TestParseRuleTable_KeepsTypographicQuotesInsideAString(t *testing.T) {
 func TestParseRuleTable_NamesTheCause(t *testing.T) {
 	for text, expectedMessage := range map[string]string{
 		"{\n\"maxDose\" 6}":            "line 2, column 11",
+		"{“maxDose”:\n6 7}":            "line 2, column 3",
+		`{"maxDose": 6, "maxDose": 7}`: `the field "maxDose" appears twice`,
+		`{"maxDose": "6"}`:             "Check maxDose. Enter a number, without quotation marks.",
 		`[6]`:                          "A rule table is a JSON object",
 		`{}`:                           "Check maxDose. This is required.",
 		`{"maxDose": 0}`:               "Check maxDose. Enter 1 or more.",

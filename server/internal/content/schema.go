@@ -78,6 +78,9 @@ func describeKeyword(errorKind jsonschema.ErrorKind) string {
 	printer := message.NewPrinter(language.English)
 	switch keyword := errorKind.(type) {
 	case *kind.Type:
+		if keyword.Got == "string" && (slices.Contains(keyword.Want, "number") || slices.Contains(keyword.Want, "integer")) {
+			return "Enter a number, without quotation marks."
+		}
 		return printer.Sprintf("Expected %s, but found %s.", strings.Join(keyword.Want, " or "), keyword.Got)
 	case *kind.Minimum:
 		limit, _ := keyword.Want.Float64()
