@@ -1754,12 +1754,13 @@ components:
         ]
     AuditEntry:
       type: object
-      required: [id, editor, action, targetId, createdAt]
+      required: [id, editor, action, targetId, targetName, createdAt]
       properties:
         id: {type: integer, format: int64}
         editor: {$ref: '#/components/schemas/Member'}
         action: {$ref: '#/components/schemas/AuditAction'}
         targetId: {type: string}
+        targetName: {type: string, description: The present name of the target; empty if it has none or was deleted}
         createdAt: {type: string, format: date-time}
     AuditPage:
       type: object
@@ -1774,7 +1775,9 @@ components:
     ItemBody: {type: string, maxLength: 50000}
     ContributionRequest:
       type: object
-      description: An edit has `itemId` and `baseVersion`, the version that the user edited. A new item has `kind` and `summary`.
+      description: |
+        An edit has `itemId` and `baseVersion`, the version that the user edited; without `summary` it keeps that
+        version's. A new item has `kind` and `summary`.
       required: [id, title, bodyMd]
       properties:
         id: {$ref: '#/components/schemas/Uuid'}
@@ -1816,13 +1819,14 @@ components:
         items: {type: array, items: {$ref: '#/components/schemas/Contribution'}}
     ItemText:
       type: object
-      required: [title, bodyMd]
+      required: [title, summary, bodyMd]
       properties:
         title: {type: string}
+        summary: {type: string}
         bodyMd: {type: string}
     ContributionReview:
       type: object
-      required: [contribution, base, current, isOutdated]
+      required: [contribution, base, current, isWithdrawn, isOutdated]
       properties:
         contribution: {$ref: '#/components/schemas/Contribution'}
         base:
@@ -1832,6 +1836,7 @@ components:
             description: 'The text that the user edited, if the server has it',
           }
         current: {allOf: [{$ref: '#/components/schemas/ContentItem'}], nullable: true, description: Null for a new item}
+        isWithdrawn: {type: boolean}
         isOutdated: {type: boolean, description: 'The item was withdrawn, or its text is no longer `base`'}
     Acceptance:
       type: object
@@ -1964,7 +1969,7 @@ components:
       maxLength: 200000
       description: |
         The rule table, or a whole definition with a `ruleTable` key, as JSON text. A byte order mark, comments, trailing
-        commas and the quotation marks of a phone keyboard are accepted.
+        commas, a Markdown code fence and the quotation marks of a phone keyboard are accepted. A repeated key is not.
     RuleTableCheckRequest:
       type: object
       required: [text]

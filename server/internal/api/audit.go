@@ -21,10 +21,11 @@ func (s *server) ListAuditEntries(ctx context.Context, request openapi.ListAudit
 
 func newAuditEntryResponse(entry model.AuditEntry) openapi.AuditEntry {
 	return openapi.AuditEntry{
-		ID:        entry.ID,
-		Editor:    newMemberResponse(model.NewMember(entry.Editor)),
-		Action:    openapi.AuditAction(entry.Action),
-		TargetID:  entry.TargetID,
-		CreatedAt: entry.CreatedAt,
+		ID:         entry.ID,
+		Editor:     newMemberResponse(model.NewMember(entry.Editor)),
+		Action:     openapi.AuditAction(entry.Action),
+		TargetID:   entry.TargetID,
+		TargetName: entry.TargetName,
+		CreatedAt:  entry.CreatedAt,
 	}
 }

@@ -36,6 +36,9 @@ func (s *server) submitContribution(ctx context.Context, body openapi.Contributi
 	}
 	contribution.ID, contribution.UserID, contribution.State = body.ID, getUser(ctx).ID, model.ContributionSubmitted
 	contribution.Title, contribution.BodyMd, contribution.Comment = body.Title, body.BodyMd, body.Comment
+	if body.Summary != nil {
+		contribution.Summary = *body.Summary
+	}
 	if err := s.Store.CreateContribution(ctx, contribution); err != nil {
 		return contribution, err
 	}
@@ -54,7 +57,7 @@ func (s *server) describeSubject(ctx context.Context, body openapi.ContributionR
 	case body.Summary == nil:
 		return model.Contribution{}, model.NewFieldError("summary", model.RequiredMessage)
 	default:
-		return model.Contribution{Kind: string(*body.Kind), Summary: *body.Summary}, nil
+		return model.Contribution{Kind: string(*body.Kind)}, nil
 	}
 }
 
@@ -63,7 +66,7 @@ func (s *server) describeEditedItem(ctx context.Context, itemID string, baseVers
 	if err != nil {
 		return model.Contribution{}, err
 	}
-	contribution := model.Contribution{ItemID: &itemID, BaseVersion: baseVersion, Kind: item.Kind, Summary: item.Summary}
+	contribution := model.Contribution{ItemID: &itemID, BaseVersion: baseVersion, Kind: item.Kind, ItemText: item.GetText()}
 	if item.Version == baseVersion {
 		contribution.Base = new(item.GetText())
 		return contribution, nil
@@ -72,7 +75,7 @@ func (s *server) describeEditedItem(ctx context.Context, itemID string, baseVers
 	if errors.Is(err, model.ErrNotFound) {
 		return contribution, nil
 	}
-	contribution.Base = new(base.Item.GetText())
+	contribution.Base, contribution.ItemText = new(base.Item.GetText()), base.Item.GetText()
 	return contribution, err
 }
 

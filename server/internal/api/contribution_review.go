@@ -22,10 +22,11 @@ func (s *server) GetContributionReview(ctx context.Context, request openapi.GetC
 		return response, err
 	}
 	if base := contribution.Base; base != nil {
-		response.Base = &openapi.ItemText{Title: base.Title, BodyMd: base.BodyMd}
+		response.Base = &openapi.ItemText{Title: base.Title, Summary: base.Summary, BodyMd: base.BodyMd}
 	}
 	latest, err := s.Store.FindLatestItemVersion(ctx, *contribution.ItemID)
 	response.Current, response.IsOutdated = new(newContentItemResponse(latest.Item)), contribution.IsOutdated(latest)
+	response.IsWithdrawn = latest.IsWithdrawn
 	return response, err
 }
 
@@ -77,6 +78,6 @@ func (s *server) buildAcceptedDraft(ctx context.Context, contribution model.Cont
 	if err == nil && contribution.IsOutdated(latest) {
 		return model.ContentItem{}, model.ErrContributionOutdated
 	}
-	latest.Item.Title, latest.Item.BodyMd = contribution.Title, contribution.BodyMd
+	latest.Item.Title, latest.Item.Summary, latest.Item.BodyMd = contribution.Title, contribution.Summary, contribution.BodyMd
 	return latest.Item, err
 }

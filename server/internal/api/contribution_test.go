@@ -60,6 +60,27 @@ func TestAcceptContribution_PublishesTheSuggestedText(t *testing.T) {
 	assert.Equal(t, openapi.ContributionStateAccepted, library.listOwnContributions("contributor")[0].State)
 }
 
+func TestAcceptContribution_PublishesTheSuggestedSummary(t *testing.T) {
+	library := newTestLibrary(t)
+	request := newSuggestedEdit()
+	request["summary"] = "Suggested summary"
+	path := library.submitContribution(request)
+
+	library.editor.post(path+"/accept", object{}).requireSuccess()
+
+	assert.Equal(t, "Suggested summary", library.getSyncedItem().Summary)
+}
+
+func TestAcceptContribution_KeepsTheSummaryUnlessOneIsSuggested(t *testing.T) {
+	library := newTestLibrary(t)
+	expectedSummary := library.getSyncedItem().Summary
+	path := library.submitContribution(newSuggestedEdit())
+
+	library.editor.post(path+"/accept", object{}).requireSuccess()
+
+	assert.Equal(t, expectedSummary, library.getSyncedItem().Summary)
+}
+
 func TestAcceptContribution_DoesNotUndoANewerEdit(t *testing.T) {
 	library := newTestLibrary(t)
 	path := library.submitContribution(newSuggestedEdit())
@@ -116,6 +137,14 @@ func TestGetContributionReview_GivesTheBaseOfASuggestionOnAnOlderVersion(t *test
 	assert.True(t, review.IsOutdated)
 	assert.Equal(t, "Body of hyphema", review.Base.BodyMd)
 	assert.Equal(t, "Newer", review.Current.BodyMd)
+}
+
+func TestGetContributionReview_ReportsAWithdrawnItem(t *testing.T) {
+	library := newTestLibrary(t)
+	path := library.submitContribution(newSuggestedEdit())
+	library.editor.post(itemPath+"/withdraw", object{"baseVersion": 1}).requireSuccess()
+
+	assert.True(t, decodeBody[openapi.ContributionReview](library.editor.get(path)).IsWithdrawn)
 }
 
 func TestRejectContribution_GivesTheAuthorTheNoteAndIsFinal(t *testing.T) {

@@ -47,4 +47,5 @@ func TestListAuditEntries_RecordsOnlyActionsThatSucceeded(t *testing.T) {
 	assert.Equal(t, "editor", entries[0].Editor.DisplayName)
 	assert.Equal(t, openapi.AuditActionLockThread, entries[0].Action)
 	assert.Equal(t, forum.thread.ID.String(), entries[0].TargetID)
+	assert.Equal(t, forum.thread.Title, entries[0].TargetName)
 }

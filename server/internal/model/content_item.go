@@ -35,5 +35,5 @@ func (i ContentItem) HasSameContent(other ContentItem) bool {
 
 // GetText returns the part of the item that a suggested edit replaces.
 func (i ContentItem) GetText() ItemText {
-	return ItemText{Title: i.Title, BodyMd: i.BodyMd}
+	return ItemText{Title: i.Title, Summary: i.Summary, BodyMd: i.BodyMd}
 }

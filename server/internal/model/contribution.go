@@ -18,8 +18,9 @@ const (
 
 // ItemText is the part of an item that a suggested edit replaces.
 type ItemText struct {
-	Title  string `json:"title"`
-	BodyMd string `json:"bodyMd"`
+	Title   string `json:"title"`
+	Summary string `json:"summary"`
+	BodyMd  string `json:"bodyMd"`
 }
 
 // Contribution is a suggested edit or, with BaseVersion 0, a suggested item.
@@ -33,7 +34,6 @@ type Contribution struct {
 	Base        *ItemText `gorm:"serializer:json"`
 	ItemText
 	Kind       string
-	Summary    string
 	Comment    string
 	State      ContributionState
 	EditorNote string

@@ -20,12 +20,13 @@ var (
 
 // AuditEntry records one action of an editor. Editor is nil once their account is deleted.
 type AuditEntry struct {
-	ID        int64
-	EditorID  uuid.UUID
-	Editor    *User
-	Action    string
-	TargetID  string
-	CreatedAt time.Time
+	ID         int64
+	EditorID   uuid.UUID
+	Editor     *User
+	Action     string
+	TargetID   string
+	TargetName string `gorm:"->"`
+	CreatedAt  time.Time
 }
 
 // QueueCounts holds the number of entries that wait for an editor.

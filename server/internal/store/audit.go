@@ -8,6 +8,22 @@ import (
 
 const auditPageSize = 50
 
+// auditColumns reads each name from its own table, so that the log keeps no name of a deleted account.
+const auditColumns = `*, coalesce(CASE
+	WHEN action IN ('acceptContribution', 'publishItem', 'withdrawItem', 'reviewItem', 'restoreItem') THEN
+		(SELECT document->>'title' FROM reference_rows WHERE collection = 'contentItems' AND id = target_id)
+	WHEN action = 'publishRuleTable' THEN
+		(SELECT document->>'name' FROM reference_rows WHERE collection = 'calculatorDefs' AND id = target_id)
+	WHEN action = 'rejectContribution' THEN (SELECT title FROM contributions WHERE id = target_id::uuid)
+	WHEN action IN ('upholdReports', 'dismissReports', 'lockThread', 'unlockThread') THEN
+		(SELECT title FROM threads JOIN posts ON posts.thread_id = threads.id WHERE posts.id = target_id::uuid)
+	WHEN action IN ('suspendMember', 'reinstateMember') THEN (SELECT display_name FROM users WHERE id = target_id::uuid)
+	WHEN action IN ('listDirectoryEntry', 'removeDirectoryEntry') THEN
+		(SELECT name FROM directory_entries WHERE id = target_id::uuid)
+	WHEN action IN ('createFeed', 'updateFeed') THEN (SELECT title FROM feeds WHERE id = target_id)
+	WHEN action IN ('addMediaItem', 'removeMediaItem') THEN (SELECT title FROM media_items WHERE id = target_id)
+END, '') AS target_name`
+
 // RunAudited runs action and records entry in one transaction, so neither is stored without the other.
 func (s *Store) RunAudited(ctx context.Context, entry model.AuditEntry, action func(tx *Store) error) error {
 	return s.Transact(ctx, func(tx *Store) error {
@@ -24,7 +40,7 @@ func (s *Store) ListAuditEntries(ctx context.Context, cursor string) (model.Page
 	if err != nil {
 		return model.Page[model.AuditEntry]{}, err
 	}
-	query := s.query(ctx).Preload("Editor").Order("id DESC")
+	query := s.query(ctx).Select(auditColumns).Preload("Editor").Order("id DESC")
 	if cursor != "" {
 		query = query.Where("id < ?", lastID)
 	}
