@@ -1,1 +1,3 @@
-export const editorServices = {};
+import {documentPicker} from './documentPicker';
+
+export const editorServices = {documentPicker};
