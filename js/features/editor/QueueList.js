@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {useBottomInset} from '../../components/Screen';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {contentColumn, spacing} from '../../theme';
+import {EditorQueryView} from './EditorScreen';
+
+const getId = ({id}) => id;
+const createSingleSection = (items) => [{items}];
+
+function QueueView({query, name, icon, children}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EditorQueryView query={query}>
+      {({items}) =>
+        items.length > 0 ? (
+          children(items)
+        ) : (
+          <EmptyState
+            icon={icon}
+            title={t(`editor.${name}.emptyTitle`)}
+            message={t(`editor.${name}.emptyMessage`)}
+            actionLabel={t('editor.console.back')}
+            onAction={navigation.goBack}
+          />
+        )
+      }
+    </EditorQueryView>
+  );
+}
+
+/** The {items} of query as rows. `name` is the group of the empty state's strings, and `icon` its icon. */
+export function QueueRows({renderItem, createSections = createSingleSection, ...props}) {
+  return (
+    <QueueView {...props}>
+      {(items) => (
+        <PagedList query={props.query} sections={createSections(items)} getItemKey={getId} renderItem={renderItem} />
+      )}
+    </QueueView>
+  );
+}
+
+/** Like QueueRows, for cards. A card has state of its own, which FlashList would recycle into another item. */
+export function QueueCards({renderItem, getItemKey = getId, ...props}) {
+  const {refetch, hasNextPage, fetchNextPage} = props.query;
+  const refreshControl = useRefreshControl(refetch);
+  const paddingBottom = useBottomInset() + spacing.xl;
+  return (
+    <QueueView {...props}>
+      {(items) => (
+        <FlatList
+          data={items}
+          keyExtractor={getItemKey}
+          renderItem={({item}) => renderItem(item)}
+          refreshControl={refreshControl}
+          onEndReached={() => hasNextPage && fetchNextPage({cancelRefetch: false})}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.cards, {paddingBottom}]}
+        />
+      )}
+    </QueueView>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {...contentColumn, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+});

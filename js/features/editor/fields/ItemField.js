@@ -1,0 +1,40 @@
+import {memo} from 'react';
+import {useController} from 'react-hook-form';
+import {ITEM_FIELDS} from '../items/itemFields';
+import {ChoiceField} from './ChoiceField';
+import {EntryField} from './EntryField';
+import {useFieldCaptions} from './FieldFrame';
+import {ImageField, PictureField} from './ImageField';
+import {LabelsField} from './LabelsField';
+import {PlainTextField} from './PlainTextField';
+import {RecordListField} from './RecordListField';
+import {TextListField} from './TextListField';
+
+const CONTROLS_BY_TYPE = {
+  choice: ChoiceField,
+  entry: EntryField,
+  image: ImageField,
+  labels: LabelsField,
+  picture: PictureField,
+  records: RecordListField,
+  text: PlainTextField,
+  texts: TextListField,
+};
+
+/** The control of the field `name` of ITEM_FIELDS, bound to a react-hook-form `control`. */
+export const ItemField = memo(function BoundField({control, name}) {
+  const {field, fieldState} = useController({control, name});
+  const definition = ITEM_FIELDS[name];
+  const Control = CONTROLS_BY_TYPE[definition.type];
+  return (
+    <Control
+      {...useFieldCaptions(name)}
+      control={control}
+      name={name}
+      definition={definition}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error}
+    />
+  );
+});

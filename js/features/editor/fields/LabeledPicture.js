@@ -1,0 +1,51 @@
+import {useRef, useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import clamp from 'lodash/clamp';
+import round from 'lodash/round';
+import {createThemedStyles, radii} from '../../../theme';
+import {PlatePicture} from '../../atlas/PlatePicture';
+
+const FRACTION_DECIMAL_COUNT = 4;
+const CENTER = 0.5;
+
+// A press from a keyboard or a screen reader has no position.
+const toFraction = (offset, length) =>
+  Number.isFinite(offset) ? round(clamp(offset / length, 0, 1), FRACTION_DECIMAL_COUNT) : CENTER;
+
+/** A picture with the pins of the atlas viewer. onPressPoint receives {x, y}, as fractions of its width and height. */
+export function LabeledPicture({picture, labels, description, pressLabel, onPressPoint, children, ...pinProps}) {
+  const styles = useStyles();
+  const frameRef = useRef(null);
+  const [frame, setFrame] = useState(null);
+
+  function reportPoint({nativeEvent: {pageX, pageY}}) {
+    frameRef.current.measure((x, y, width, height, left, top) =>
+      onPressPoint({x: toFraction(pageX - left, width), y: toFraction(pageY - top, height)}),
+    );
+  }
+
+  return (
+    <View
+      ref={frameRef}
+      onLayout={({nativeEvent}) => setFrame(nativeEvent.layout)}
+      style={[styles.frame, {aspectRatio: picture.width / picture.height}]}
+    >
+      {onPressPoint && (
+        <Pressable role="button" aria-label={pressLabel} onPress={reportPoint} style={StyleSheet.absoluteFill} />
+      )}
+      <PlatePicture
+        plate={{details: {...picture, labels}}}
+        description={description}
+        showsLabels={frame?.width > 0}
+        frame={frame}
+        inverseScale={1}
+        {...pinProps}
+      />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {width: '100%', overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surfaceVariant},
+}));

@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {getEditableItem} from '../../../api/editing';
+import {ArticleSkeleton} from '../../../components/Skeleton';
+import {createEditorScreen, EditorQueryView} from '../EditorScreen';
+import {useContributionReview} from '../review/useContributionReview';
+import {useEditorQuery} from '../useEditorRequests';
+import {createFormValues, createSuggestedValues} from './formValues';
+import {ItemForm} from './ItemForm';
+
+export const ITEM_DRAFT_PREFIX = 'item:';
+
+export const useEditableItem = (itemId) => useEditorQuery(['item', itemId], (api) => getEditableItem(api, itemId));
+
+// A draft holds the route's params, so that the list of drafts can open it again.
+function createDraftProps(params, values) {
+  return {draftId: ITEM_DRAFT_PREFIX + Object.values(params)[0], defaultValues: {...values, params}};
+}
+
+function PublishedItemEditor({itemId}) {
+  const [reloadedVersion, setReloadedVersion] = useState(0);
+  return (
+    <EditorQueryView query={useEditableItem(itemId)} skeleton={<ArticleSkeleton />}>
+      {({item, isWithdrawn}) => (
+        <ItemForm
+          key={reloadedVersion}
+          {...createDraftProps({itemId}, createFormValues(item))}
+          item={item}
+          isWithdrawn={isWithdrawn}
+          onOutdated={setReloadedVersion}
+        />
+      )}
+    </EditorQueryView>
+  );
+}
+
+function ContributionEditor({contributionId}) {
+  return (
+    <EditorQueryView query={useContributionReview(contributionId)} skeleton={<ArticleSkeleton />}>
+      {(review) => (
+        <ItemForm
+          {...createDraftProps({contributionId}, createSuggestedValues(review))}
+          item={review.current}
+          isWithdrawn={review.isWithdrawn}
+          contributionId={contributionId}
+        />
+      )}
+    </EditorQueryView>
+  );
+}
+
+/** Takes one of the three params. newItemKey is any string that tells the drafts of new items apart. */
+function ItemEditor({itemId, contributionId, newItemKey}) {
+  if (itemId) {
+    return <PublishedItemEditor itemId={itemId} />;
+  }
+  if (contributionId) {
+    return <ContributionEditor contributionId={contributionId} />;
+  }
+  return <ItemForm {...createDraftProps({newItemKey}, createFormValues({kind: 'wiki'}))} item={null} />;
+}
+
+export const ItemEditorScreen = createEditorScreen('editor.items.editorTitle', ItemEditor);

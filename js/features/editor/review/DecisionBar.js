@@ -1,0 +1,80 @@
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {acceptContribution, rejectContribution} from '../../../api/contributions';
+import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
+import {BottomBar} from '../../../components/Screen';
+import {requestSync} from '../../sync/syncStore';
+import {ConfirmedAction} from '../ConfirmedAction';
+import {itemSchema} from '../items/itemSchema';
+import {createItemId} from '../items/itemValues';
+import {getPublishMessageKey} from '../items/PublishBar';
+import {NoteDialog} from '../NoteDialog';
+import {ButtonRow} from '../Rows';
+
+/** Returns why the suggestion cannot be published as it is, as a key of editor.review.blockers, or null. */
+function findBlocker({current, isWithdrawn, isOutdated}, values) {
+  if (isOutdated) {
+    return isWithdrawn ? 'withdrawn' : 'outdated';
+  }
+  return current === null && !itemSchema.safeParse(values).success ? 'incomplete' : null;
+}
+
+/** Accepts or rejects a ContributionReview, whose suggested ItemValues are `values`. */
+export function DecisionBar({review, values}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {contribution, current} = review;
+  const blocker = findBlocker(review, values);
+  const openEditor = () => navigation.replace('ItemEditor', {contributionId: contribution.id});
+
+  function finishAcceptance() {
+    requestSync();
+    navigation.goBack();
+  }
+
+  return (
+    <BottomBar>
+      {blocker && <Notice tone="warning" message={t(`editor.review.blockers.${blocker}`)} />}
+      <ButtonRow>
+        <ConfirmedAction
+          Dialog={NoteDialog}
+          isNoteRequired
+          textKey="editor.review.reject"
+          request={(api, note) => rejectContribution(api, contribution.id, note)}
+          onSuccess={navigation.goBack}
+        >
+          {(openDialog) => (
+            <Button
+              variant="destructiveText"
+              isCompact
+              label={t('editor.review.reject.confirm')}
+              onPress={openDialog}
+            />
+          )}
+        </ConfirmedAction>
+        <Button
+          variant={blocker ? 'filled' : 'tonal'}
+          isCompact
+          label={t(blocker ? 'editor.review.openEditor' : 'editor.edit')}
+          onPress={openEditor}
+        />
+        {!blocker && (
+          <ConfirmedAction
+            Dialog={NoteDialog}
+            isDestructive={false}
+            textKey="editor.publish"
+            textValues={{version: values.version + 1}}
+            message={t(getPublishMessageKey(current))}
+            request={(api, note) =>
+              acceptContribution(api, contribution.id, {note, itemId: current?.id ?? createItemId(values)})
+            }
+            onSuccess={finishAcceptance}
+          >
+            {(openDialog) => <Button isCompact icon="check" label={t('editor.review.accept')} onPress={openDialog} />}
+          </ConfirmedAction>
+        )}
+      </ButtonRow>
+    </BottomBar>
+  );
+}
