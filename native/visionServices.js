@@ -1,1 +1,4 @@
-export const visionServices = {};
+import {brightness} from './brightness';
+import {KeepAwake} from './KeepAwake';
+
+export const visionServices = {brightness, KeepAwake};

@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {CardList} from '../../../components/Card';
+import {CheckboxRow} from '../../../components/CheckboxRow';
+import {IconBadge} from '../../../components/IconBadge';
+import {BottomBar, ScrollContent} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {spacing} from '../../../theme';
+import {formatDistance} from '../presentRun';
+import {VISION_TESTS} from '../visionTests';
+
+/** What the patient reads before a test begins. */
+export function TestInstructions({testName, settings, onBegin}) {
+  const {t} = useTranslation(undefined, {keyPrefix: 'visionTests'});
+  const {distanceMm, needsTrueColors} = VISION_TESTS[testName];
+  const [areFiltersOff, setAreFiltersOff] = useState(false);
+  const steps = [
+    {icon: 'eye-outline', text: t(`instructions.eyes.${settings.eye}`)},
+    {icon: 'glasses', text: t(`instructions.corrections.${settings.correction}`)},
+    {icon: 'ruler', text: t('instructions.distance', {distance: formatDistance(distanceMm)})},
+    {icon: 'gesture-tap', text: t(`instructions.tasks.${settings.chartType ?? testName}`)},
+  ];
+  return (
+    <>
+      <ScrollContent tabIndex={0} contentStyle={styles.content}>
+        <Text role="heading" variant="largeTitle">
+          {t('instructions.title')}
+        </Text>
+        {steps.map(({icon, text}) => (
+          <View key={icon} style={styles.step}>
+            <IconBadge icon={icon} size={44} />
+            <Text variant="patient" style={styles.text}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </ScrollContent>
+      <BottomBar>
+        {needsTrueColors && (
+          <CardList>
+            <CheckboxRow title={t('instructions.filtersOff')} value={areFiltersOff} onChange={setAreFiltersOff} />
+          </CardList>
+        )}
+        <Button label={t('instructions.begin')} disabled={needsTrueColors && !areFiltersOff} onPress={onBegin} />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.xl},
+  step: {flexDirection: 'row', gap: spacing.lg},
+  text: {flex: 1, alignSelf: 'center'},
+});
