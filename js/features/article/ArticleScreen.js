@@ -1,6 +1,7 @@
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {BookmarkButton} from '../bookmarks/BookmarkButton';
+import {SuggestEditButton} from '../contributions/SuggestEditButton';
 import {useRecordRecent} from '../recents/useRecents';
 import {ArticleView} from './ArticleView';
 import {ShareButton} from './ShareButton';
@@ -12,6 +13,7 @@ export function ArticleScreen({item}) {
       <ScreenHeader>
         <BookmarkButton targetId={item.id} />
         <ShareButton item={item} />
+        <SuggestEditButton item={item} />
       </ScreenHeader>
       <ArticleView item={item} />
     </Screen>

@@ -10,6 +10,7 @@ import {GroupLabel} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
 import {useListEntries} from '../../state/useListEntries';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme';
+import {SuggestEditButton} from '../contributions/SuggestEditButton';
 import {useContentItem} from '../reference/useContentItems';
 import {LabelList} from './LabelList';
 import {formatPlateView, listTeachingPoints} from './plateText';
@@ -39,7 +40,7 @@ function TeachingPoints({plateId}) {
       {points.map((point) => (
         <View key={point} style={styles.point}>
           <Icon name="lightbulb-outline" size={20} color="primary" />
-          <Text style={styles.pointText}>{point}</Text>
+          <Text style={styles.texts}>{point}</Text>
         </View>
       ))}
     </>
@@ -58,12 +59,17 @@ export function PlateDetails({ref, plate, showsLabels, selectedIndex, onSelect})
   return (
     <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
       <View>
-        <Text role="heading" variant="title" weight="semibold" style={styles.title}>
-          {plate.title}
-        </Text>
-        <Text variant="secondary" color="muted">
-          {formatPlateView(plate.details)}
-        </Text>
+        <View style={styles.heading}>
+          <View style={styles.texts}>
+            <Text role="heading" variant="title" weight="semibold" style={styles.title}>
+              {plate.title}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {formatPlateView(plate.details)}
+            </Text>
+          </View>
+          <SuggestEditButton item={plate} />
+        </View>
         {showsLabels && (
           <LabelList
             labels={plate.details.labels}
@@ -90,8 +96,9 @@ export function PlateDetails({ref, plate, showsLabels, selectedIndex, onSelect})
 
 const styles = StyleSheet.create({
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  heading: {flexDirection: 'row', marginRight: -10},
   title: {fontSize: 20},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   point: {flexDirection: 'row', gap: spacing.md},
-  pointText: {flex: 1},
+  texts: {flex: 1},
 });

@@ -34,6 +34,21 @@ export const ME_SECTIONS = [
     titleKey: 'common.tabs.Community',
     rows: [
       {
+        route: 'EditorConsole',
+        icon: 'shield-edit-outline',
+        tone: 'violet',
+        titleKey: 'editor.console.title',
+        hintKey: 'editor.console.hint',
+        requires: 'isEditor',
+      },
+      {
+        route: 'Contributions',
+        icon: 'file-edit-outline',
+        tone: 'primary',
+        titleKey: 'editor.contributions.title',
+        hintKey: 'editor.contributions.hint',
+      },
+      {
         route: 'DirectoryEntry',
         icon: 'card-account-details-outline',
         tone: 'info',
