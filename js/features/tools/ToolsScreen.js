@@ -43,6 +43,13 @@ export function ToolsScreen({navigation}) {
                 subtitle={t('tools.camera.subtitle')}
                 onPress={() => navigation.navigate('Camera')}
               />
+              <LinkTile
+                icon="eye-check-outline"
+                tone="violet"
+                title={t('tools.testing.title')}
+                subtitle={t('tools.testing.subtitle')}
+                onPress={() => navigation.navigate('VisionTests')}
+              />
             </Grid>
             {groupByCategory(calculators).map(({category, entries}) => (
               <Fragment key={category}>
