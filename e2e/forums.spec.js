@@ -37,7 +37,7 @@ async function sendReply(page, text) {
 async function attachFromLibrary(page, path) {
   await getButton(page, 'Attach an image').click();
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose from your phone/).click();
+  await getButton(page, 'Choose from your library').click();
   await (await fileChooser).setFiles(path);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -70,11 +70,15 @@ test('a reply composed offline is queued, survives a restart and posts once on r
   await expect(reply).toContainText('Queued');
   await expect(getField(page, 'Write a reply')).toBeEmpty();
   await captureScreen(page, 'community-thread-queued');
+  await getField(page, 'Write a reply').fill('An unfinished thought');
+  await getButton(page, 'Back').click();
+  await expect(page.getByLabel('Write a reply')).toHaveCount(0);
 
   await restartApp(page, `/thread/${threadId}`);
   await expect(page.getByText('Replies send when you reconnect.')).toBeVisible();
   await expect(page.getByAltText('Attached image')).toBeVisible();
   await expect(reply).toContainText('Queued');
+  await expect(getField(page, 'Write a reply')).toHaveValue('An unfinished thought');
   await captureScreen(page, 'community-thread-offline');
 
   await setDeviceState(page, {connection: 'cellular'});
@@ -188,7 +192,6 @@ test('blocking a member hides their posts until they are unblocked', async ({pag
   const thread = await createThread(reader);
   await createReply(member, thread.id, 'An unhelpful reply.');
   await openAppSignedIn(page, reader, `/thread/${thread.id}`);
-  await getField(page, 'Write a reply').fill('An unfinished thought');
 
   await choosePostAction(page, 'unhelpful', 'Block Test Member');
   await getButton(page, 'Block').click();
@@ -204,7 +207,6 @@ test('blocking a member hides their posts until they are unblocked', async ({pag
   await expect(page.getByText('No blocked members')).toBeVisible();
   await restartApp(page, `/thread/${thread.id}`);
   await expect(getPost(page, 'unhelpful')).toBeVisible();
-  await expect(getField(page, 'Write a reply')).toHaveValue('An unfinished thought');
 });
 
 test('after account deletion, posts show "Former member" and sign-in fails', async ({page}) => {
@@ -253,7 +255,7 @@ test('an attached photo leaves the phone without its metadata or its gallery not
   expect((await listPosts(thread.id))[1].body).toBe('Here is the lid.');
 });
 
-test('forums load after a reconnect, and long lists page to their end', async ({page}) => {
+test('forums load after a connection failure, and long lists page to their end', async ({page}) => {
   const account = await createMember();
   const thread = await createThread(account, {forumId: 'pediatrics', title: 'The oldest thread'});
   for (let number = 1; number <= 31; number++) {
@@ -272,7 +274,14 @@ test('forums load after a reconnect, and long lists page to their end', async ({
   await expect(page.getByText('This is not on your phone yet.')).toBeVisible();
   await captureScreen(page, 'community-offline-empty');
 
+  await page.route('**/api/forums', (route) => route.abort());
   await setDeviceState(page, {connection: 'cellular'});
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'community-error');
+
+  await page.unroute('**/api/forums');
+  await page.getByRole('tab', {name: 'Home'}).click();
+  await page.getByRole('tab', {name: 'Community'}).click();
   await getButton(page, /^Pediatrics/).click();
   await expect(getButton(page, /^Thread number 21/)).toBeVisible();
   await scrollUntilVisible(getButton(page, /^The oldest thread/));

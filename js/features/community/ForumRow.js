@@ -26,6 +26,7 @@ export function ForumRow({forum}) {
       {...(APPEARANCES_BY_FORUM_ID[forum.id] ?? DEFAULT_APPEARANCE)}
       title={forum.title}
       subtitle={forum.description}
+      subtitleLineCount={3}
       onPress={() => navigation.navigate('Forum', {forumId: forum.id})}
     >
       {forum.threadCount > 0 && (

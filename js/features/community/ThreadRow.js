@@ -12,11 +12,8 @@ export function ThreadRow({thread, hasExcerpt = true}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {author, unreadCount} = thread;
-  const details = [
-    author.displayName,
-    t('community.thread.replyCount', {count: thread.replyCount}),
-    formatRelativeTime(thread.lastPostAt),
-  ];
+  const time = formatRelativeTime(thread.lastPostAt);
+  const hasBadge = unreadCount > 0 || thread.locked;
   return (
     <ListRow
       leading={
@@ -30,10 +27,13 @@ export function ThreadRow({thread, hasExcerpt = true}) {
       onPress={() => navigation.navigate('Thread', {threadId: thread.id, unreadCount})}
     >
       <View style={styles.details}>
+        <Text variant="caption" weight="medium" color="muted" numberOfLines={1} style={styles.author}>
+          {author.displayName}
+        </Text>
         {unreadCount > 0 && <Badge tone="primary" label={t('community.thread.unreadCount', {count: unreadCount})} />}
         {thread.locked && <Badge icon="lock-outline" label={t('community.thread.locked')} />}
-        <Text variant="caption" weight="medium" color="muted" style={styles.detailText}>
-          {details.join(' · ')}
+        <Text variant="caption" color="muted">
+          {hasBadge ? time : `${t('community.thread.replyCount', {count: thread.replyCount})} · ${time}`}
         </Text>
       </View>
     </ListRow>
@@ -43,5 +43,5 @@ export function ThreadRow({thread, hasExcerpt = true}) {
 const styles = StyleSheet.create({
   avatar: {alignSelf: 'flex-start', paddingTop: 2},
   details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: spacing.xs},
-  detailText: {flexGrow: 1, flexBasis: 120},
+  author: {flexGrow: 1, flexBasis: 60},
 });

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import pick from 'lodash/pick';
 import {useResendEntry} from '../../outbox/useOutbox';
-import {DiscardEntryButton} from './DiscardEntryButton';
+import {DiscardEntryButton, getEntryDraftId} from './DiscardEntryButton';
 import {PostForm, PostFormScreen, usePostDraft} from './PostForm';
 
 function UnsentPostForm({entry: {id, payload, errorMessage}}) {
   const {t} = useTranslation();
-  const draft = usePostDraft(`unsent:${id}`, pick(payload, ['title', 'body', 'image']));
+  const draft = usePostDraft(getEntryDraftId(id), pick(payload, ['title', 'body', 'image']));
   const resend = useResendEntry();
   // The payload's imageKey is dropped, because the image may have been replaced.
   const destination = pick(payload, ['forumId', 'threadId']);

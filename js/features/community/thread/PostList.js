@@ -8,6 +8,7 @@ import {ConnectionBanner} from '../../../components/ServerDataView';
 import {Text} from '../../../components/Text';
 import {useRefreshControl} from '../../../components/useRefreshControl';
 import {spacing} from '../../../theme';
+import {useAccount} from '../../account/accountStore';
 import {useOutboxEntries} from '../../outbox/useOutbox';
 import {PostActionSheet} from './PostActionSheet';
 import {PostCard} from './PostCard';
@@ -16,9 +17,10 @@ import {useUnreadPostIds} from './useUnreadPostIds';
 
 const getItemType = (item) => ('payload' in item ? 'entry' : 'post');
 
-/** The posts of a thread, then the user's unsent replies. It scrolls to lastReplyId, or to the first unread post. */
+/** The posts of a thread, then the user's unsent replies. It scrolls to lastReplyId, or the first unread or unsent one. */
 export function PostList({thread, posts, serverQuery, unreadCount, lastReplyId}) {
   const {t} = useTranslation();
+  const canReply = useAccount().isSignedIn && !thread.locked;
   const listRef = useRef(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [action, setAction] = useState(null);
@@ -27,7 +29,8 @@ export function PostList({thread, posts, serverQuery, unreadCount, lastReplyId})
   const unreadIds = useUnreadPostIds({thread, posts, unreadCount, isCurrent: serverQuery.isCurrent});
   const actionPost = posts.find(({id}) => id === action?.postId);
 
-  const targetIndex = items.findIndex(({id}) => id === (lastReplyId ?? unreadIds?.[0]));
+  const targetId = lastReplyId ?? unreadIds?.[0] ?? entries?.[0]?.id;
+  const targetIndex = items.findIndex(({id}) => id === targetId);
   useEffect(() => {
     if (isLaidOut && targetIndex > 0) {
       listRef.current.scrollToIndex({index: targetIndex, animated: true});
@@ -66,7 +69,10 @@ export function PostList({thread, posts, serverQuery, unreadCount, lastReplyId})
             <Text role="heading" variant="title" color={thread.state === 'visible' ? 'text' : 'muted'}>
               {thread.state === 'visible' ? thread.title : t(`community.thread.titles.${thread.state}`)}
             </Text>
-            <ConnectionBanner serverQuery={serverQuery} offlineMessage={t('community.thread.offline')} />
+            <ConnectionBanner
+              serverQuery={serverQuery}
+              offlineMessage={canReply ? t('community.thread.offline') : undefined}
+            />
           </ContentColumn>
         }
       />
