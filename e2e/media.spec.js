@@ -97,7 +97,7 @@ test('a student streams an audio summary, and moves through it by transcript, sc
   await expect.poll(() => readVideoProperty(page, 'currentTime')).toBeLessThan(lastCue.startSec);
 });
 
-test('the list loads on reconnection, and a full phone refuses a download until there is space', async ({page}) => {
+test('a download is refused on a full phone, and continues by itself on reconnection', async ({page}) => {
   await openApp(page, '/media', {connection: 'airplane', storage: 'full'});
   await expect(page.getByRole('heading', {name: /offline/})).toBeVisible();
   await captureScreen(page, 'media-empty');
@@ -106,7 +106,10 @@ test('the list loads on reconnection, and a full phone refuses a download until 
   await getButton(page, `Download ${AUDIO.title}`).click();
   await expect(page.getByText('There is not enough free storage')).toBeVisible();
 
-  await setDeviceState(page, {storage: 'free'});
+  await setDeviceState(page, {storage: 'free', connection: 'airplane'});
   await getButton(page, 'Retry').click();
+  await expect(page.getByText('The connection was lost')).toBeVisible();
+
+  await setDeviceState(page, {connection: 'cellular'});
   await expect(getRow(page, AUDIO)).toContainText('Downloaded');
 });

@@ -5,13 +5,13 @@ import plateUri from '../../content/images/atlas/plate-normal-fundus.webp';
 import {renderJpeg} from './camera';
 
 const FRAME = {width: 900, height: 1200};
-// The diameter of the lens at zoom 1, in percent of the view's width or of its height, whichever is smaller.
-const LENS_PERCENT = {width: 42, height: 27};
+// The diameter of the lens at zoom 1, in percent of the frame's width. The frame covers the view.
+const LENS_PERCENT = 33;
 const SCENE_STYLE = {containerType: 'size', height: '100%', overflow: 'hidden'};
 
 export function CameraView({ref, isActive, zoom, torchLevel, style}) {
   const filter = `brightness(${torchLevel > 0 ? 0.75 + 0.75 * torchLevel : 0.12})`;
-  const imageWidth = Math.round((zoom * LENS_PERCENT.width * FRAME.width) / 100);
+  const imageWidth = Math.round((zoom * LENS_PERCENT * FRAME.width) / 100);
   useImperativeHandle(ref, () => ({
     captureFrame: () => renderJpeg(plateUri, {frame: FRAME, imageWidth, rotationDegrees: 180, filter}),
     focusAt() {},
@@ -19,7 +19,7 @@ export function CameraView({ref, isActive, zoom, torchLevel, style}) {
   const lensStyle = {
     position: 'absolute',
     inset: '50%',
-    width: `min(${LENS_PERCENT.width}cqw, ${LENS_PERCENT.height}cqh)`,
+    width: `max(${LENS_PERCENT}cqw, ${(LENS_PERCENT * FRAME.width) / FRAME.height}cqh)`,
     borderRadius: '50%',
     transform: `translate(-50%, -50%) scale(${zoom}) rotate(180deg)`,
     filter,

@@ -20,7 +20,12 @@ export function Viewfinder({cameraRef, frozenUri, isUpright, ...cameraProps}) {
   const guideRadius = Math.min(GUIDE_FRACTIONS.width * width, GUIDE_FRACTIONS.height * height) / 2;
   // A half turn is its own inverse, so this converts between the screen and the CameraView in both directions.
   const convertPoint = ({x, y}) => (isUpright ? {x: width - x, y: height - y} : {x, y});
-  const ringCenter = focusPoint && !frozenUri && convertPoint(focusPoint);
+  const ringCenter = focusPoint && convertPoint(focusPoint);
+
+  function measureLayout({nativeEvent: {layout}}) {
+    setLayout(layout);
+    setFocusPoint(null);
+  }
 
   function focusAtTouch({nativeEvent: {locationX, locationY}}) {
     const point = convertPoint({x: locationX, y: locationY});
@@ -29,7 +34,7 @@ export function Viewfinder({cameraRef, frozenUri, isUpright, ...cameraProps}) {
   }
 
   return (
-    <View onLayout={({nativeEvent}) => setLayout(nativeEvent.layout)} style={styles.viewfinder}>
+    <View onLayout={measureLayout} style={styles.viewfinder}>
       <View style={[StyleSheet.absoluteFill, isUpright && styles.upright]}>
         <CameraView ref={cameraRef} style={StyleSheet.absoluteFill} {...cameraProps} />
         {frozenUri && (
@@ -42,20 +47,22 @@ export function Viewfinder({cameraRef, frozenUri, isUpright, ...cameraProps}) {
           />
         )}
       </View>
-      <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-        <Circle
-          cx={width / 2}
-          cy={height / 2}
-          r={guideRadius}
-          fill="none"
-          stroke={colors.primary}
-          strokeOpacity={0.6}
-          strokeDasharray="4 4"
-        />
-        {ringCenter && (
-          <Circle cx={ringCenter.x} cy={ringCenter.y} r={FOCUS_RING_RADIUS} fill="none" stroke={colors.onBrand} />
-        )}
-      </Svg>
+      {!frozenUri && (
+        <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
+          <Circle
+            cx={width / 2}
+            cy={height / 2}
+            r={guideRadius}
+            fill="none"
+            stroke={colors.primary}
+            strokeOpacity={0.6}
+            strokeDasharray="4 4"
+          />
+          {ringCenter && (
+            <Circle cx={ringCenter.x} cy={ringCenter.y} r={FOCUS_RING_RADIUS} fill="none" stroke={colors.onBrand} />
+          )}
+        </Svg>
+      )}
       <View
         onStartShouldSetResponder={() => !frozenUri}
         onResponderRelease={focusAtTouch}

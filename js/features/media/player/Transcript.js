@@ -23,7 +23,7 @@ export function Transcript({cues, positionSec, onSeek, children}) {
   useEffect(() => {
     if (Date.now() - lastDragTime.current > FOLLOW_DELAY_MS) {
       const cueOffset = currentIndex > 0 ? (cueOffsets.current[currentIndex] ?? 0) : 0;
-      scrollRef.current.scrollTo({y: Math.max(0, cueOffset - spacing.xl)});
+      scrollRef.current.scrollTo({y: Math.max(0, cueOffset - spacing.sm)});
     }
   }, [currentIndex]);
 
