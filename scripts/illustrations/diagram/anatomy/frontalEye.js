@@ -28,7 +28,7 @@ const getMarginWidth = (fraction) => 17 * smoothstep(0, 0.15, fraction) * smooth
 
 const BROW = createTube(createCurve('370,-292 250,-335 50,-372 -170,-385 -320,-345 -420,-275'), [70, 96, 80, 60, 10]);
 
-function shiftLid(curve, distance) {
+export function shiftLid(curve, distance) {
   return curve.map(({x, y}, index) => ({x, y: y + distance * Math.sin(Math.PI * clamp(index / (0.9 * curve.length)))}));
 }
 

@@ -11,7 +11,7 @@ import {drawCell, drawFibrousTissue, drawGlow, drawTissue} from '../drawing/tiss
 
 const RETINA_X = 314;
 const SOURCE_X = -710;
-const SPECTACLE_X = -560;
+export const SPECTACLE_X = -560;
 const CORNEA_X = -368;
 const LENS_X = -220;
 const CORNEAL_HEIGHT = 104;
@@ -33,7 +33,7 @@ const PLUS_LENS = {
 
 const createView = (column, row) => ({x: 298 + column * 490, y: 176 + row * 324, scale: 0.385});
 
-const EYES = {
+export const EYES = {
   emmetropia: {view: createView(0, 0), posteriorScale: 1, foci: [RETINA_X]},
   astigmatism: {view: createView(1, 0), posteriorScale: 1, foci: [70, RETINA_X]},
   myopia: {view: createView(0, 1), posteriorScale: MYOPIC_SCALE, foci: [200]},
@@ -52,7 +52,7 @@ const EYES = {
   },
 };
 
-function drawBeam(scene, {posteriorScale, lens}, focusX, color) {
+export function drawBeam(scene, {posteriorScale, lens}, focusX, color) {
   const focus = {x: focusX, y: 0};
   const sourceHeight = lens?.rayHeight ?? CORNEAL_HEIGHT;
   const lensExit = {
