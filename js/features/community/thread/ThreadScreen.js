@@ -7,6 +7,7 @@ import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ServerDataView} from '../../../components/ServerDataView';
 import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
 import {useAccount} from '../../account/accountStore';
+import {ThreadLockButton} from '../../editor/moderation/ThreadLockButton';
 import {ReplyBar} from '../compose/ReplyBar';
 import {useToggleFollow} from '../useForumMutations';
 import {useForum, useThread} from '../useForumQueries';
@@ -56,7 +57,10 @@ export function ThreadScreen({route}) {
   const forum = useForum(data?.thread.forumId);
   return (
     <Screen>
-      <ScreenHeader title={forum?.title}>{data && <FollowButton thread={data.thread} />}</ScreenHeader>
+      <ScreenHeader title={forum?.title}>
+        {data && <ThreadLockButton thread={data.thread} onChange={serverQuery.refetch} />}
+        {data && <FollowButton thread={data.thread} />}
+      </ScreenHeader>
       <ServerDataView data={data} serverQuery={serverQuery} skeleton={<ThreadSkeleton />}>
         {() => <Conversation key={threadId} {...data} serverQuery={serverQuery} unreadCount={unreadCount} />}
       </ServerDataView>
