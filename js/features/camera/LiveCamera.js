@@ -7,6 +7,7 @@ import {EyeSelector} from '../../components/EyeSelector';
 import {IconButton} from '../../components/IconButton';
 import {BackButton} from '../../components/ScreenHeader';
 import {StageLayout} from '../../components/StageLayout';
+import {useServices} from '../../services/ServicesContext';
 import {useSetting} from '../../state/settingsStore';
 import {useIsScreenActive} from '../../state/useIsScreenActive';
 import {createThemedStyles, radii, spacing} from '../../theme';
@@ -23,6 +24,7 @@ const MAX_ZOOM = 6;
 export function LiveCamera({capabilities, onError}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {KeepAwake} = useServices();
   const {top} = useSafeAreaInsets();
   const isScreenActive = useIsScreenActive();
   const zoomRange = {min: capabilities.minZoom, max: Math.min(capabilities.maxZoom, MAX_ZOOM)};
@@ -67,6 +69,7 @@ export function LiveCamera({capabilities, onError}) {
 
   return (
     <StageLayout stage={stage}>
+      {torch.outputLevel > 0 && <KeepAwake />}
       <CameraControls
         torch={torch}
         zoom={{...zoomRange, value: zoom, onChange: setZoom}}
