@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import {findMarkdownReferences} from './markdownReferences.js';
 
 const EXTERNAL_LINK_PATTERN = /^https?:\/\//;
@@ -10,7 +9,6 @@ function findDuplicates(values) {
 
 function listLinkTargets({contentItems, calculatorDefs, codes}) {
   return new Set([
-    ...fs.readFileSync('content/planned-links.txt', 'utf8').split('\n'),
     ...contentItems.map(({id}) => `canthus://item/${id}`),
     ...calculatorDefs.map(({id}) => `canthus://calculator/${id}`),
     ...codes.map(({system, code}) => `canthus://code/${system}/${code}`),
