@@ -1,1 +1,3 @@
-export const patientServices = {};
+import {passcode} from './passcode';
+
+export const patientServices = {passcode};

@@ -1,1 +1,7 @@
-export const patientRoutes = [];
+import {SharedItemScreen} from './share/SharedItemScreen';
+import {ShareLinksScreen} from './share/ShareLinksScreen';
+
+export const patientRoutes = [
+  {name: 'ShareLinks', component: ShareLinksScreen, path: 'share-links', tab: 'Me'},
+  {name: 'SharedItem', component: SharedItemScreen, path: 'share/:token'},
+];

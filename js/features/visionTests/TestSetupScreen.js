@@ -8,6 +8,7 @@ import {BottomBar, Screen, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useOpenTarget} from '../../components/useOpenTarget';
 import {KIND_APPEARANCES} from '../../theme';
+import {ShowToPatientButton} from '../patient/mode/ShowToPatientButton';
 import {CalibrationCard} from './calibration/CalibrationCard';
 import {RecentResults} from './RecentResults';
 import {TestCard} from './TestCard';
@@ -39,6 +40,7 @@ export function TestSetupScreen({route, navigation}) {
       </ScrollContent>
       <BottomBar>
         <ButtonRow>
+          <ShowToPatientButton variant="tonal" session={{itemId, test: {testName, settings}}} />
           <Button label={t('start')} onPress={() => navigation.navigate('VisionTestRun', {testName, settings})} />
         </ButtonRow>
       </BottomBar>

@@ -35,7 +35,9 @@ function MarkableGrid({field, marks, cellSize, onTouchCell}) {
         aria-label={t('visionTests.amsler.grid', {count: marks.length})}
         style={[styles.touchArea, {width: field.columnCount * cellSize, height: field.rowCount * cellSize}]}
       >
-        <AmslerGrid fields={[field]} marks={marks} cellSize={cellSize} />
+        <View style={styles.drawing}>
+          <AmslerGrid fields={[field]} marks={marks} cellSize={cellSize} />
+        </View>
       </View>
     </GestureDetector>
   );
@@ -107,5 +109,7 @@ export function AmslerTest({display, onFinish, onClose}) {
 
 const styles = StyleSheet.create({
   touchArea: {alignItems: 'center', justifyContent: 'center'},
+  // The outer lines extend past the touch area.
+  drawing: {position: 'absolute'},
   done: {marginRight: 10},
 });
