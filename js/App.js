@@ -7,6 +7,7 @@ import {ErrorBoundary} from './components/ErrorBoundary';
 import {useSessionEffects} from './features/account/useSessionEffects';
 import {ForumUpdates} from './features/community/ForumUpdates';
 import {useResumeDownloads} from './features/media/downloads/useDownloads';
+import {PatientModeGate} from './features/patient/PatientModeGate';
 import {StartupGate} from './features/startup/StartupGate';
 import {useBackgroundSync} from './features/sync/useBackgroundSync';
 import {AppNavigator} from './navigation/AppNavigator';
@@ -19,7 +20,11 @@ function AppContent() {
   useSessionEffects(navigationRef);
   useBackgroundSync();
   useResumeDownloads();
-  return <AppNavigator navigationRef={navigationRef} />;
+  return (
+    <PatientModeGate>
+      <AppNavigator navigationRef={navigationRef} />
+    </PatientModeGate>
+  );
 }
 
 /** @param {{services: import('./services/ServicesContext').Services}} props */

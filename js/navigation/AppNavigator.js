@@ -7,6 +7,7 @@ import {ErrorState} from '../components/EmptyState';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {Screen} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
+import {useIsPatientMode} from '../features/patient/mode/patientMode';
 import {useServices} from '../services/ServicesContext';
 import {createNavigationTheme, useTheme} from '../theme';
 import {linkingOptions} from './linking';
@@ -64,12 +65,13 @@ function Tabs() {
 export function AppNavigator({navigationRef}) {
   const theme = useTheme();
   const {linking} = useServices();
+  const isPatientMode = useIsPatientMode();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      linking={{...linkingOptions, ...linking}}
+      linking={{...linkingOptions, ...linking, enabled: !isPatientMode}}
       documentTitle={DOCUMENT_TITLE_OPTIONS}
     >
       <ScreenStack routes={[{name: 'Tabs', component: Tabs}, ...ROUTES]} />

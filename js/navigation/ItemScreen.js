@@ -6,10 +6,11 @@ import {ScreenHeader} from '../components/ScreenHeader';
 import {ArticleSkeleton} from '../components/Skeleton';
 import {ArticleScreen} from '../features/article/ArticleScreen';
 import {PlateScreen} from '../features/atlas/PlateScreen';
+import {SymptomCardScreen} from '../features/patient/SymptomCardScreen';
 import {useContentItem} from '../features/reference/useContentItems';
 
 // Every other kind is an article.
-const SCREENS_BY_KIND = {atlas: PlateScreen, diagram: PlateScreen};
+const SCREENS_BY_KIND = {atlas: PlateScreen, diagram: PlateScreen, symptomCard: SymptomCardScreen};
 
 /** Loads the content item of params.itemId and shows the screen of its kind. */
 export function ItemScreen({route, navigation}) {

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useQueryClient} from '@tanstack/react-query';
 import {REFERENCE_QUERY_KEY} from '../../state/useReferenceQuery';
+import {isPatientMode} from '../patient/mode/patientMode';
 import {STARTUP_QUERY_KEY} from '../startup/StartupGate';
 import {useAccountStore} from './accountStore';
 
@@ -21,7 +22,7 @@ export function useSessionEffects(navigationRef) {
           queryClient.cancelQueries(ACCOUNT_QUERY_FILTER);
           queryClient.invalidateQueries(ACCOUNT_QUERY_FILTER);
         }
-        if (state.expiryCount > previous.expiryCount && navigationRef.isReady()) {
+        if (state.expiryCount > previous.expiryCount && navigationRef.isReady() && !isPatientMode()) {
           navigationRef.navigate('SignIn');
         }
       }),

@@ -2,6 +2,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {BookmarkButton} from '../bookmarks/BookmarkButton';
 import {SuggestEditButton} from '../contributions/SuggestEditButton';
+import {PatientActions} from '../patient/PatientActions';
 import {useRecordRecent} from '../recents/useRecents';
 import {ArticleView} from './ArticleView';
 import {ShareButton} from './ShareButton';
@@ -16,6 +17,7 @@ export function ArticleScreen({item}) {
         <SuggestEditButton item={item} />
       </ScreenHeader>
       <ArticleView item={item} />
+      <PatientActions item={item} />
     </Screen>
   );
 }

@@ -47,6 +47,8 @@ export function createArticleStyles({colors, fontUris, fontSize, bottomInset, se
     a:active { opacity: 0.6; }
     pre { white-space: pre-wrap; }
     hr { border: 0; border-top: 1px solid ${colors.outline}; }
+    /* The menu of selected text or an image offers web search and sharing, which lead out of patient mode. */
+    .unselectable { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }
     .summary { margin: 0 0 4px; color: ${colors.muted}; }
     .definition { ${card} margin: 16px 0; padding: 16px; font-size: 1.1rem; }
     .badges { display: flex; flex-wrap: wrap; gap: 6px; padding-top: 2px; }

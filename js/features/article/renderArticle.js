@@ -59,7 +59,7 @@ export function renderArticle({item, plates, relatedEntries, imageUris}, {isForP
         <title>${escape(item.title)}</title>
         <style>${createArticleStyles({...appearance, sectionCount: sections.length})}</style>
       </head>
-      <body>
+      <body class="${isForPatient ? 'unselectable' : ''}">
         ${renderArticleHeader(item, {hasBadges: !isForPatient})}
         ${isForPatient ? '' : renderChips(sections)}
         ${renderBody(sections, isForPatient ? '' : renderPlates(plates, imageUris))}

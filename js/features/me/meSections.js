@@ -28,6 +28,14 @@ export const ME_SECTIONS = [
         titleKey: 'media.downloads.title',
         hintKey: 'media.downloads.hint',
       },
+      {
+        route: 'ShareLinks',
+        icon: 'qrcode',
+        tone: 'success',
+        titleKey: 'patient.links.title',
+        hintKey: 'patient.links.hint',
+        requires: 'isSignedIn',
+      },
     ],
   },
   {
