@@ -16,7 +16,8 @@ const auditColumns = `*, coalesce(CASE
 		(SELECT document->>'name' FROM reference_rows WHERE collection = 'calculatorDefs' AND id = target_id)
 	WHEN action = 'rejectContribution' THEN (SELECT title FROM contributions WHERE id = target_id::uuid)
 	WHEN action IN ('upholdReports', 'dismissReports', 'lockThread', 'unlockThread') THEN
-		(SELECT title FROM threads JOIN posts ON posts.thread_id = threads.id WHERE posts.id = target_id::uuid)
+		(SELECT title FROM posts JOIN threads ON threads.id = posts.thread_id JOIN posts opening ON opening.id = threads.id
+		WHERE posts.id = target_id::uuid AND opening.state = 'visible')
 	WHEN action IN ('suspendMember', 'reinstateMember') THEN (SELECT display_name FROM users WHERE id = target_id::uuid)
 	WHEN action IN ('listDirectoryEntry', 'removeDirectoryEntry') THEN
 		(SELECT name FROM directory_entries WHERE id = target_id::uuid)
