@@ -97,6 +97,12 @@ test('an uploaded picture is labeled and published as an atlas plate', async ({p
   const {width, height} = await picture.boundingBox();
   await picture.click({position: {x: 0.5 * width, y: 0.7 * height}});
   await captureScreen(page, 'editor-labels');
+  await pressButton(page, /^1 Layered blood/);
+  await getField(page, 'Description (optional)').fill('With a flat top');
+  await captureScreen(page, 'editor-label-list');
+  await getField(page, 'Credit').fill('Credit of the first picture');
+  await chooseFile(page.getByRole('button', {name: 'Replace'}), PICTURE_PATH);
+  await expect(getField(page, 'Credit')).toHaveValue('');
   await getField(page, 'Credit').fill('Illustration');
   for (const name of ['Anterior chamber', 'Slit lamp', 'Right eye']) {
     await selectOption(page, name);
@@ -121,7 +127,9 @@ test('an uploaded picture is labeled and published as an atlas plate', async ({p
     eye: 'OD',
     calculatorIds: ['ocularTraumaScore'],
     sources: [{title: 'Example source', url: 'https://example.org/plate'}],
-    labels: [{text: 'Layered blood', x: expect.closeTo(0.5, 1), y: expect.closeTo(0.7, 1)}],
+    labels: [
+      {text: 'Layered blood', description: 'With a flat top', x: expect.closeTo(0.5, 1), y: expect.closeTo(0.7, 1)},
+    ],
   });
 });
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Divider} from '../../components/Card';
 import {ChipRow} from '../../components/Chip';
 import {useColumnCount} from '../../components/Grid';
 import {ContentColumn} from '../../components/Screen';
@@ -13,7 +14,10 @@ export function ViewSwitch({views, ...props}) {
   const {t} = useTranslation();
   const options = views.map((view) => ({value: view, label: t(`editor.views.${view}`)}));
   return useColumnCount(MIN_SEGMENT_WIDTH) < views.length ? (
-    <ChipRow label={t('editor.view')} options={options} {...props} />
+    <ContentColumn hasGutter={false} style={styles.chips}>
+      <ChipRow label={t('editor.view')} options={options} {...props} />
+      <Divider />
+    </ContentColumn>
   ) : (
     <ContentColumn style={styles.column}>
       <SegmentedControl label={t('editor.view')} options={options} {...props} />
@@ -21,4 +25,7 @@ export function ViewSwitch({views, ...props}) {
   );
 }
 
-const styles = StyleSheet.create({column: {paddingBottom: spacing.sm}});
+const styles = StyleSheet.create({
+  chips: {gap: spacing.xs, paddingBottom: spacing.sm},
+  column: {paddingBottom: spacing.sm},
+});

@@ -34,6 +34,9 @@ export async function pickTextFile(services, maxBytes) {
   if (text.includes('\uFFFD') || text.includes('\0')) {
     throw new FileError('notUtf8');
   }
+  if (text.trim() === '') {
+    throw new FileError('empty');
+  }
   return {name: file.name, text};
 }
 

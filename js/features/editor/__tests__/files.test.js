@@ -17,6 +17,10 @@ test.each(['utf16le', 'latin1'])('names the encoding as the cause for a %s file'
   await expect(result).rejects.toMatchObject({userMessage: expect.stringContaining('not UTF-8')});
 });
 
+test('refuses an empty file', async () => {
+  await expect(pickTextFile(createServices(Buffer.from('\n')), 1000)).rejects.toThrow('empty');
+});
+
 test('refuses a file past the limit without reading it', async () => {
   const services = createServices(Buffer.alloc(3000));
 

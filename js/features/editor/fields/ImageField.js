@@ -1,3 +1,4 @@
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -53,14 +54,18 @@ export function ImageField({definition: {isRequired, isThumbnail}, value, onChan
 }
 
 /** A field whose value is the {imageKey, thumbnailKey, width, height} of a plate or diagram. */
-export function PictureField({value, onChange, ...props}) {
-  return (
-    <ImageUploader
-      imageKey={value?.thumbnailKey}
-      onUpload={({key, thumbnailKey, width, height}) => onChange({imageKey: key, thumbnailKey, width, height})}
-      {...props}
-    />
-  );
+export function PictureField({control, value, onChange, ...props}) {
+  const {field: credit} = useController({control, name: 'credit'});
+
+  function changePicture({key, thumbnailKey, width, height}) {
+    if (value) {
+      // The credit belongs to the picture that is replaced.
+      credit.onChange('');
+    }
+    onChange({imageKey: key, thumbnailKey, width, height});
+  }
+
+  return <ImageUploader imageKey={value?.thumbnailKey} onUpload={changePicture} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
@@ -11,21 +11,18 @@ import {FieldFrame} from './FieldFrame';
 import {LabeledPicture} from './LabeledPicture';
 import {RecordCard, removeAt, replaceAt} from './RecordListField';
 
-function LabelRows({labels, errors, selectedIndex, onSelect}) {
+function LabelRow({label: {text, description}, number, error, isSelected, onPress}) {
   const {t} = useTranslation();
   return (
     <CardList>
-      {labels.map(({text, description}, index) => (
-        <ListRow
-          key={index}
-          leading={<LabelNumber number={index + 1} isSelected={index === selectedIndex} />}
-          title={text || t('editor.labels.unnamed')}
-          subtitle={description}
-          onPress={() => onSelect(index)}
-        >
-          {errors?.[index] && <FieldError message={Object.values(errors[index])[0].message} />}
-        </ListRow>
-      ))}
+      <ListRow
+        leading={<LabelNumber number={number} isSelected={isSelected} />}
+        title={text || t('editor.labels.unnamed')}
+        subtitle={description}
+        onPress={onPress}
+      >
+        {error && <FieldError message={Object.values(error)[0].message} />}
+      </ListRow>
     </CardList>
   );
 }
@@ -34,9 +31,11 @@ function LabelRows({labels, errors, selectedIndex, onSelect}) {
 export function LabelsField({control, name, definition: {columns}, value: labels, onChange, ...frame}) {
   const {t} = useTranslation();
   const picture = useWatch({control, name: 'picture'});
-  const [{index: selectedIndex, isMoving}, setSelection] = useState({index: null, isMoving: false});
+  const [selection, setSelection] = useState({index: null});
+  // The selected label is edited where it was tapped: below the picture, or in the list.
+  const {index: selectedIndex, isMoving, isInList} = selection;
   const selectedLabel = labels[selectedIndex];
-  const selectLabel = (index) => setSelection({index, isMoving: false});
+  const selectLabel = (index) => setSelection({index});
 
   function placeLabel(point) {
     onChange(
@@ -57,6 +56,25 @@ export function LabelsField({control, name, definition: {columns}, value: labels
       </FieldFrame>
     );
   }
+  const labelCard = selectedLabel && (
+    <RecordCard
+      name={name}
+      columns={columns}
+      index={selectedIndex}
+      record={selectedLabel}
+      error={frame.error?.[selectedIndex]}
+      onChange={(label) => onChange(replaceAt(labels, selectedIndex, label))}
+      onRemove={removeLabel}
+    >
+      <Button
+        variant="tonal"
+        isCompact
+        icon="cursor-move"
+        label={t(isMoving ? 'editor.labels.cancelMove' : 'editor.labels.move')}
+        onPress={() => setSelection({...selection, isMoving: !isMoving})}
+      />
+    </RecordCard>
+  );
   const instruction = t(isMoving ? 'editor.labels.tapToMove' : 'editor.labels.tapToAdd', {number: selectedIndex + 1});
   return (
     <FieldFrame {...frame}>
@@ -70,28 +88,22 @@ export function LabelsField({control, name, definition: {columns}, value: labels
         onSelect={selectLabel}
         onPressPoint={placeLabel}
       />
-      {selectedLabel && (
-        <RecordCard
-          name={name}
-          columns={columns}
-          index={selectedIndex}
-          record={selectedLabel}
-          error={frame.error?.[selectedIndex]}
-          onChange={(label) => onChange(replaceAt(labels, selectedIndex, label))}
-          onRemove={removeLabel}
-        >
-          <Button
-            variant="tonal"
-            isCompact
-            icon="cursor-move"
-            label={t(isMoving ? 'editor.labels.cancelMove' : 'editor.labels.move')}
-            onPress={() => setSelection({index: selectedIndex, isMoving: !isMoving})}
-          />
-        </RecordCard>
-      )}
-      {labels.length > 0 && (
-        <LabelRows labels={labels} errors={frame.error} selectedIndex={selectedIndex} onSelect={selectLabel} />
-      )}
+      {!isInList && labelCard}
+      {labels.map((label, index) => (
+        <Fragment key={index}>
+          {isInList && index === selectedIndex ? (
+            labelCard
+          ) : (
+            <LabelRow
+              label={label}
+              number={index + 1}
+              error={frame.error?.[index]}
+              isSelected={index === selectedIndex}
+              onPress={() => setSelection({index, isInList: true})}
+            />
+          )}
+        </Fragment>
+      ))}
     </FieldFrame>
   );
 }

@@ -20,6 +20,7 @@ import {QueueCards} from '../QueueList';
 import {useEditorQuery} from '../useEditorRequests';
 import {ReportActions} from './ReportActions';
 
+const MIN_ASPECT_RATIO = 1.5;
 const STATE_BADGES = {
   hidden: {tone: 'error', icon: 'eye-off-outline'},
   reported: {tone: 'neutral', icon: 'eye-outline'},
@@ -42,7 +43,7 @@ function ReportedImage({image: {key, width, height}}) {
       accessibilityLabel={t('community.image.label')}
       cachePolicy="none"
       contentFit="contain"
-      style={[useStyles().image, {aspectRatio: Math.max(1, width / height)}]}
+      style={[useStyles().image, {aspectRatio: Math.max(MIN_ASPECT_RATIO, width / height)}]}
     />
   );
 }
