@@ -23,8 +23,9 @@ test('a suggestion written offline is accepted and reaches its author’s phone 
   const suggestedBody = BODY.replace('0.5%', '0.25%');
 
   await test.step('the draft survives a restart', async () => {
-    await openAppSignedIn(page, author, `/suggest/${itemId}`, {connection: 'wifi'});
-    await getField(page, 'Text').fill(suggestedBody, {timeout: SYNC_TIMEOUT_MS});
+    await openAppSignedIn(page, author, `/item/${itemId}`, {connection: 'wifi'});
+    await page.getByRole('button', {name: 'Suggest edit'}).click({timeout: SYNC_TIMEOUT_MS});
+    await getField(page, 'Text').fill(suggestedBody);
     await getField(page, 'Reason or source').fill('The label now starts at the lower strength.');
     await captureScreen(page, 'contribution-form');
     await pressButton(page, 'Back');

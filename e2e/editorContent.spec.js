@@ -52,7 +52,11 @@ test('two editors cannot overwrite each other, and an earlier version is restore
   });
 
   await test.step('the item is reviewed, withdrawn and restored', async () => {
-    await restartApp(page, `/edit/${itemId}`);
+    await syncNow(page);
+    await restartApp(page, `/item/${itemId}`);
+    await pressButton(page, 'Suggest edit');
+    await captureScreen(page, 'editor-edit-choice');
+    await pressButton(page, /^Edit and publish/);
     await pressButton(page, /^Version 3/);
     await pressButton(page, /^Mark as clinically reviewed/);
     await captureScreen(page, 'editor-clinical-review');

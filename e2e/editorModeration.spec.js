@@ -49,7 +49,8 @@ test('a post with three reports is hidden and waits in the report queue', async 
   const card = getCard(page, 'Lenses at half price');
   expect(await readPostState()).toBe('hidden');
 
-  await openAppSignedIn(page, await createEditor({displayName: 'Test Moderator'}), '/editor');
+  await openAppSignedIn(page, await createEditor({displayName: 'Test Moderator'}), '/me');
+  await pressButton(page, /^Editor console/);
   await expect(page.getByText(/things? to look at/)).toBeVisible();
   await captureScreen(page, 'editor-console');
   await pressButton(page, /^Report queue.* \d+$/);
@@ -60,6 +61,10 @@ test('a post with three reports is hidden and waits in the report queue', async 
 
   await pressButton(card, 'Lock thread');
   await expect(card.getByRole('button', {name: 'Unlock thread'})).toBeVisible();
+  await pressButton(card, /^Which lens/);
+  await page.getByLabel('Unlock thread').click();
+  await expect(page.getByLabel('Lock thread', {exact: true})).toBeVisible();
+  await pressButton(page, 'Back');
   await pressButton(card, 'Suspend');
   await confirmDialog(page, 'Suspend');
   expect(await callApi('GET', '/me', {account: author})).toMatchObject({isSuspended: true});
