@@ -6,6 +6,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {GroupLabel} from '../../components/SectionTitle';
 import {useListEntries} from '../../state/useListEntries';
 import {BookmarkButton} from '../bookmarks/BookmarkButton';
+import {SuggestEditButton} from '../contributions/SuggestEditButton';
 import {useRecordRecent} from '../recents/useRecents';
 import {PatientActions} from './PatientActions';
 import {SymptomCardView} from './symptomCard/SymptomCardView';
@@ -18,6 +19,7 @@ export function SymptomCardScreen({item}) {
     <Screen>
       <ScreenHeader>
         <BookmarkButton targetId={item.id} />
+        <SuggestEditButton item={item} />
       </ScreenHeader>
       <SymptomCardView item={item}>
         {conditions.length > 0 && (
