@@ -9,7 +9,8 @@ import {createThemedStyles, radii, spacing} from '../../../theme';
 
 // Most symptoms are in the center or on the right, which therefore start on the affected side.
 const INITIAL_DIVIDER_PERCENT = 35;
-const MIN_LABELED_PERCENT = 30;
+// A side is labeled while its label fits on it.
+const MIN_LABELED_PERCENTS = {normal: 30, affected: 50};
 
 function SideLabel({label, style}) {
   return (
@@ -35,8 +36,10 @@ export function SceneComparison({item: {title, details}, isForPatient}) {
           <ContentImage mediaKey={details.normalImageKey} style={styles.normalImage} />
           {affectedPercent > 0 && <View style={styles.divider} />}
         </View>
-        {normalPercent >= MIN_LABELED_PERCENT && <SideLabel label={t('normal')} style={styles.leftLabel} />}
-        {affectedPercent >= MIN_LABELED_PERCENT && <SideLabel label={t('affected')} style={styles.rightLabel} />}
+        {normalPercent >= MIN_LABELED_PERCENTS.normal && <SideLabel label={t('normal')} style={styles.leftLabel} />}
+        {affectedPercent >= MIN_LABELED_PERCENTS.affected && (
+          <SideLabel label={t('affected')} style={styles.rightLabel} />
+        )}
       </View>
       <View style={styles.controls}>
         <Slider

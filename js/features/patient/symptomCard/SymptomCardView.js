@@ -13,7 +13,7 @@ export function SymptomCardView({item, isForPatient = false, children}) {
   const {t} = useTranslation();
   const variant = isForPatient ? 'patient' : 'article';
   return (
-    <ScrollContent contentStyle={isForPatient && styles.patientContent}>
+    <ScrollContent tabIndex={0} contentStyle={isForPatient && styles.patientContent}>
       <Text role="heading" variant={isForPatient ? 'result' : 'largeTitle'}>
         {item.title}
       </Text>
