@@ -111,6 +111,14 @@ paths:
           description: Signed in
           content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
         default: {$ref: '#/components/responses/Failure'}
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke the request's token
+      description: The account's other tokens stay valid.
+      responses:
+        '204': {description: Signed out}
+        default: {$ref: '#/components/responses/Failure'}
   /me:
     get:
       operationId: getAccount

@@ -8,6 +8,8 @@ export const signIn = (api, request) => api.post('/auth/sign-in', request);
 /** @type {(api: object, request: Schemas['SignUpRequest']) => Promise<Schemas['Session']>} */
 export const signUp = (api, request) => api.post('/auth/sign-up', request);
 
+export const signOut = (api) => api.post('/auth/sign-out');
+
 /** @type {(api: object) => Promise<Schemas['User']>} */
 export const getAccount = (api) => api.get('/me');
 

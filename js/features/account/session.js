@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import {deleteAccount} from '../../api/account';
+import {deleteAccount, signOut} from '../../api/account';
 import {createApiClient} from '../../api/client';
 import {createDiscardAllStatement} from '../outbox/outboxRepository';
 import {assignOwner, eraseAccountData, readOwner, writeOwner} from './accountData';
@@ -35,7 +35,14 @@ async function eraseSession(services) {
 
 /** Signs out, and erases the account's data and outbox entries from this phone. */
 export function endSession(services) {
-  return runWithAccountLock(() => eraseSession(services));
+  return runWithAccountLock(async () => {
+    const {token} = useAccountStore.getState();
+    await eraseSession(services);
+    if (token) {
+      // Sign-out has to work offline, so it neither waits for the revocation nor fails with it.
+      signOut(createSessionApi(services, () => token)).catch(noop);
+    }
+  });
 }
 
 /** Deletes the account on the server, then signs out. */

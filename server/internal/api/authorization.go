@@ -14,20 +14,23 @@ import (
 	"canthus/internal/model"
 )
 
-const userContextKey = "user"
+const (
+	userContextKey  = "user"
+	tokenContextKey = "token"
+)
 
-// authorize enforces the security requirements of route, and keeps the token's user for getUser.
+// authorize enforces the security requirements of route, and keeps the values for getToken and getUser.
 func (s *server) authorize(c *gin.Context, route *routers.Route) error {
 	requirements := *route.Operation.Security
 	header := c.GetHeader("Authorization")
 	if len(requirements) == 0 || (header == "" && isTokenOptional(requirements)) {
 		return nil
 	}
-	scheme, token, _ := strings.Cut(header, " ")
+	scheme, encodedToken, _ := strings.Cut(header, " ")
 	if !strings.EqualFold(scheme, "Bearer") {
 		return model.ErrUnauthorized
 	}
-	user, err := s.authenticate(c.Request.Context(), token)
+	user, token, err := s.authenticate(c.Request.Context(), encodedToken)
 	if err != nil {
 		return err
 	}
@@ -35,6 +38,7 @@ func (s *server) authorize(c *gin.Context, route *routers.Route) error {
 		return model.ErrEditorOnly
 	}
 	c.Set(userContextKey, user)
+	c.Set(tokenContextKey, token)
 	return nil
 }
 
@@ -42,17 +46,23 @@ func isTokenOptional(requirements openapi3.SecurityRequirements) bool {
 	return slices.ContainsFunc(requirements, func(schemes openapi3.SecurityRequirement) bool { return len(schemes) == 0 })
 }
 
-// authenticate reads the user of token from the database, so a deletion or a change of role applies at once.
-func (s *server) authenticate(ctx context.Context, token string) (model.User, error) {
-	userID, err := s.signer.VerifyToken(token)
+// authenticate reads the user of encodedToken from the database, so a sign-out, a deletion or a change of role
+// applies at once.
+func (s *server) authenticate(ctx context.Context, encodedToken string) (model.User, model.Token, error) {
+	token, err := s.signer.VerifyToken(encodedToken)
 	if err != nil {
-		return model.User{}, model.ErrUnauthorized
+		return model.User{}, model.Token{}, model.ErrUnauthorized
 	}
-	user, err := s.Store.FindUser(ctx, userID)
+	user, err := s.Store.FindUserByToken(ctx, token)
 	if errors.Is(err, model.ErrNotFound) {
-		return model.User{}, model.ErrUnauthorized
+		return model.User{}, model.Token{}, model.ErrUnauthorized
 	}
-	return user, err
+	return user, token, err
+}
+
+// getToken returns the token of an operation that requires one.
+func getToken(ctx context.Context) model.Token {
+	return getGinContext(ctx).MustGet(tokenContextKey).(model.Token)
 }
 
 // getUser returns the user of an operation that requires a token.

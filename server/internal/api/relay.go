@@ -6,7 +6,9 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
 
+	"canthus/internal/hub"
 	"canthus/internal/model"
 	"canthus/internal/openapi"
 )
@@ -44,7 +46,10 @@ func (r relay) handleEvent(ctx context.Context, event model.Event) error {
 	case model.EventFollowChanged:
 		return r.sendMessage(message, func(userID uuid.UUID) bool { return userID == event.UserID })
 	case model.EventUserDeleted:
-		r.Hub.DisconnectUser(event.UserID)
+		r.Hub.DisconnectUser(event.UserID, hub.CloseUnauthorized)
+	case model.EventTokenRevoked:
+		// Each of the user's devices reconnects, and only the one with the revoked token is refused.
+		r.Hub.DisconnectUser(event.UserID, websocket.CloseTryAgainLater)
 	}
 	return nil
 }

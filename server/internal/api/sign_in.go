@@ -60,6 +60,10 @@ func (s *server) SignUp(ctx context.Context, request openapi.SignUpRequestObject
 	return openapi.SignUp200JSONResponse(session), err
 }
 
+func (s *server) SignOut(ctx context.Context, _ openapi.SignOutRequestObject) (openapi.SignOutResponseObject, error) {
+	return openapi.SignOut204Response{}, s.Store.RevokeToken(ctx, getToken(ctx))
+}
+
 // userResolver returns the user of an email whose code has been verified.
 type userResolver func(tx *store.Store, email string) (model.User, error)
 

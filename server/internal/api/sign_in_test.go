@@ -185,3 +185,31 @@ func TestRequestSignInCode_LogsAMailFailureWithoutTheEmail(t *testing.T) {
 	assert.Contains(t, server.log.String(), "550 no mailbox")
 	assert.NotContains(t, server.log.String(), "member@example.com")
 }
+
+func TestSignOut_RevokesTheToken(t *testing.T) {
+	member := newTestServer(t).createUser("member")
+
+	member.post("/auth/sign-out", nil).requireSuccess()
+
+	member.get("/me").requireError(http.StatusUnauthorized, "unauthorized")
+}
+
+func TestSignOut_LeavesAnotherDeviceSignedIn(t *testing.T) {
+	server := newTestServer(t)
+	phone, tablet := server.createUser("member"), server.createUser("member")
+
+	phone.post("/auth/sign-out", nil).requireSuccess()
+
+	tablet.get("/me").requireSuccess()
+}
+
+func TestSignOut_SurvivesCleanupUntilTheTokenExpires(t *testing.T) {
+	server := newTestServer(t)
+	member := server.createUser("member")
+	member.post("/auth/sign-out", nil).requireSuccess()
+
+	server.clock.Advance(server.Settings.TokenLifetime - time.Second)
+	require.NoError(t, server.Store.DeleteExpiredRows(t.Context()))
+
+	member.get("/me").requireError(http.StatusUnauthorized, "unauthorized")
+}

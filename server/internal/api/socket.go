@@ -67,6 +67,6 @@ func (s *server) authenticateSocket(ctx context.Context, socket *websocket.Conn)
 	if message.Token == "" {
 		return uuid.Nil, nil
 	}
-	user, err := s.authenticate(ctx, message.Token)
+	user, _, err := s.authenticate(ctx, message.Token)
 	return user.ID, err
 }

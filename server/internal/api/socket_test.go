@@ -138,6 +138,17 @@ func TestEventSocket_ClosesForADeletedAccount(t *testing.T) {
 	requireCloseCode(t, member.dialSocket(url), hub.CloseUnauthorized)
 }
 
+func TestEventSocket_ClosesOnSignOutAndRefusesTheToken(t *testing.T) {
+	server := newTestServer(t)
+	url, member := server.startSecondInstance(), server.createUser("member")
+	socket := member.openSocket(url)
+
+	member.post("/auth/sign-out", nil).requireSuccess()
+
+	requireCloseCode(t, socket, websocket.CloseTryAgainLater)
+	requireCloseCode(t, member.dialSocket(url), hub.CloseUnauthorized)
+}
+
 func TestEventSocket_RefusesAPlainRequest(t *testing.T) {
 	newTestServer(t).get("/ws").requireError(http.StatusBadRequest, "malformed_request")
 }

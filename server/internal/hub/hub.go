@@ -50,13 +50,13 @@ func (h *Hub) Close() {
 	}
 }
 
-// DisconnectUser drops the clients of userID.
-func (h *Hub) DisconnectUser(userID uuid.UUID) {
+// DisconnectUser drops the clients of userID with closeCode.
+func (h *Hub) DisconnectUser(userID uuid.UUID, closeCode int) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for client := range h.clients {
 		if client.userID == userID {
-			h.dropClient(client, CloseUnauthorized)
+			h.dropClient(client, closeCode)
 		}
 	}
 }

@@ -12,6 +12,7 @@ const (
 	EventThreadChanged EventType = "threadChanged"
 	EventFollowChanged EventType = "followChanged"
 	EventUserDeleted   EventType = "userDeleted"
+	EventTokenRevoked  EventType = "tokenRevoked"
 )
 
 // Event identifies what changed. It holds no text, because a NOTIFY payload is limited to 8,000 bytes.

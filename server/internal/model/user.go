@@ -65,6 +65,13 @@ func (u User) CheckCanPost() error {
 	return nil
 }
 
+// Token holds the claims of a verified bearer token.
+type Token struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	ExpiresAt time.Time
+}
+
 // SignInCode is the pending code of one email. It stores keyed digests of both.
 type SignInCode struct {
 	EmailDigest  []byte `gorm:"primaryKey"`

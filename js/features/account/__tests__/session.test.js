@@ -73,6 +73,28 @@ describe('when signed in', () => {
     expect(await listEntries()).toEqual([]);
   });
 
+  test('sign-out sends the token for revocation', async () => {
+    const revocation = new Promise((resolve) => {
+      const respond = () => {
+        resolve(device.server.requests.at(-1));
+        return RESPONSES.noContent;
+      };
+      device.server.routes['POST /auth/sign-out'] = [respond];
+    });
+
+    await endSession(device.services);
+
+    expect(await revocation).toMatchObject({authorization: `Bearer ${session.token}`});
+  });
+
+  test('sign-out finishes while the server does not answer', async () => {
+    device.server.routes['POST /auth/sign-out'] = [RESPONSES.timeout];
+
+    await endSession(device.services);
+
+    expect(useAccountStore.getState()).toMatchObject({user: null, token: null});
+  });
+
   test("sign-out erases the account's tables, settings and files, and no others", async () => {
     const {database, files} = device.services;
     await database.executeBatch([['CREATE TABLE account_sample AS SELECT 1 AS value']]);
