@@ -55,33 +55,40 @@ func ListDocuments[T model.Document](ctx context.Context, w *ReferenceWriter) ([
 // PutDocuments inserts or replaces documents, whose ids must be distinct, and returns the number that changed.
 // An identical document changes its source but keeps its revision, so clients do not download it again.
 func PutDocuments[T model.Document](ctx context.Context, w *ReferenceWriter, documents []T) (int, error) {
-	changedCount := 0
-	for batch := range slices.Chunk(documents, writeBatchSize) {
-		rows := make([]model.ReferenceRow, len(batch))
-		for index, document := range batch {
-			encoded, err := json.Marshal(document)
-			if err != nil {
-				return 0, fmt.Errorf("encode %s %q: %w", document.Collection(), document.DocumentID(), err)
-			}
-			checksum := sha256.Sum256(encoded)
-			rows[index] = model.ReferenceRow{
-				Collection: document.Collection(),
-				ID:         document.DocumentID(),
-				Document:   encoded,
-				Checksum:   checksum[:],
-				ByteCount:  len(encoded),
-			}
-		}
-		changedRows, err := w.claimRows(ctx, rows)
+	storedRows, err := findRows[model.ReferenceRow](selectDocuments[T](ctx, w.tx).Select("id", "checksum", "source").Where("NOT is_deleted"))
+	if err != nil {
+		return 0, err
+	}
+	storedByID := make(map[string]*model.ReferenceRow, len(storedRows))
+	for index, row := range storedRows {
+		storedByID[row.ID] = &storedRows[index]
+	}
+
+	var changedRows []model.ReferenceRow
+	var reattributedIDs []string
+	for _, document := range documents {
+		row, err := encodeDocument(document)
 		if err != nil {
 			return 0, err
 		}
-		if err := w.saveRows(ctx, changedRows); err != nil {
+		switch stored := storedByID[row.ID]; {
+		case stored == nil, !bytes.Equal(stored.Checksum, row.Checksum):
+			changedRows = append(changedRows, row)
+		case stored.Source != w.source:
+			reattributedIDs = append(reattributedIDs, row.ID)
+		}
+	}
+	for batch := range slices.Chunk(reattributedIDs, writeBatchSize) {
+		if err := selectDocuments[T](ctx, w.tx).Where("id IN ?", batch).Update("source", w.source).Error; err != nil {
 			return 0, err
 		}
-		changedCount += len(changedRows)
 	}
-	return changedCount, nil
+	for batch := range slices.Chunk(changedRows, writeBatchSize) {
+		if err := w.saveRows(ctx, batch); err != nil {
+			return 0, err
+		}
+	}
+	return len(changedRows), nil
 }
 
 // DeleteDocuments turns the rows of T's collection with ids into tombstones, and returns the number that changed.
@@ -103,29 +110,19 @@ func DeleteDocuments[T model.Document](ctx context.Context, w *ReferenceWriter, 
 	return deletedCount, nil
 }
 
-// claimRows attributes the stored counterparts of rows, which share a collection, to the writer's source.
-// It returns the rows that are new or differ from their counterpart.
-func (w *ReferenceWriter) claimRows(ctx context.Context, rows []model.ReferenceRow) ([]model.ReferenceRow, error) {
-	ids := make([]string, len(rows))
-	for index, row := range rows {
-		ids[index] = row.ID
-	}
-	counterparts := w.tx.query(ctx).Model(&model.ReferenceRow{}).
-		Where("collection = ? AND id IN ? AND NOT is_deleted", rows[0].Collection, ids).Session(&gorm.Session{})
-	if err := counterparts.Where("source <> ?", w.source).Update("source", w.source).Error; err != nil {
-		return nil, err
-	}
-	storedRows, err := findRows[model.ReferenceRow](counterparts.Select("id", "checksum"))
+func encodeDocument(document model.Document) (model.ReferenceRow, error) {
+	encoded, err := json.Marshal(document)
 	if err != nil {
-		return nil, err
+		return model.ReferenceRow{}, fmt.Errorf("encode %s %q: %w", document.Collection(), document.DocumentID(), err)
 	}
-	checksumByID := make(map[string][]byte, len(storedRows))
-	for _, row := range storedRows {
-		checksumByID[row.ID] = row.Checksum
-	}
-	return slices.DeleteFunc(rows, func(row model.ReferenceRow) bool {
-		return bytes.Equal(row.Checksum, checksumByID[row.ID])
-	}), nil
+	checksum := sha256.Sum256(encoded)
+	return model.ReferenceRow{
+		Collection: document.Collection(),
+		ID:         document.DocumentID(),
+		Document:   encoded,
+		Checksum:   checksum[:],
+		ByteCount:  len(encoded),
+	}, nil
 }
 
 // saveRows stores rows under consecutive new revisions.
