@@ -35,6 +35,8 @@ CREATE TABLE posts (
     UNIQUE (thread_id, position)
 );
 CREATE INDEX ON posts (author_id);
+-- Unread replies are counted from this index alone.
+CREATE INDEX ON posts (thread_id, position) INCLUDE (author_id) WHERE state = 'visible';
 CREATE INDEX ON posts ((image ->> 'key'));
 
 -- An image that no post uses yet.

@@ -37,7 +37,7 @@ func Open(databaseURL string, maxConnections int32, now func() time.Time) (*Stor
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	poolConfig.MaxConns, poolConfig.AfterConnect = maxConnections, scanTimesAsUTC
+	poolConfig.MaxConns, poolConfig.AfterConnect = maxConnections, configureConnection
 	// pgxpool serves waiting requests in order of arrival. database/sql's own pool picks one at random, so some wait far longer.
 	pool, err := pgxpool.NewWithConfig(context.Background(), poolConfig)
 	if err != nil {
@@ -64,10 +64,15 @@ func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
 	clause.Limit{Offset: limit.Offset}.Build(builder)
 }
 
-func scanTimesAsUTC(_ context.Context, connection *pgx.Conn) error {
-	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
-	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
-	return nil
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	timeCodec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: timeCodec})
+	// A uuid.UUID parameter reaches pgx as a string, which the binary format would have to parse again.
+	uuidCodec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec})
+	// The default of 4 assumes a rotating disk, and makes PostgreSQL scan all users for the authors of one page.
+	_, err := connection.Exec(ctx, "SET random_page_cost = 1.1")
+	return err
 }
 
 // Now returns the current time as PostgreSQL stores it: in UTC, to the microsecond.
