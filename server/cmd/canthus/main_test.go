@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"slices"
 	"strings"
 	"testing"
 	"testing/fstest"
@@ -21,6 +22,10 @@ import (
 )
 
 func TestMain(m *testing.M) {
+	if slices.Equal(os.Args[1:], []string{serveCommand.name}) {
+		main()
+		return
+	}
 	storetest.RunTests(m)
 }
 

@@ -64,7 +64,8 @@ func toPublicError(err error) *model.Error {
 		return model.ErrNotFound
 	}
 	isInterrupted := errors.Is(err, context.Canceled) || errors.Is(err, context.DeadlineExceeded)
-	if isInterrupted || store.IsUnavailable(err) || errors.Is(err, syscall.ENOSPC) {
+	isDiskFull := errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT)
+	if isInterrupted || isDiskFull || store.IsUnavailable(err) {
 		return model.ErrUnavailable
 	}
 	return model.ErrInternal

@@ -3,6 +3,7 @@ package api
 import (
 	"fmt"
 	"io"
+	"net"
 	"net/http"
 	"os"
 	"syscall"
@@ -13,10 +14,11 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"canthus/internal/model"
 	"canthus/internal/storetest"
 	"canthus/internal/tempdatabase"
 )
+
+var clientAddress = &net.TCPAddr{IP: net.IPv4(192, 0, 2, 7), Port: 50000}
 
 func (s *testServer) waitUntilHealthy() {
 	s.t.Helper()
@@ -74,33 +76,68 @@ func TestDatabaseRestart_ClosesSocketsAndThenDeliversEventsAgain(t *testing.T) {
 	assert.Equal(t, &reply, readEvent(t, socket).Post)
 }
 
-func TestConnectionLossDuringAPost_LeavesNothingAndTheRetryPostsOnce(t *testing.T) {
-	forum := newTestForum(t)
-	request := forum.author.newPostRequestWithPhoto()
+// failPostInsertions makes every insertion of a post run the PL/pgSQL in statement, until repair is called.
+func failPostInsertions(t *testing.T, statement string) (repair func()) {
+	t.Helper()
+	repair = func() { require.NoError(t, storetest.Database.Execute("DROP FUNCTION IF EXISTS inject_fault CASCADE")) }
+	t.Cleanup(repair)
 	require.NoError(t, storetest.Database.Execute(`
-		CREATE FUNCTION terminate_connection() RETURNS trigger LANGUAGE plpgsql
-			AS 'BEGIN PERFORM pg_terminate_backend(pg_backend_pid()); RETURN NULL; END';
-		CREATE TRIGGER terminate_connection AFTER INSERT ON posts EXECUTE FUNCTION terminate_connection()`))
-	response := forum.sendReply(forum.author, request)
-	require.NoError(t, storetest.Database.Execute("DROP FUNCTION terminate_connection CASCADE"))
-	response.requireError(http.StatusServiceUnavailable, "unavailable")
-
-	forum.sendReply(forum.author, request).requireSuccess()
-
-	assert.Len(t, forum.listPosts(forum.author), 2)
+		CREATE FUNCTION inject_fault() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN `+statement+`; RETURN NULL; END';
+		CREATE TRIGGER inject_fault AFTER INSERT ON posts EXECUTE FUNCTION inject_fault()`))
+	return repair
 }
 
-func TestConnectionLossDuringAnUpload_LeavesNoFile(t *testing.T) {
-	server := newTestServer(t)
-	editor := server.createEditor()
+// uploadUntilError uploads a recording whose copy to the disk fails halfway with err.
+func (s *testServer) uploadUntilError(err error) testResponse {
+	s.t.Helper()
+	editor := s.createEditor()
 	request := editor.newUploadRequest("/editor/recordings", append([]byte(mp4Header), make([]byte, 100_000)...))
-	request.Body = io.NopCloser(io.MultiReader(io.LimitReader(request.Body, 50_000), iotest.ErrReader(io.ErrUnexpectedEOF)))
-
-	editor.sendRequest(request).requireError(http.StatusServiceUnavailable, "unavailable")
-
-	assert.Empty(t, server.listFiles("recordings"))
+	request.RemoteAddr = clientAddress.String()
+	request.Body = io.NopCloser(io.MultiReader(io.LimitReader(request.Body, 50_000), iotest.ErrReader(err)))
+	return editor.sendRequest(request)
 }
 
-func TestFullDisk_IsReportedAsTemporary(t *testing.T) {
-	assert.Equal(t, model.ErrUnavailable, toPublicError(&os.PathError{Op: "write", Err: syscall.ENOSPC}))
+func TestDatabaseFaultDuringAPost_LeavesNothingAndTheRetryPostsOnce(t *testing.T) {
+	for name, statement := range map[string]string{
+		"connection loss": "PERFORM pg_terminate_backend(pg_backend_pid())",
+		"full disk":       "RAISE disk_full",
+		"read-only mode":  "RAISE read_only_sql_transaction",
+	} {
+		t.Run(name, func(t *testing.T) {
+			forum := newTestForum(t)
+			request := forum.author.newPostRequestWithPhoto()
+			repair := failPostInsertions(t, statement)
+			forum.sendReply(forum.author, request).requireError(http.StatusServiceUnavailable, "unavailable")
+			repair()
+
+			forum.sendReply(forum.author, request).requireSuccess()
+
+			assert.Len(t, forum.listPosts(forum.author), 2)
+		})
+	}
+}
+
+func TestFaultDuringAnUpload_IsReportedAsTemporaryAndLeavesNoFile(t *testing.T) {
+	for name, err := range map[string]error{
+		"connection loss": io.ErrUnexpectedEOF,
+		"full disk":       &os.PathError{Op: "write", Err: syscall.ENOSPC},
+		"exceeded quota":  &os.PathError{Op: "write", Err: syscall.EDQUOT},
+	} {
+		t.Run(name, func(t *testing.T) {
+			server := newTestServer(t)
+
+			server.uploadUntilError(err).requireError(http.StatusServiceUnavailable, "unavailable")
+
+			assert.Empty(t, server.listFiles("recordings"))
+		})
+	}
+}
+
+func TestConnectionLoss_IsLoggedWithoutTheClientAddress(t *testing.T) {
+	server := newTestServer(t)
+
+	server.uploadUntilError(&net.OpError{Op: "read", Addr: clientAddress, Err: syscall.ECONNRESET})
+
+	assert.Contains(t, server.log.String(), "connection reset")
+	assert.NotContains(t, server.log.String(), clientAddress.IP.String())
 }

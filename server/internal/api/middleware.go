@@ -29,7 +29,8 @@ func (s *server) logRequest(c *gin.Context) {
 	err := c.Errors.Last()
 	if err != nil && c.Writer.Status() >= http.StatusInternalServerError && !errors.Is(err, context.Canceled) {
 		level = slog.LevelError
-		attributes = append(attributes, slog.String("error", err.Error()))
+		// The error of an interrupted transfer quotes the client's address.
+		attributes = append(attributes, slog.String("error", strings.ReplaceAll(err.Error(), c.Request.RemoteAddr, "client")))
 	}
 	s.Logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 }

@@ -104,12 +104,13 @@ func (s *Store) query(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx)
 }
 
-// IsUnavailable reports whether err means that the database is unreachable, restarting or out of resources.
+// IsUnavailable reports whether err means that the database is unreachable, restarting, read-only or out of resources.
 func IsUnavailable(err error) bool {
 	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
 		// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-		for _, class := range []string{"08", "40", "53", "57"} {
-			if strings.HasPrefix(postgresError.Code, class) {
+		// 25006 is a write to a read-only database, as during a failover.
+		for _, prefix := range []string{"08", "40", "53", "57", "25006"} {
+			if strings.HasPrefix(postgresError.Code, prefix) {
 				return true
 			}
 		}
