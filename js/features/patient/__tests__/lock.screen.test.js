@@ -5,7 +5,7 @@ import {createFakeKeychain} from '../../../../dev/testing/createFakeKeychain';
 import {openMemoryDatabase} from '../../../../dev/testing/createTestDatabase';
 import {createFakeNetwork} from '../../../../dev/testing/renderWithServices';
 import {App} from '../../../App';
-import {showSnackbar} from '../../../state/snackbarStore';
+import {showSnackbar, useSnackbarStore} from '../../../state/snackbarStore';
 import {useAccountStore} from '../../account/accountStore';
 
 const ITEM = buildContentItem({title: 'Dry eye', kind: 'education', patientFacing: true});
@@ -38,6 +38,7 @@ function expectLocked() {
 
 beforeEach(async () => {
   const database = await openMemoryDatabase();
+  useSnackbarStore.setState(useSnackbarStore.getInitialState());
   jest.useFakeTimers();
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`canthus://item/${ITEM.id}`);
   backListeners = collectListeners(BackHandler);
