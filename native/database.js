@@ -1,25 +1,53 @@
 import SQLite from 'react-native-sqlite-storage';
-import once from 'lodash/once';
 
-SQLite.enablePromise(true);
+// The default location is excluded from iCloud backups.
+const OPEN_OPTIONS = {name: 'canthus.db', location: 'default'};
 
-// The library rejects with plain objects.
-function throwAsError(failure) {
-  throw new Error(failure.message, {cause: failure});
+// Resolves or rejects through the callbacks of start(onSuccess, onFailure). The library's failures are plain objects.
+function callLibrary(start) {
+  return new Promise((resolve, reject) =>
+    start(resolve, (failure) => reject(new Error(failure.message, {cause: failure}))),
+  );
+}
+
+// The library's sqlBatch continues after a failed statement. If SQLite has rolled back by itself, as on a full disk,
+// each remaining statement would then commit alone. So a statement is sent only after the previous one has succeeded.
+function executeStatements(transaction, statements, onFailure, index = 0) {
+  if (index < statements.length) {
+    const [sql, parameters] = statements[index];
+    const executeNext = () => executeStatements(transaction, statements, onFailure, index + 1);
+    transaction.executeSql(sql, parameters, executeNext, onFailure);
+  }
 }
 
 export function createDatabase() {
-  // The default location is excluded from iCloud backups.
-  const openConnection = once(() => SQLite.openDatabase({name: 'canthus.db', location: 'default'}));
+  let connectionPromise = null;
+
+  function getConnection() {
+    connectionPromise ??= callLibrary((...callbacks) => SQLite.openDatabase({...OPEN_OPTIONS}, ...callbacks)).catch(
+      (error) => {
+        connectionPromise = null;
+        throw error;
+      },
+    );
+    return connectionPromise;
+  }
+
   return {
-    async queryRows(sql, parameters = []) {
-      const connection = await openConnection();
-      const [result] = await connection.executeSql(sql, parameters).catch(throwAsError);
+    async queryRows(sql, parameters) {
+      const connection = await getConnection();
+      const result = await callLibrary((...callbacks) => connection.executeSql(sql, parameters, ...callbacks));
       return result.rows.raw();
     },
     async executeBatch(statements) {
-      const connection = await openConnection();
-      await connection.sqlBatch(statements.map(([sql, parameters = []]) => [sql, parameters])).catch(throwAsError);
+      const connection = await getConnection();
+      await callLibrary((onCommit, onFailure) =>
+        connection.transaction(
+          (transaction) => executeStatements(transaction, statements, onFailure),
+          onFailure,
+          onCommit,
+        ),
+      );
     },
   };
 }
