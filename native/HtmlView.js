@@ -1,4 +1,4 @@
-import {useReducer} from 'react';
+import {useReducer, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
 
@@ -8,13 +8,23 @@ const DOCUMENT_URL = 'https://document.canthus.invalid/';
 export function HtmlView({html, title, onLinkPress}) {
   // The system can end the web process in the background, which leaves the view blank until it is mounted again.
   const [mountCount, remountView] = useReducer((count) => count + 1, 0);
+  const refusedUrlRef = useRef(null);
 
   function handleRequest({url}) {
     const isDocumentRequest = url === 'about:blank' || url.split('#')[0] === DOCUMENT_URL;
     if (!isDocumentRequest) {
+      refusedUrlRef.current = url;
       onLinkPress(url);
     }
     return isDocumentRequest;
+  }
+
+  // Android loads a link in place of the document when handleRequest takes over 250 ms to answer, as during a sync.
+  function restoreDocument({nativeEvent: {url}}) {
+    if (url === refusedUrlRef.current) {
+      refusedUrlRef.current = null;
+      remountView();
+    }
   }
 
   return (
@@ -25,6 +35,7 @@ export function HtmlView({html, title, onLinkPress}) {
       // The library hands an address outside this list to the system without calling handleRequest.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={handleRequest}
+      onLoadEnd={restoreDocument}
       onContentProcessDidTerminate={remountView}
       onRenderProcessGone={remountView}
       javaScriptEnabled={false}

@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {HtmlView} from '../HtmlView';
 
 jest.mock('react-native-webview', () => ({WebView: require('react-native').View}));
@@ -25,4 +25,15 @@ test('follows a link to a section of the document', () => {
   const {onShouldStartLoadWithRequest, source} = renderWebView();
 
   expect(onShouldStartLoadWithRequest({url: `${source.baseUrl}#section-2`})).toBe(true);
+});
+
+test('mounts the document again after a refused link has loaded', () => {
+  const {onShouldStartLoadWithRequest, onLoadEnd} = renderWebView(jest.fn());
+  const webView = screen.getByLabelText('Hyphema');
+  const url = 'canthus://item/timolol';
+
+  onShouldStartLoadWithRequest({url});
+  act(() => onLoadEnd({nativeEvent: {url}}));
+
+  expect(screen.getByLabelText('Hyphema') === webView).toBe(false);
 });
