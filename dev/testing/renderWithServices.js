@@ -6,6 +6,7 @@ import {renderAsync} from '@testing-library/react-native';
 import {AppProviders} from '../../js/AppProviders';
 import {useAccountStore} from '../../js/features/account/accountStore';
 import {createQueryClient} from '../../js/state/createQueryClient';
+import {useModalQueue} from '../../js/state/modalQueue';
 import {loadSettings} from '../../js/state/settingsStore';
 import {useSnackbarStore} from '../../js/state/snackbarStore';
 import {createFakeKeychain} from './createFakeKeychain';
@@ -23,7 +24,7 @@ export function createFakeNetwork(state = {isOnline: true, isWifi: true}) {
   };
 }
 
-function createFakeServices() {
+export function createFakeServices() {
   return {
     apiBaseUrl: 'http://127.0.0.1',
     appVersion: '1.0.0 (1)',
@@ -33,6 +34,7 @@ function createFakeServices() {
     clipboard: {writeText: jest.fn(async () => {}), readText: jest.fn(async () => '')},
     files: {getSize: async () => null, listFiles: async () => []},
     HtmlView: ({title, ...props}) => <View aria-label={title} {...props} />,
+    KeepAwake: () => null,
     keychain: createFakeKeychain(),
     network: createFakeNetwork(),
     sharing: {shareText: jest.fn(async () => {})},
@@ -52,6 +54,7 @@ export async function renderWithServices(component, {snapshot, params, user, rou
     ...overrides,
   };
   await loadSettings(services.database);
+  useModalQueue.setState(useModalQueue.getInitialState());
   useSnackbarStore.setState(useSnackbarStore.getInitialState());
   useAccountStore.setState({user: user ?? null, token: user ? 'token' : null});
   jest.useFakeTimers();

@@ -1,32 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {contentColumn, createThemedStyles, radii, spacing} from '../theme';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
+import {Overlay} from './Overlay';
 import {Text} from './Text';
-
-function Overlay({title, isVisible, onClose, style, children}) {
-  const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + spacing.xl;
-  return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      onRequestClose={onClose}
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, {paddingTop}, style]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        {children}
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-}
 
 /** A modal bottom sheet whose children scroll. `footer` stays pinned below them. */
 export function Sheet({title, isVisible, onClose, footer, children}) {
@@ -93,7 +72,6 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overlay: {flex: 1, backgroundColor: colors.backdrop},
   sheetOverlay: {justifyContent: 'flex-end'},
   sheet: {
     ...contentColumn,
