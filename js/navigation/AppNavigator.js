@@ -17,8 +17,14 @@ import {TabBar} from './TabBar';
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
-// A card without a bounded height, or a detached one, makes FlashList mount every row.
-const STACK_OPTIONS = {headerShown: false, cardStyle: {flex: 1}, detachPreviousScreen: false};
+const STACK_OPTIONS = {
+  headerShown: false,
+  // A card without a bounded height, or a detached one, makes FlashList mount every row.
+  cardStyle: {flex: 1},
+  detachPreviousScreen: false,
+  // With the default of 50, the iOS back swipe takes a drag on a slider's thumb or a zoomed picture near the left edge.
+  gestureResponseDistance: 20,
+};
 const TAB_OPTIONS = {headerShown: false};
 const DOCUMENT_TITLE_OPTIONS = {enabled: false};
 

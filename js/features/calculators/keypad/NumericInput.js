@@ -1,5 +1,5 @@
 import {useEffect, useImperativeHandle, useRef} from 'react';
-import {TextInput} from 'react-native';
+import {Platform, TextInput} from 'react-native';
 import {createThemedStyles, fontFamilies, MIN_TOUCH_SIZE, radii, spacing, useTheme} from '../../../theme';
 import {applyKey} from './applyKey';
 import {useKeypad} from './KeypadContext';
@@ -57,6 +57,8 @@ export function NumericInput({id, label, value, onChange, placeholder, isInvalid
       // The keypad edits the end of the text, wherever a caret would be.
       caretHidden
       selectTextOnFocus={!isActive}
+      // On Android a centered single-line input scrolls sideways, and so takes the drag that should scroll the form.
+      multiline={Platform.OS === 'android'}
       submitBehavior="submit"
       maxFontSizeMultiplier={1.5}
       onChangeText={changeText}

@@ -8,6 +8,7 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {ContentColumn} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {formatTime} from '../../../format/dates';
+import {useServices} from '../../../services/ServicesContext';
 import {radii, spacing, useTheme} from '../../../theme';
 import {useElapsedMs} from './useElapsedMs';
 
@@ -32,6 +33,7 @@ function useVibrationAt(timestamp) {
 export function SchirmerCountdown({startedAt, onDismiss}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {KeepAwake} = useServices();
   const endsAt = startedAt + DURATION_MS;
   const elapsedMs = useElapsedMs(startedAt, REFRESH_INTERVAL_MS);
   useVibrationAt(endsAt);
@@ -47,6 +49,8 @@ export function SchirmerCountdown({startedAt, onDismiss}) {
         />
       ) : (
         <View style={[styles.banner, {backgroundColor: colors.primaryContainer}]}>
+          {/* Timers stop when the screen locks, and the vibration would come late. */}
+          <KeepAwake />
           <Icon name="timer-sand" size={18} color="primary" />
           <Text role="timer" weight="semibold" color="primary" style={styles.time}>
             {t('dryEye.schirmer.remaining', {time: formatCountdown(DURATION_MS - elapsedMs)})}
