@@ -29,6 +29,7 @@ export function ContentImage({mediaKey, label = '', contentFit = 'cover', style}
       ) : (
         <Image
           source={uri && {uri}}
+          accessible={label !== ''}
           accessibilityLabel={label}
           contentFit={contentFit}
           recyclingKey={mediaKey}

@@ -2,8 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 export function FieldError({message, style}) {
+  useAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" style={[styles.row, style]}>
       <Icon name="alert-circle-outline" size={16} color="error" style={styles.icon} />

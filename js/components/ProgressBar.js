@@ -9,7 +9,7 @@ export function ProgressBar({fraction, label, style}) {
     ? {role: 'progressbar', 'aria-label': label, 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': percent}
     : {'aria-hidden': true};
   return (
-    <View style={[styles.track, style]} {...accessibilityProps}>
+    <View accessible={Boolean(label)} style={[styles.track, style]} {...accessibilityProps}>
       <View style={[styles.fill, {width: `${percent}%`}]} />
     </View>
   );

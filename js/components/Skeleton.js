@@ -13,7 +13,7 @@ export function SkeletonBlock({width = '100%', height = 12, style}) {
 export function Skeleton({children}) {
   const {t} = useTranslation();
   return (
-    <ContentColumn role="progressbar" aria-label={t('common.loading')} style={useStyles().skeleton}>
+    <ContentColumn accessible role="progressbar" aria-label={t('common.loading')} style={useStyles().skeleton}>
       {children}
     </ContentColumn>
   );

@@ -47,6 +47,7 @@ export function PlatePicture({plate, description = plate.summary, showsLabels, .
       <View style={styles.picture}>
         <Image
           source={uri && {uri}}
+          accessible
           accessibilityLabel={description}
           contentFit="contain"
           allowDownscaling={false}

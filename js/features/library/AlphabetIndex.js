@@ -47,7 +47,8 @@ export function AlphabetIndex({letters, onSelect}) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no trait from role="slider", so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={t('library.alphabetIndex')}
       aria-valuemin={0}
       aria-valuemax={letters.length - 1}

@@ -21,7 +21,7 @@ function useHeadlineVariant(headline) {
 export function ResultHeadline({presentation: {headline, summary, tone}, isCompact}) {
   const variant = useHeadlineVariant(headline);
   return (
-    <View accessible aria-live="polite">
+    <View aria-live="polite">
       <Text variant={isCompact ? 'title' : variant} color={tone} maxFontSizeMultiplier={1.4}>
         {headline}
       </Text>
