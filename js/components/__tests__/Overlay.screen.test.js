@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {AccessibilityInfo, Modal} from 'react-native';
+import {AccessibilityInfo, Modal, View} from 'react-native';
 import {act, fireEventAsync, screen, within} from '@testing-library/react-native';
 import {renderWithServices} from '../../../dev/testing/renderWithServices';
 import {showSnackbar} from '../../state/snackbarStore';
@@ -26,7 +26,7 @@ function SheetsScreen({navigation}) {
 const pressButton = (label) => fireEventAsync.press(screen.getByText(label));
 const listVisibleModals = () => screen.UNSAFE_getAllByType(Modal).filter(({props}) => props.visible);
 
-beforeEach(() => renderWithServices(SheetsScreen, {routes: [{name: 'Other', component: () => null}]}));
+beforeEach(() => renderWithServices(SheetsScreen, {routes: [{name: 'Other', component: View}]}));
 
 test('presents a sheet only after the previous one has been dismissed', async () => {
   await pressButton('Replace');

@@ -1,10 +1,19 @@
+import {ThemeProvider} from 'react-native-paper';
+import {render} from '@testing-library/react-native';
 import fc from 'fast-check';
+import {listNativeRenderFaults} from '../../../../dev/testing/listNativeRenderFaults';
 import '../../../locales';
+import {lightTheme} from '../../../theme';
 import {calculateResult} from '../formulas';
 import {createInputsArbitrary} from '../formulas/__tests__/arbitraries';
 import {FORM_CALCULATOR_IDS, readDefinition} from '../formulas/__tests__/definitions';
 import {presentResult} from '../presenters';
 import {formatNote} from '../result/formatNote';
+import {ResultFigure} from '../result/ResultParts';
+
+function createValidInputs(definition) {
+  return createInputsArbitrary(definition).filter((inputs) => !calculateResult(definition, inputs).errors);
+}
 
 function createNote(definition, inputs) {
   const presentation = presentResult(definition.id, {inputs, result: calculateResult(definition, inputs)});
@@ -13,14 +22,29 @@ function createNote(definition, inputs) {
 
 test.each(FORM_CALCULATOR_IDS)('every %s note is fully worded', (calculatorId) => {
   const definition = readDefinition(calculatorId);
-  const validInputs = createInputsArbitrary(definition).filter((inputs) => !calculateResult(definition, inputs).errors);
 
   fc.assert(
-    fc.property(validInputs, (inputs) => {
+    fc.property(createValidInputs(definition), (inputs) => {
       expect(createNote(definition, inputs)).not.toMatch(/calculators\.|\{\{|undefined|null|NaN|\[object/);
     }),
     {seed: 1, numRuns: 300},
   );
+});
+
+test.each(FORM_CALCULATOR_IDS)('the %s figure renders without a native fault', (calculatorId) => {
+  const definition = readDefinition(calculatorId);
+
+  const faults = fc.sample(createValidInputs(definition), {seed: 1, numRuns: 10}).flatMap((inputs) => {
+    const presentation = presentResult(calculatorId, {inputs, result: calculateResult(definition, inputs)});
+    const {toJSON} = render(
+      <ThemeProvider theme={lightTheme}>
+        <ResultFigure presentation={presentation} />
+      </ThemeProvider>,
+    );
+    return listNativeRenderFaults(toJSON());
+  });
+
+  expect(faults).toEqual([]);
 });
 
 test('a note gives the result, the inputs, the source and the disclaimer, with plain minus signs', () => {
