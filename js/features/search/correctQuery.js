@@ -18,11 +18,19 @@ const EYE_CARE_WEIGHT = 100;
 
 const swapLetters = (word, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
 
+// An edit can break only one of the pieces, which are a letter apart, so a near term contains at least one of them.
+function createPiecePattern(word, maxDistance) {
+  const getBoundary = (index) => Math.round((index * (word.length + 1)) / (maxDistance + 1));
+  const pieces = range(maxDistance + 1).map((index) => word.slice(getBoundary(index), getBoundary(index + 1) - 1));
+  return new RegExp(pieces.join('|'));
+}
+
 // Returns the terms nearest to word within maxDistance edits. A transposition counts as one edit.
 function findNearestTerms(word, terms, maxDistance, getDistance) {
   const transpositions = range(word.length - 1).map((index) => swapLetters(word, index));
+  const piecePattern = createPiecePattern(word, maxDistance);
   const candidates = terms
-    .filter((term) => getDistance(word, term) <= maxDistance + 1)
+    .filter((term) => piecePattern.test(term) && getDistance(word, term) <= maxDistance + 1)
     .map((term) => ({
       term,
       distance: Math.min(getDistance(word, term), ...transpositions.map((text) => 1 + getDistance(text, term))),

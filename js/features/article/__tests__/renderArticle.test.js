@@ -15,7 +15,7 @@ async function renderBody(fields, {otherItems = [], isForPatient} = {}) {
     files: {readBase64: () => Promise.reject(new Error('file not found'))},
   };
   const article = await loadArticle(services, buildContentItem(fields));
-  return renderArticle(article, {...APPEARANCE, isForPatient}).split('<body>')[1];
+  return renderArticle(article, {...APPEARANCE, isForPatient}).split('<body')[1];
 }
 
 test.each([

@@ -1,4 +1,8 @@
 import get from 'lodash/get';
+import groupBy from 'lodash/groupBy';
+import {memoizeByObject} from './memoizeByObject';
+
+const groupAlternatives = memoizeByObject((fields) => groupBy(fields, 'alternativeTo'));
 
 export function isBlank(input) {
   return input == null || (typeof input === 'string' && input.trim() === '');
@@ -12,12 +16,15 @@ export function hasEntry(input) {
 /** Returns the primary field of `field` followed by its alternatives, such as weight in kg and in lb. */
 export function listVariants(fields, field) {
   const primaryKey = field.alternativeTo ?? field.key;
-  const alternatives = fields.filter(({alternativeTo}) => alternativeTo === primaryKey);
-  return alternatives.length === 0 ? [field] : [fields.find(({key}) => key === primaryKey), ...alternatives];
+  const alternatives = groupAlternatives(fields)[primaryKey];
+  return alternatives ? [fields.find(({key}) => key === primaryKey), ...alternatives] : [field];
 }
 
 // The form selects a variant that has no entry yet by giving its key a blank value.
 function selectVariant(variants, inputs) {
+  if (variants.length === 1) {
+    return variants[0];
+  }
   return (
     variants.find(({key}) => hasEntry(get(inputs, key))) ??
     variants.find(({key}) => get(inputs, key) !== undefined) ??

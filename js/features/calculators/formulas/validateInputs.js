@@ -96,8 +96,8 @@ function validateActiveField(field, {fields, inputs, values}) {
   if (conflictingVariant) {
     return rejectField(conflictingVariant.key, 'inconsistent');
   }
-  const optional = field.requiredWith ? !get(values, field.requiredWith) : field.optional;
-  const outcome = validateField({...field, optional}, get(inputs, field.key), field.key);
+  const resolvedField = field.requiredWith ? {...field, optional: !get(values, field.requiredWith)} : field;
+  const outcome = validateField(resolvedField, get(inputs, field.key), field.key);
   if (field.conversionFactor && !outcome.errors) {
     return checkRange(variants[0], outcome.value * field.conversionFactor, field.alternativeTo);
   }

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import {memoizeByObject} from '../memoizeByObject';
 import {EYES, validateInputs} from '../validateInputs';
 
 export const NOT_APPLICABLE = 'na';
@@ -19,21 +20,23 @@ function expandListItem(item) {
     : {...item, optional: true};
 }
 
-/**
- * Converts the definition's fields to those of `validateInputs`. A field without a default is optional, as is each
- * list item, and an `isPerEye` field becomes one field for each examined eye, such as `od.osmolarity`.
- */
-export function expandFields(inputsSchema, inputs) {
-  return inputsSchema
+const expandForBothEyes = memoizeByObject((inputsSchema) =>
+  inputsSchema
     .map((field) => ({
       ...field,
       optional: field.default === undefined,
       item: field.item && expandListItem(field.item),
       items: field.items?.map(expandListItem),
     }))
-    .flatMap((field) =>
-      field.isPerEye ? listExaminedEyes(inputs).map((eye) => ({...field, eye, key: `${eye}.${field.key}`})) : field,
-    );
+    .flatMap((field) => (field.isPerEye ? EYES.map((eye) => ({...field, eye, key: `${eye}.${field.key}`})) : field)),
+);
+
+/**
+ * Converts the definition's fields to those of `validateInputs`. A field without a default is optional, as is each
+ * list item, and an `isPerEye` field becomes one field for each examined eye, such as `od.osmolarity`.
+ */
+export function expandFields(inputsSchema, {excludedEye}) {
+  return expandForBothEyes(inputsSchema).filter(({eye}) => !eye || eye !== excludedEye);
 }
 
 /** Like `validateInputs`, with the errors in ASCII order of their field paths. */
