@@ -69,8 +69,8 @@ test('a swipe shows the next plate', async ({page}) => {
 test('a picture that failed to load appears after Retry', async ({page}) => {
   await page.route('**/*.webp', (route) => route.abort());
   await openApp(page, '/item/diagram-angle-and-aqueous-flow');
-  await expect(page.getByText('This picture could not be loaded.').first()).toBeVisible();
   await captureScreen(page, 'atlas-image-failed');
+  await expect(page.getByText('This picture could not be loaded.').first()).toBeVisible();
   await page.unroute('**/*.webp');
 
   await page.getByRole('button', {name: 'Retry'}).first().click();

@@ -41,6 +41,7 @@ async function captureScreen(page, name) {
     expect.soft(await findSeriousViolations(page), `accessibility of ${name} (${colorScheme})`).toEqual([]);
   }
   await page.setViewportSize(originalViewport);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
 module.exports = {captureScreen};

@@ -9,23 +9,12 @@ import {useSystemActions} from '../../components/useSystemActions';
 import {parseTargetUrl} from '../../database/targetIds';
 import {useServices} from '../../services/ServicesContext';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
-import {fontFamilies, typography, useTheme} from '../../theme';
-import {fontAssets} from '../../theme/fontAssets';
+import {typography, useTheme} from '../../theme';
 import {loadArticle} from './loadArticle';
+import {readFontUris} from './readFontUris';
 import {renderArticle} from './renderArticle';
 
-const FONT_FAMILIES_BY_WEIGHT = {400: fontFamilies.regular, 600: fontFamilies.semibold, 700: fontFamilies.bold};
 const MAX_FONT_SCALE = 2;
-
-async function readFontUris(assets) {
-  const entries = await Promise.all(
-    Object.entries(FONT_FAMILIES_BY_WEIGHT).map(async ([weight, family]) => [
-      weight,
-      `data:font/ttf;base64,${await assets.readBase64(fontAssets[family])}`,
-    ]),
-  );
-  return Object.fromEntries(entries);
-}
 
 /** Fills its parent with a content item. With isForPatient the type is large and nothing links out. */
 export function ArticleView({item, isForPatient = false}) {
