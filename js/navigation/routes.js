@@ -1,26 +1,25 @@
+import {accountRoutes} from '../features/account/routes';
+import {atlasRoutes} from '../features/atlas/routes';
 import {BookmarksScreen} from '../features/bookmarks/BookmarksScreen';
+import {calculatorsRoutes} from '../features/calculators/routes';
+import {cameraRoutes} from '../features/camera/routes';
+import {codesRoutes} from '../features/codes/routes';
 import {CommunityScreen} from '../features/community/CommunityScreen';
+import {communityRoutes} from '../features/community/routes';
+import {editorRoutes} from '../features/editor/routes';
 import {HistoryScreen} from '../features/history/HistoryScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import {KindListScreen} from '../features/library/KindListScreen';
+import {libraryRoutes} from '../features/library/routes';
 import {MeScreen} from '../features/me/MeScreen';
+import {mediaRoutes} from '../features/media/routes';
+import {patientRoutes} from '../features/patient/routes';
 import {RecentsScreen} from '../features/recents/RecentsScreen';
 import {ReferenceScreen} from '../features/reference/ReferenceScreen';
 import {SearchScreen} from '../features/search/SearchScreen';
 import {ToolsScreen} from '../features/tools/ToolsScreen';
-import {ItemScreen} from './ItemScreen';
-import {calculatorsRoutes} from '../features/calculators/routes';
-import {codesRoutes} from '../features/codes/routes';
-import {accountRoutes} from '../features/account/routes';
-import {atlasRoutes} from '../features/atlas/routes';
-import {libraryRoutes} from '../features/library/routes';
 import {visionTestsRoutes} from '../features/visionTests/routes';
-import {cameraRoutes} from '../features/camera/routes';
-import {mediaRoutes} from '../features/media/routes';
-import {patientRoutes} from '../features/patient/routes';
-import {communityRoutes} from '../features/community/routes';
-import {editorRoutes} from '../features/editor/routes';
-//IMPORTS
+import {ItemScreen} from './ItemScreen';
 
 /** The first screen of each tab. The selected icon is `icon`; the unselected one adds "-outline". */
 export const TABS = [
@@ -53,5 +52,4 @@ export const ROUTES = [
   ...patientRoutes,
   ...communityRoutes,
   ...editorRoutes,
-  //ENTRIES
 ];

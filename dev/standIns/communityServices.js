@@ -1,3 +1,0 @@
-import {imagePicker} from './imagePicker';
-
-export const communityServices = {imagePicker};

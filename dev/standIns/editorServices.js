@@ -1,3 +1,0 @@
-import {documentPicker} from './documentPicker';
-
-export const editorServices = {documentPicker};

@@ -1,3 +1,0 @@
-import {passcode} from './passcode';
-
-export const patientServices = {passcode};
