@@ -49,3 +49,13 @@ func TestListAuditEntries_RecordsOnlyActionsThatSucceeded(t *testing.T) {
 	assert.Equal(t, forum.thread.ID.String(), entries[0].TargetID)
 	assert.Equal(t, forum.thread.Title, entries[0].TargetName)
 }
+
+func TestListAuditEntries_OmitsTheTitleOfAHiddenThread(t *testing.T) {
+	forum := newTestForum(t)
+	editor := forum.createEditor()
+	editor.put("/editor"+forum.threadPath+"/lock", nil).requireSuccess()
+
+	editor.reportPost(forum.thread.ID, "patientData").requireSuccess()
+
+	assert.Empty(t, decodeBody[openapi.AuditPage](editor.get("/editor/audit-log")).Items[0].TargetName)
+}

@@ -6,6 +6,8 @@ import (
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
+
+	"canthus/internal/model"
 )
 
 type countingLogger struct {
@@ -24,4 +26,9 @@ func (s *Store) CountQueries(action func(*Store)) int {
 	counted.db = s.db.Session(&gorm.Session{Logger: counter})
 	action(&counted)
 	return counter.queryCount
+}
+
+// ListDocuments returns every row of T's collection, tombstones included, in order of id.
+func ListDocuments[T model.Document](ctx context.Context, w *ReferenceWriter) ([]Stored[T], error) {
+	return findRows[Stored[T]](selectDocuments[T](ctx, w.tx).Order("id"))
 }

@@ -47,11 +47,6 @@ func (s *Store) WriteReference(ctx context.Context, source model.Source, write f
 	})
 }
 
-// ListDocuments returns every row of T's collection, tombstones included, in order of id.
-func ListDocuments[T model.Document](ctx context.Context, w *ReferenceWriter) ([]Stored[T], error) {
-	return findRows[Stored[T]](selectDocuments[T](ctx, w.tx).Order("id"))
-}
-
 // PutDocuments inserts or replaces documents, whose ids must be distinct, and returns the number that changed.
 // An identical document changes its source but keeps its revision, so clients do not download it again.
 func PutDocuments[T model.Document](ctx context.Context, w *ReferenceWriter, documents []T) (int, error) {
