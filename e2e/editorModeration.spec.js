@@ -90,7 +90,7 @@ test('an editor approves a directory entry, adds a feed and reads feedback', asy
   const entry = {name: 'Practice Eye Clinic', specialty: 'lowVision', region: 'Tasmania', contactUrl: 'example.org'};
   await callApi('PUT', '/me/directory-entry', {account: member, body: entry});
   await callApi('POST', '/feedback', {
-    body: {id: randomUUID(), text: 'Please add a toric calculator.', appVersion: '0.1.0'},
+    body: {id: randomUUID(), text: 'Please add a contact lens calculator.', appVersion: '0.1.0'},
   });
   await openAppSignedIn(page, editor, '/editor');
 
@@ -120,7 +120,7 @@ test('an editor approves a directory entry, adds a feed and reads feedback', asy
   });
 
   await test.step('feedback, which waits for a connection', async () => {
-    const card = getCard(page, 'toric calculator');
+    const card = getCard(page, 'contact lens calculator');
     await setDeviceState(page, {connection: 'airplane'});
     await pressButton(page, /^User feedback/);
     await captureScreen(page, 'editor-offline');
