@@ -9,6 +9,7 @@ import {createMemoryFiles} from '../../dev/testing/createMemoryFiles';
 import {openMemoryDatabase} from '../../dev/testing/createTestDatabase';
 import {listNativeRenderFaults} from '../../dev/testing/listNativeRenderFaults';
 import {createFakeNetwork, createFakeServices} from '../../dev/testing/renderWithServices';
+import {ApiError} from '../api/ApiError';
 import {App} from '../App';
 import {ErrorState} from '../components/EmptyState';
 import {Skeleton} from '../components/Skeleton';
@@ -63,10 +64,12 @@ async function launchApp(url) {
 }
 
 function listScreenFaults() {
-  const fallbacks = [Skeleton, ErrorState].filter((component) => screen.UNSAFE_queryAllByType(component).length > 0);
+  // There is no server, so a screen that needs one shows an ApiError.
+  const errorStates = screen.UNSAFE_queryAllByType(ErrorState).filter(({props}) => !(props.error instanceof ApiError));
   return [
     ...consoleError.mock.calls,
-    ...fallbacks.map(({name}) => `The screen shows ${name}`),
+    ...errorStates.map(({props}) => `ErrorState: ${props.error ?? props.message}`),
+    ...screen.UNSAFE_queryAllByType(Skeleton).map(() => 'Skeleton: a query is still pending'),
     ...listNativeRenderFaults(screen.toJSON()),
   ];
 }
