@@ -17,6 +17,7 @@ export function PhotoImage({photo, label = '', contentFit, style}) {
         source={uri && {uri}}
         // A copy in the disk cache would outlive the photo's deletion.
         cachePolicy="memory"
+        accessible={Boolean(label)}
         accessibilityLabel={label}
         contentFit={contentFit}
         recyclingKey={photo.path}

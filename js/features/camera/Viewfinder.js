@@ -40,6 +40,7 @@ export function Viewfinder({cameraRef, frozenUri, isUpright, ...cameraProps}) {
         {frozenUri && (
           <Image
             source={{uri: frozenUri}}
+            accessible
             accessibilityLabel={t('camera.frozenFrame')}
             cachePolicy="none"
             contentFit="cover"

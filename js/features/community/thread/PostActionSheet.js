@@ -137,7 +137,6 @@ function BlockStep({post, onClose}) {
   );
 }
 
-// The steps share one sheet, because iOS cannot present a modal while another is closing.
 const STEPS = {
   menu: {Step: MenuStep, titleKey: 'community.post.options'},
   report: {Step: ReportStep, titleKey: 'community.report.title'},

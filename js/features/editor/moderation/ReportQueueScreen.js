@@ -40,6 +40,7 @@ function ReportedImage({image: {key, width, height}}) {
   return (
     <Image
       source={source}
+      accessible
       accessibilityLabel={t('community.image.label')}
       cachePolicy="none"
       contentFit="contain"

@@ -5,13 +5,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useMutation} from '@tanstack/react-query';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useServices} from '../../../services/ServicesContext';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii, spacing} from '../../../theme';
 import {exitPatientMode} from './patientMode';
 
 const LONG_PRESS_MS = 1000;
 const RELEASE_MS = 150;
-const ACCESSIBILITY_ACTIONS = [{name: 'longpress'}];
 
 function LongPressButton({onPress, onLongPress}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'patient.mode'});
@@ -24,7 +24,8 @@ function LongPressButton({onPress, onLongPress}) {
     <Pressable
       role="button"
       accessibilityHint={t('exitHint')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      // Without a label, VoiceOver lists the action as "longpress".
+      accessibilityActions={[{name: 'longpress', label: t('exit')}]}
       onAccessibilityAction={({nativeEvent}) => nativeEvent.actionName === 'longpress' && onLongPress()}
       delayLongPress={LONG_PRESS_MS}
       onPressIn={() => animateProgress(1, LONG_PRESS_MS)}
@@ -50,6 +51,7 @@ export function ExitBar() {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const [statusKey, setStatusKey] = useState('title');
+  useAnnouncement(t(statusKey));
   const exit = useMutation({
     mutationFn: () => exitPatientMode(services),
     // The bar is still mounted only if the prompt was canceled or failed.

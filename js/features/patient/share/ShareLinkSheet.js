@@ -22,7 +22,7 @@ export function ShareLinkSheet({link: {url, itemTitle, expiresAt}, onClose}) {
   const {clipboard} = useServices();
   const {shareText} = useSystemActions();
   const codeSize = Math.min(MAX_CODE_SIZE, Math.round(useWindowDimensions().height * MAX_CODE_WINDOW_FRACTION));
-  // The button reports its own outcome, because the sheet covers the snackbar.
+  // The button reports its own outcome, because a snackbar could cover the QR code.
   const [copyLabelKey, setCopyLabelKey] = useState('copy');
   const date = formatDate(expiresAt);
 
