@@ -2,7 +2,7 @@ const {AxeBuilder} = require('@axe-core/playwright');
 const {expect} = require('@playwright/test');
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const SETTLE_DELAY_MS = 350;
+const SETTLE_DELAY_MS = 500;
 const DEVICES_BY_WIDTH = {
   320: {height: 568, insets: {top: 20, bottom: 0}},
   390: {height: 844, insets: {top: 47, bottom: 34}},

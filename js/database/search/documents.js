@@ -26,8 +26,9 @@ function createItemDocument(item) {
     partition: kind,
     title,
     aliases: listItemAliases(item),
-    summary: [summary, kind, drugClass, modality, ...tags, ...labels.map(({text}) => text)].join(' '),
+    summary: [summary, kind, drugClass, modality, ...labels.map(({text}) => text)].join(' '),
     body: [
+      ...tags,
       // Link addresses are not text.
       bodyMd.replace(/\]\([^)]*\)/g, ' '),
       ...labels.map(({description}) => description),

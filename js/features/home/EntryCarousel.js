@@ -52,7 +52,7 @@ export function EntryCarousel({entries}) {
 const styles = StyleSheet.create({
   carousel: {flexGrow: 0, marginHorizontal: -spacing.lg},
   cards: {gap: 10, paddingHorizontal: spacing.lg},
-  card: {width: 162},
+  card: {width: 168},
   picture: {height: 88, alignItems: 'center', justifyContent: 'center'},
   texts: {gap: 2, padding: 10},
   title: {fontSize: 14, lineHeight: 19},
