@@ -9,6 +9,7 @@ export const MAX_TOKEN_COUNT = 8;
 const STOP_WORDS = new Set(
   'a after an and are at do for from how in is my of on or over the to vs what when with'.split(' '),
 );
+const GENERIC_WORDS = new Set(['eye', 'ocular']);
 
 // The last token is kept, because it may be the start of a longer word.
 function removeStopWords(tokens) {
@@ -19,7 +20,16 @@ function removeStopWords(tokens) {
 function listPhrases(tokens) {
   return tokens
     .flatMap((_, start) => tokens.slice(start).map((__, offset) => tokens.slice(start, start + offset + 1).join(' ')))
-    .filter((phrase) => phrase.length >= MIN_QUERY_LENGTH && !STOP_WORDS.has(phrase));
+    .filter((phrase) => phrase.length >= MIN_QUERY_LENGTH && !STOP_WORDS.has(phrase) && !GENERIC_WORDS.has(phrase));
+}
+
+function createSpellings(tokenLists) {
+  const spellings = tokenLists.map((tokens) => ({
+    name: tokens.join(' '),
+    tokens: uniq(removeStopWords(tokens)).slice(0, MAX_TOKEN_COUNT),
+    phrases: uniq([tokens.join(' '), ...listPhrases(tokens.slice(0, MAX_TOKEN_COUNT))]),
+  }));
+  return uniqBy(spellings, 'name').filter(({tokens}) => tokens.length > 0);
 }
 
 /**
@@ -28,10 +38,11 @@ function listPhrases(tokens) {
  */
 export function parseQuery(text) {
   const limitedText = text.slice(0, MAX_QUERY_LENGTH);
-  const spellings = [limitedText, joinCompoundWords(limitedText)].map(tokenizeText).map((tokens) => ({
-    name: tokens.join(' '),
-    tokens: uniq(removeStopWords(tokens)).slice(0, MAX_TOKEN_COUNT),
-    phrases: uniq([tokens.join(' '), ...listPhrases(tokens.slice(0, MAX_TOKEN_COUNT))]),
-  }));
-  return uniqBy(spellings, 'name').filter(({tokens}) => tokens.length > 0);
+  return createSpellings([limitedText, joinCompoundWords(limitedText)].map(tokenizeText));
+}
+
+/** Returns the spellings that have a word such as "eye", which names often leave out, without that word. */
+export function removeGenericWords(spellings) {
+  const affectedSpellings = spellings.filter(({tokens}) => tokens.some((token) => GENERIC_WORDS.has(token)));
+  return createSpellings(affectedSpellings.map(({tokens}) => tokens.filter((token) => !GENERIC_WORDS.has(token))));
 }

@@ -78,7 +78,7 @@ function getPartitionCost(partition, {tokens}) {
 export function createMatch({id, target_id: targetId, text}, spelling, isContained) {
   const {partition, field} = decodeEntryId(id);
   const cost = getMatchCost({text, field, isContained}, spelling) + getPartitionCost(partition, spelling);
-  return {id, targetId, groupName: getGroupName(partition), isContained, isBodyMatch: field === 'body', cost};
+  return {id, targetId, groupName: getGroupName(partition), isContained, field, isExact: text === spelling.name, cost};
 }
 
 /** Returns {name, targetIds, strongMatchCount} for each result group, best group and best target first. */
@@ -90,6 +90,6 @@ export function groupMatches(matches) {
   return Object.entries(groupBy(rankedMatches, 'groupName')).map(([name, groupedMatches]) => ({
     name,
     targetIds: groupedMatches.map(({targetId}) => targetId),
-    strongMatchCount: groupedMatches.filter(({isBodyMatch}) => !isBodyMatch).length,
+    strongMatchCount: groupedMatches.filter(({field}) => field !== 'body').length,
   }));
 }

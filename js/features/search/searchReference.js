@@ -1,7 +1,7 @@
 import {findListEntries} from '../../database/listEntries';
 import {PARTITIONS} from '../../database/search/entryIds';
 import {correctQuery} from './correctQuery';
-import {parseQuery} from './parseQuery';
+import {parseQuery, removeGenericWords} from './parseQuery';
 import {createMatch, groupMatches} from './rankMatches';
 import {findMatchingEntries, findNamedEntries} from './searchRepository';
 
@@ -27,12 +27,19 @@ export async function findMatches(database, spellings, entryLimit, partitions = 
   return matchLists.flat();
 }
 
+async function findTextMatches(database, text, entryLimit) {
+  const spellings = parseQuery(text);
+  const matches = await findMatches(database, spellings, entryLimit);
+  const hasNameMatch = matches.some(({field, isExact, isContained}) => isExact || (field === 'title' && !isContained));
+  return hasNameMatch
+    ? matches
+    : [...matches, ...(await findMatches(database, removeGenericWords(spellings), entryLimit))];
+}
+
 async function findMatchesWithCorrection(database, text) {
-  const matches = await findMatches(database, parseQuery(text), PREVIEW_ENTRY_LIMIT);
+  const matches = await findTextMatches(database, text, PREVIEW_ENTRY_LIMIT);
   const correctedText = matches.every(({isContained}) => isContained) ? await correctQuery(database, text) : null;
-  const correctedMatches = correctedText
-    ? await findMatches(database, parseQuery(correctedText), PREVIEW_ENTRY_LIMIT)
-    : [];
+  const correctedMatches = correctedText ? await findTextMatches(database, correctedText, PREVIEW_ENTRY_LIMIT) : [];
   return correctedMatches.length > 0 ? {matches: correctedMatches, correctedText} : {matches, correctedText: null};
 }
 
@@ -65,6 +72,6 @@ export async function searchReference(database, text) {
 
 /** Resolves to the first MAX_GROUP_RESULT_COUNT target identifiers of each group, keyed by group name. */
 export async function listAllResultIds(database, searchedText) {
-  const groups = groupMatches(await findMatches(database, parseQuery(searchedText), FULL_ENTRY_LIMIT));
+  const groups = groupMatches(await findTextMatches(database, searchedText, FULL_ENTRY_LIMIT));
   return Object.fromEntries(groups.map(({name, targetIds}) => [name, targetIds.slice(0, MAX_GROUP_RESULT_COUNT)]));
 }

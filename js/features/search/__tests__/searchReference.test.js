@@ -58,6 +58,7 @@ test.each([
   ['a plural', 'cataracts', 'Cataract'],
   ['an ordinal in digits', '3rd nerve', 'Third nerve palsy'],
   ['a name followed by a question', 'xalatan side effects', 'Latanoprost'],
+  ['a word followed by "eye"', 'viral eye', 'Viral conjunctivitis'],
   ['a code with its dot', 'H40.11', 'H40.11'],
   ['a code without its dot', ' h4011 ', 'H40.11'],
   ['a code mixed with a word', 'h40 left', 'H40.112'],
