@@ -7,7 +7,7 @@ import {CORRECTABLE_WORD_PATTERN} from '../../database/search/indexStatements';
 import {normalizeWord, splitWords, tokenizeText} from '../../database/search/tokenize';
 import {MAX_QUERY_LENGTH, MAX_TOKEN_COUNT} from './parseQuery';
 import {OTHER_CODE_PARTITIONS} from './rankMatches';
-import {countMatchingEntries, findNamedEntries, listTermsByInitial, listTermsByLength} from './searchRepository';
+import {countMatchingEntries, findNamedEntries, listTermsByInitial, listTermsContaining} from './searchRepository';
 
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 const MAX_WORD_LENGTH = 32;
@@ -19,18 +19,16 @@ const EYE_CARE_WEIGHT = 100;
 const swapLetters = (word, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
 
 // An edit can break only one of the pieces, which are a letter apart, so a near term contains at least one of them.
-function createPiecePattern(word, maxDistance) {
+function splitIntoPieces(word, maxDistance) {
   const getBoundary = (index) => Math.round((index * (word.length + 1)) / (maxDistance + 1));
-  const pieces = range(maxDistance + 1).map((index) => word.slice(getBoundary(index), getBoundary(index + 1) - 1));
-  return new RegExp(pieces.join('|'));
+  return range(maxDistance + 1).map((index) => word.slice(getBoundary(index), getBoundary(index + 1) - 1));
 }
 
 // Returns the terms nearest to word within maxDistance edits. A transposition counts as one edit.
 function findNearestTerms(word, terms, maxDistance, getDistance) {
   const transpositions = range(word.length - 1).map((index) => swapLetters(word, index));
-  const piecePattern = createPiecePattern(word, maxDistance);
   const candidates = terms
-    .filter((term) => piecePattern.test(term) && getDistance(word, term) <= maxDistance + 1)
+    .filter((term) => getDistance(word, term) <= maxDistance + 1)
     .map((term) => ({
       term,
       distance: Math.min(getDistance(word, term), ...transpositions.map((text) => 1 + getDistance(text, term))),
@@ -46,7 +44,10 @@ function getPrefixDistance(word, term) {
 
 async function findMisspelledTerms(database, word) {
   const maxDistance = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  const terms = await listTermsByLength(database, word.length - maxDistance, word.length + maxDistance);
+  const terms = await listTermsContaining(database, splitIntoPieces(word, maxDistance), {
+    minLength: word.length - maxDistance,
+    maxLength: word.length + maxDistance,
+  });
   return findNearestTerms(word, terms, maxDistance, getLevenshteinDistance);
 }
 

@@ -46,8 +46,14 @@ async function queryTerms(database, condition, parameters) {
   return terms?.split(' ') ?? [];
 }
 
-export function listTermsByLength(database, minLength, maxLength) {
-  return queryTerms(database, 'length BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)', [minLength, maxLength]);
+/** Resolves to the terms in a range of lengths that contain any of pieces. */
+export function listTermsContaining(database, pieces, {minLength, maxLength}) {
+  const pieceCondition = pieces.map(() => 'instr(term, ?)').join(' OR ');
+  return queryTerms(database, `length BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER) AND (${pieceCondition})`, [
+    minLength,
+    maxLength,
+    ...pieces,
+  ]);
 }
 
 export function listTermsByInitial(database, initial, minLength) {
