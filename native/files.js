@@ -2,7 +2,7 @@ import * as FileSystem from '@dr.pogodin/react-native-fs';
 
 const ROOT_DIRECTORY = `${FileSystem.DocumentDirectoryPath}/canthus`;
 
-export function getAbsolutePath(path) {
+function getAbsolutePath(path) {
   return `${ROOT_DIRECTORY}/${path}`;
 }
 

@@ -12,7 +12,7 @@ const NestingContext = createContext(null);
 
 function Backdrop({onClose, style, children, ...props}) {
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + spacing.xl;
+  const paddingTop = useSafeAreaInsets().top + spacing.sm;
   return (
     <KeyboardAvoidingView
       behavior="padding"

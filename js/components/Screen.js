@@ -3,7 +3,7 @@ import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {contentColumn, createThemedStyles, radii, spacing, useTheme} from '../theme';
+import {contentColumn, createThemedStyles, getBarShadow, radii, spacing, useTheme} from '../theme';
 
 /** The space that a screen leaves for the home indicator. It is 0 above the tab bar, which leaves its own. */
 export function useBottomInset() {
@@ -70,6 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 -4px 20px ${colors.shadow}`,
+    boxShadow: getBarShadow(colors),
   },
 }));

@@ -27,3 +27,6 @@ export const typography = {
   caption: {fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16},
   patient: {fontFamily: fontFamilies.regular, fontSize: 20, lineHeight: 30},
 };
+
+/** The upper edge of a bar pinned over scrolling cards. The line separates them where a shadow does not show. */
+export const getBarShadow = (colors) => `0 -1px 0 ${colors.outline}, 0 -4px 20px ${colors.shadow}`;

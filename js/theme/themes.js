@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 import {fontFamilies} from './metrics';
 import {darkPalette, lightPalette} from './palettes';
 
-function createTheme(baseTheme, palette, inversePalette) {
+function createTheme(baseTheme, palette) {
   return {
     ...baseTheme,
     fonts: configureFonts({config: {fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0}}),
@@ -18,19 +18,20 @@ function createTheme(baseTheme, palette, inversePalette) {
       onSurface: palette.text,
       onSurfaceVariant: palette.muted,
       outlineVariant: palette.outline,
-      inverseSurface: inversePalette.surfaceVariant,
-      inverseOnSurface: inversePalette.text,
-      inversePrimary: inversePalette.primary,
+      // Snackbars stay dark in the dark theme, which is used in dark rooms.
+      inverseSurface: baseTheme.dark ? darkPalette.surfaceRaised : darkPalette.surfaceVariant,
+      inverseOnSurface: darkPalette.text,
+      inversePrimary: darkPalette.primary,
       elevation: mapValues(baseTheme.colors.elevation, () => palette.surface),
     },
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette, darkPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette, lightPalette);
+export const lightTheme = createTheme(MD3LightTheme, lightPalette);
+export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
 
 /** The dark theme on a black page, for pictures, video and the camera. Apply it with Paper's ThemeProvider. */
-export const viewerTheme = createTheme(MD3DarkTheme, {...darkPalette, background: '#000000'}, lightPalette);
+export const viewerTheme = createTheme(MD3DarkTheme, {...darkPalette, background: '#000000'});
 
 export function createNavigationTheme({dark, colors}) {
   const {regular, medium, semibold, bold} = fontFamilies;

@@ -43,7 +43,7 @@ function listGaps(pin, findings, placedPins, frame) {
 const getCrowdingCost = (gaps) => sumBy(gaps, (gap) => Math.max(0, SUFFICIENT_GAP - gap) ** 2);
 
 /** Returns the position and size of an image that is scaled to fit frame and centered in it. */
-export function fitImage(image, frame) {
+function fitImage(image, frame) {
   const scale = Math.min(frame.width / image.width, frame.height / image.height);
   const width = image.width * scale;
   const height = image.height * scale;

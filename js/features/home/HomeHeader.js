@@ -67,6 +67,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
     backgroundColor: colors.surface,
   },
   placeholder: {flex: 1},

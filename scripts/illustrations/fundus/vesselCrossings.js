@@ -14,7 +14,7 @@ const getSide = ({parent, x, y}, point) =>
 const isStraddling = (node, other) => getSide(other, node) * getSide(other, node.parent) < 0;
 
 /** Whether the segments that join two nodes to their parents cross. */
-export const isCrossing = (node, other) => isStraddling(node, other) && isStraddling(other, node);
+const isCrossing = (node, other) => isStraddling(node, other) && isStraddling(other, node);
 
 /** Turns each crossing within one tree into a junction: the distal part of the smaller vessel joins the larger. */
 export function mergeSelfCrossings(nodes) {

@@ -17,7 +17,7 @@ const BOUNDARY_ROUGHNESS = 0.045;
 
 export const getColumnX = (column) => ((column + 0.5) / COLUMN_COUNT - 0.5) * SCAN_WIDTH;
 export const getColumn = (x) => clamp(Math.floor((x / SCAN_WIDTH + 0.5) * COLUMN_COUNT), 0, COLUMN_COUNT - 1);
-export const getRowDepth = (row) => ((row + 0.5) / ROW_COUNT) * SCAN_DEPTH;
+const getRowDepth = (row) => ((row + 0.5) / ROW_COUNT) * SCAN_DEPTH;
 export const getRow = (depth) => clamp(Math.floor((depth / SCAN_DEPTH) * ROW_COUNT), 0, ROW_COUNT - 1);
 export const getPixelIndex = (x, depth) => getRow(depth) * COLUMN_COUNT + getColumn(x);
 

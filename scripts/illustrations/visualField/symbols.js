@@ -8,7 +8,7 @@ export const GRAYSCALE_TILE_PIXELS = 6 * DOT_PIXELS;
 const DECIBELS_PER_TONE = 5;
 
 /** From 0 dB or less to over 30 dB. */
-export const GRAYSCALE_BITMAPS = [
+const GRAYSCALE_BITMAPS = [
   '###### ###### ###### ###### ###### ######',
   '###### #.##.# ###### ###### .##.## ######',
   '#.#.#. ###### .#.#.# ###### #.#.#. ##.###',

@@ -8,7 +8,7 @@ import {listInputIds} from './formInputs';
 const NUMBER_PREFIX_PATTERN = /^[-+\u2212]?[0.,]*$/;
 
 /** Returns the message for an error code. `field` gives the range, and may override a message in `messages`. */
-export function formatErrorMessage({type, min, max, unit, step, messages}, code) {
+function formatErrorMessage({type, min, max, unit, step, messages}, code) {
   if (messages?.[code]) {
     return messages[code];
   }
@@ -24,7 +24,7 @@ export function formatErrorMessage({type, min, max, unit, step, messages}, code)
 }
 
 /** Returns whether more digits could still make `text` valid, as "5" or "54" on the way to 545. */
-export function isPartialNumber(text, max) {
+function isPartialNumber(text, max) {
   const {value} = parseNumber(text, {isInteger: true});
   return NUMBER_PREFIX_PATTERN.test(text) || Math.abs(value) * 10 <= max;
 }

@@ -1,6 +1,6 @@
 import get from 'lodash/get';
 import groupBy from 'lodash/groupBy';
-import {memoizeByObject} from './memoizeByObject';
+import {memoizeByObject} from '../../../state/memoizeByObject';
 
 const groupAlternatives = memoizeByObject((fields) => groupBy(fields, 'alternativeTo'));
 

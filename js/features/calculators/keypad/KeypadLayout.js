@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {ScrollContent} from '../../../components/Screen';
+import {useHardwareBack} from '../../../components/useHardwareBack';
 import {spacing} from '../../../theme';
-import {useHardwareBack} from '../useHardwareBack';
 import {KeypadContext} from './KeypadContext';
 import {NumericKeypad} from './NumericKeypad';
 

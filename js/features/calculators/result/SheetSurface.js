@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useBottomInset} from '../../../components/Screen';
-import {contentColumn, createThemedStyles, radii, spacing} from '../../../theme';
+import {contentColumn, createThemedStyles, getBarShadow, radii, spacing} from '../../../theme';
 import {useKeypad} from '../keypad/KeypadContext';
 
 /** The raised result surface in the footer of a KeypadLayout. The keypad leaves the bottom inset while it is open. */
@@ -24,6 +24,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 -4px 20px ${colors.shadow}`,
+    boxShadow: getBarShadow(colors),
   },
 }));

@@ -4,7 +4,7 @@ import {describeInputs} from './describeInputs';
 const formatRows = (rows) => rows.map(({label, value}) => `${label}: ${value}`);
 
 /** Returns the last lines of a chart note: the rule source and version, and the disclaimer. */
-export function formatNoteFooter(definition, version) {
+function formatNoteFooter(definition, version) {
   return `${t('calculators.note.source', {source: definition.details.sourceLabel, version})}\n${t('calculators.disclaimer')}.`;
 }
 

@@ -10,7 +10,7 @@ import {Notice} from '../../../components/Notice';
 import {ContentColumn, useBottomInset} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useDraftForm} from '../../../state/useDraftForm';
-import {createThemedStyles, fontFamilies, MIN_TOUCH_SIZE, spacing, useTheme} from '../../../theme';
+import {createThemedStyles, getBarShadow, fontFamilies, MIN_TOUCH_SIZE, spacing, useTheme} from '../../../theme';
 import {useAccount} from '../../account/accountStore';
 import {AttachmentField} from './AttachmentField';
 import {replySchema} from './postSchemas';
@@ -118,7 +118,7 @@ export function ReplyBar(props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: {paddingTop: 10, backgroundColor: colors.surface, boxShadow: `0 -4px 20px ${colors.shadow}`},
+  bar: {paddingTop: 10, backgroundColor: colors.surface, boxShadow: getBarShadow(colors)},
   column: {gap: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'flex-end'},
   attach: {marginLeft: -10},

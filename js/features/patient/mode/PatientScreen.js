@@ -6,7 +6,7 @@ import {ErrorBoundary} from '../../../components/ErrorBoundary';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {ArticleSkeleton} from '../../../components/Skeleton';
-import {useHardwareBack} from '../../calculators/useHardwareBack';
+import {useHardwareBack} from '../../../components/useHardwareBack';
 import {useContentItem} from '../../reference/useContentItems';
 import {PatientItemView} from '../PatientItemView';
 import {ExitBar} from './ExitBar';

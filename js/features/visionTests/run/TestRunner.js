@@ -4,8 +4,8 @@ import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-na
 import {ThemeProvider} from 'react-native-paper';
 import {ErrorState} from '../../../components/EmptyState';
 import {ConfirmDialog} from '../../../components/Sheet';
+import {useHardwareBack} from '../../../components/useHardwareBack';
 import {useServices} from '../../../services/ServicesContext';
-import {useHardwareBack} from '../../calculators/useHardwareBack';
 import {useSaveHistoryEntry} from '../../history/useHistory';
 import {CalibrationView} from '../calibration/CalibrationView';
 import {useCalibration} from '../calibration/useCalibration';

@@ -4,7 +4,7 @@ import {createPixelScene, drawWithState} from '../drawing/shapes.js';
 const CHANNEL_COUNT = 4;
 const COLOR_CHANNELS = [0, 1, 2];
 
-export const readPixels = ({context, width, height}) => context.getImageData(0, 0, width, height);
+const readPixels = ({context, width, height}) => context.getImageData(0, 0, width, height);
 
 /** Returns a copy of scene with a CSS filter applied. */
 export function createFilteredCopy({canvas, width, height}, filter) {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 
-export function createFieldArbitrary(field) {
+function createFieldArbitrary(field) {
   const optionValues = field.options?.map((option) => option.value);
   const {min = 0, max = 2} = field;
   switch (field.type) {

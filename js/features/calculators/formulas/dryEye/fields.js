@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import {memoizeByObject} from '../memoizeByObject';
+import {memoizeByObject} from '../../../../state/memoizeByObject';
 import {EYES, validateInputs} from '../validateInputs';
 
 export const NOT_APPLICABLE = 'na';

@@ -4,7 +4,7 @@ import {roundForComparison} from '../numbers';
 import {listExaminedEyes} from './fields';
 
 /** Returns the median of the readings that are not null, or undefined if there are none. */
-export function calculateMedian(readings) {
+function calculateMedian(readings) {
   const sortedReadings = sortBy(readings.filter(Number.isFinite));
   if (sortedReadings.length === 0) {
     return undefined;
