@@ -13,7 +13,7 @@ const services = {
   bundledContent: {
     snapshotHash: manifest.snapshotHash,
     // Required on demand, so that only a launch with new content evaluates it.
-    loadSnapshot: async () => require('./content/dist/snapshot.json'),
+    loadSnapshot: async () => require('./content/dist/app-snapshot.json'),
     images: bundledImages,
   },
 };

@@ -2,7 +2,7 @@ import {AppRegistry} from 'react-native';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import {bundledImages} from '../content/dist/images';
 import manifest from '../content/dist/manifest.json';
-import snapshotUrl from '../content/dist/snapshot.json';
+import snapshotUrl from '../content/dist/app-snapshot.json';
 import {App} from '../js/App';
 import {fontAssets} from '../js/theme/fontAssets';
 import {getDeviceState, setDeviceState} from './deviceState';

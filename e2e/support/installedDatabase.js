@@ -9,7 +9,10 @@ const {migrateDatabase} = require('../../js/database/migrateDatabase');
 async function writeInstalledDatabase() {
   const database = await openMemoryDatabase();
   await migrateDatabase(database);
-  await applyBundledSnapshot(database, {snapshotHash, loadSnapshot: () => require('../../content/dist/snapshot.json')});
+  await applyBundledSnapshot(database, {
+    snapshotHash,
+    loadSnapshot: () => require('../../content/dist/app-snapshot.json'),
+  });
   fs.mkdirSync(INSTALLED_DATA_DIRECTORY, {recursive: true});
   fs.writeFileSync(`${INSTALLED_DATA_DIRECTORY}/canthus.db`, database.exportBytes());
 }

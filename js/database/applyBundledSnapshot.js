@@ -9,7 +9,7 @@ const SNAPSHOT_HASH_KEY = 'snapshotHash';
 
 // The server is the authority, so the snapshot writes and deletes only rows that the server never sent.
 async function createBundledPage(database, snapshot) {
-  const page = {deletions: []};
+  const page = {deletions: [], searchData: snapshot.searchData};
   for (const [collection, table] of Object.entries(referenceTables)) {
     const rows = snapshot[collection] ?? [];
     const bundledIds = new Set(rows.map(({id}) => id));

@@ -46,7 +46,7 @@ export async function prepareReferenceChanges(database, page) {
   const statements = [
     ...rowStatements,
     ...createConditionLinkStatements(changesByCollection.contentItems),
-    ...(await createIndexStatements(database, changesByCollection)),
+    ...(await createIndexStatements(database, changesByCollection, page.searchData)),
   ];
   return {statements, changeCount};
 }

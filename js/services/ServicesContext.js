@@ -26,7 +26,7 @@ import {createContext, useContext} from 'react';
 /**
  * @typedef {object} BundledContent
  * @property {string} snapshotHash
- * @property {() => Promise<object>} loadSnapshot
+ * @property {() => Promise<object>} loadSnapshot Resolves to the snapshot's collections and their searchData.
  * @property {Record<string, {asset: unknown, width: number, height: number}>} images Keyed by media key.
  */
 

@@ -1,6 +1,8 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+// tsx loads the app's modules as CommonJS, which have only a default export here.
+import searchModule from '../../js/database/search/searchData.js';
 import {buildSnapshot} from './buildSnapshot.js';
 
 const CONTENT_DIRECTORY = 'content';
@@ -21,8 +23,10 @@ function createImagesModule(images) {
 function writeOutput({snapshot, images}) {
   const snapshotJson = JSON.stringify(snapshot);
   const snapshotHash = createHash('sha256').update(snapshotJson).digest('hex');
+  const searchData = searchModule.createSearchData(snapshot);
   fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
   fs.writeFileSync(path.join(OUTPUT_DIRECTORY, 'snapshot.json'), snapshotJson);
+  fs.writeFileSync(path.join(OUTPUT_DIRECTORY, 'app-snapshot.json'), JSON.stringify({...snapshot, searchData}));
   fs.writeFileSync(path.join(OUTPUT_DIRECTORY, 'manifest.json'), JSON.stringify({snapshotHash}));
   fs.writeFileSync(path.join(OUTPUT_DIRECTORY, 'images.js'), createImagesModule(images));
 }

@@ -37,9 +37,10 @@ export const PARTITIONS = [
   'icd9Other',
 ];
 
-export function encodeEntryId(partitionId, {field, text}, sequence) {
+/** Returns an entry's id without its sequence. */
+export function encodeBaseId(partitionId, {field, text}) {
   const rank = FIELDS.indexOf(field) * RANKS_PER_FIELD + Math.min(text.length, RANKS_PER_FIELD - 1);
-  return partitionId * PARTITION_FACTOR + rank * RANK_FACTOR + sequence;
+  return partitionId * PARTITION_FACTOR + rank * RANK_FACTOR;
 }
 
 export function decodeEntryId(id) {

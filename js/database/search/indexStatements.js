@@ -1,44 +1,38 @@
+import mapValues from 'lodash/mapValues';
 import {createMetadataStatement, readMetadata} from '../metadata';
 import {createInsertStatements, createListStatements} from '../statements';
 import {searchableCollections} from './documents';
-import {createEntryBuilder} from './entryBuilder';
-import {encodeEntryId, PARTITIONS} from './entryIds';
+import {createSearchData} from './searchData';
 
 const SEQUENCE_KEY = 'searchSequence';
-
-/** Words that typo correction can correct, and correct to. */
-export const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,}$/;
 
 /** Merges the index segments. Run it after a large write. */
 export const OPTIMIZE_INDEX_STATEMENT = ["INSERT INTO search_index(search_index) VALUES('optimize')"];
 
-/** Resolves to the statements that bring the search index in line with {changedRows, obsoleteIds} by collection. */
-export async function createIndexStatements(database, changesByCollection) {
-  const collections = Object.entries(searchableCollections).map(([name, collection]) => ({
-    ...collection,
-    ...changesByCollection[name],
-  }));
-  const obsoleteTargetIds = collections.flatMap(({obsoleteIds, getTargetId}) => obsoleteIds.map(getTargetId));
-  const documents = collections
-    .flatMap(({changedRows, getTargetId, createDocument}) =>
-      changedRows.map((row) => ({...createDocument(row), targetId: getTargetId(row.id)})),
-    )
-    // A newer server can send a kind that this version cannot show.
-    .filter(({partition}) => PARTITIONS.includes(partition));
-
-  const {createEntries, vocabulary} = createEntryBuilder();
-  let sequence = (await readMetadata(database, SEQUENCE_KEY)) ?? 0;
-  const entryRows = documents.flatMap((searchDocument) => {
-    const partitionId = PARTITIONS.indexOf(searchDocument.partition);
-    return createEntries(searchDocument).map((entry) => [
-      encodeEntryId(partitionId, entry, ++sequence),
+/**
+ * Resolves to the statements that bring the search index in line with {changedRows, obsoleteIds} by collection.
+ * searchData must cover the changed rows, and may cover others.
+ */
+export async function createIndexStatements(
+  database,
+  changesByCollection,
+  searchData = createSearchData(mapValues(changesByCollection, 'changedRows')),
+) {
+  const listTargetIds = (getIds) =>
+    Object.entries(searchableCollections).flatMap(([name, {getTargetId}]) =>
+      getIds(changesByCollection[name]).map(getTargetId),
+    );
+  const obsoleteTargetIds = listTargetIds(({obsoleteIds}) => obsoleteIds);
+  const changedTargetIds = new Set(listTargetIds(({changedRows}) => changedRows.map(({id}) => id)));
+  const sequence = (await readMetadata(database, SEQUENCE_KEY)) ?? 0;
+  const entryRows = searchData.entries
+    .filter(([, , targetId]) => changedTargetIds.has(targetId))
+    .map(([baseId, partitionId, targetId, text], index) => [
+      baseId + sequence + index + 1,
       partitionId,
-      searchDocument.targetId,
-      entry.text,
+      targetId,
+      text,
     ]);
-  });
-  // FTS4 starts a new segment whenever a docid is lower than the one before it.
-  entryRows.sort(([firstId], [secondId]) => firstId - secondId);
 
   return [
     // FTS4 reads the old text from search_entry to remove its terms, so the index rows are deleted first.
@@ -55,8 +49,8 @@ export async function createIndexStatements(database, changesByCollection) {
     ),
     ...createInsertStatements(
       'INSERT OR IGNORE INTO search_term(length, term)',
-      [...vocabulary].filter((word) => CORRECTABLE_WORD_PATTERN.test(word)).map((term) => [term.length, term]),
+      searchData.terms.map((term) => [term.length, term]),
     ),
-    createMetadataStatement(SEQUENCE_KEY, sequence),
+    createMetadataStatement(SEQUENCE_KEY, sequence + entryRows.length),
   ];
 }

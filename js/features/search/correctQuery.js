@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import {PARTITIONS} from '../../database/search/entryIds';
-import {CORRECTABLE_WORD_PATTERN} from '../../database/search/indexStatements';
+import {CORRECTABLE_WORD_PATTERN} from '../../database/search/searchData';
 import {normalizeWord, splitWords, tokenizeText} from '../../database/search/tokenize';
 import {MAX_QUERY_LENGTH, MAX_TOKEN_COUNT} from './parseQuery';
 import {OTHER_CODE_PARTITIONS} from './rankMatches';

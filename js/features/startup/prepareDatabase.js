@@ -3,8 +3,13 @@ import {countContentItems} from '../../database/contentItems';
 import {migrateDatabase} from '../../database/migrateDatabase';
 import {loadSettings} from '../../state/settingsStore';
 
+// With the default 2 MB, a snapshot or sync page writes many database pages several times.
+const PAGE_CACHE_KIB = 24_000;
+
 /** Brings the schema and the bundled content up to date, and loads the settings. */
 export async function prepareDatabase({database, bundledContent}) {
+  // A negative size is in KiB.
+  await database.queryRows(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await migrateDatabase(database);
   await loadSettings(database);
   try {

@@ -92,7 +92,7 @@ export function validateField(field, input, path) {
 
 function validateActiveField(field, {fields, inputs, values}) {
   const variants = listVariants(fields, field);
-  const [, conflictingVariant] = variants.filter(({key}) => hasEntry(get(inputs, key)));
+  const [, conflictingVariant] = variants.length > 1 ? variants.filter(({key}) => hasEntry(get(inputs, key))) : [];
   if (conflictingVariant) {
     return rejectField(conflictingVariant.key, 'inconsistent');
   }

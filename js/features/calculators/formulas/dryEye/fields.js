@@ -36,7 +36,8 @@ const expandForBothEyes = memoizeByObject((inputsSchema) =>
  * list item, and an `isPerEye` field becomes one field for each examined eye, such as `od.osmolarity`.
  */
 export function expandFields(inputsSchema, {excludedEye}) {
-  return expandForBothEyes(inputsSchema).filter(({eye}) => !eye || eye !== excludedEye);
+  const fields = expandForBothEyes(inputsSchema);
+  return EYES.includes(excludedEye) ? fields.filter(({eye}) => eye !== excludedEye) : fields;
 }
 
 /** Like `validateInputs`, with the errors in ASCII order of their field paths. */
