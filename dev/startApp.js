@@ -4,6 +4,7 @@ import {bundledImages} from '../content/dist/images';
 import manifest from '../content/dist/manifest.json';
 import snapshotUrl from '../content/dist/app-snapshot.json';
 import {App} from '../js/App';
+import {readFontUris} from '../js/features/article/readFontUris';
 import {fontAssets} from '../js/theme/fontAssets';
 import {getDeviceState, setDeviceState} from './deviceState';
 import {createPreviewServices} from './standIns';
@@ -17,8 +18,9 @@ function loadFonts() {
   );
 }
 
-// A phone has its bundled images with no network. Filling the HTTP cache gives the browser the same.
-async function cacheBundledImages() {
+// A phone has its bundled files with no network. Filling the HTTP cache gives the browser the same.
+async function cacheBundledAssets({assets}) {
+  await readFontUris(assets);
   for (const {asset} of Object.values(bundledImages)) {
     await fetchBlob(asset);
   }
@@ -39,6 +41,6 @@ export async function startApp(rootTag) {
   AppRegistry.registerComponent('main', () => App);
   AppRegistry.runApplication('main', {rootTag, initialProps: {services}});
   if (!getDeviceState().skipsImageCache) {
-    cacheBundledImages().catch(() => console.warn('Some bundled images were not cached for offline use.'));
+    cacheBundledAssets(services).catch(() => console.warn('Some bundled assets were not cached for offline use.'));
   }
 }
