@@ -4,10 +4,11 @@ import {Icon} from './Icon';
 import {IconBadge} from './IconBadge';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 /**
  * A row of a CardList or GroupedList. `leading` replaces the icon, `trailing` is shown before the chevron, and
- * `action` is a separate control that replaces the chevron.
+ * `action` is a separate control that replaces the chevron. With large text, a wide one of either moves below the text.
  */
 export function ListRow({
   title,
@@ -24,25 +25,29 @@ export function ListRow({
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
+  const isLargeText = useIsLargeText();
+  const lineFactor = isLargeText ? 2 : 1;
   return (
-    <View style={styles.row}>
-      <Container style={styles.content} {...props}>
+    <View style={[styles.row, isLargeText && styles.wrapping]}>
+      <Container style={[styles.content, isLargeText && styles.wide]} {...props}>
         {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
-        <View style={styles.texts}>
-          <Text weight="semibold" color={titleColor} numberOfLines={3}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="secondary" color="muted" numberOfLines={subtitleLineCount}>
-              {subtitle}
+        <View style={[styles.body, isLargeText && styles.wrapping]}>
+          <View style={[styles.texts, isLargeText && styles.wide]}>
+            <Text weight="semibold" color={titleColor} numberOfLines={3 * lineFactor}>
+              {title}
             </Text>
-          )}
-          {children}
+            {Boolean(subtitle) && (
+              <Text variant="secondary" color="muted" numberOfLines={subtitleLineCount * lineFactor}>
+                {subtitle}
+              </Text>
+            )}
+            {children}
+          </View>
+          {trailing}
         </View>
-        {trailing}
         {props.onPress && hasChevron && <Icon name="chevron-right" size={22} color="muted" />}
       </Container>
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={[styles.action, isLargeText && styles.wrappingAction]}>{action}</View>}
     </View>
   );
 }
@@ -59,6 +64,10 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: 10,
   },
+  body: {flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md, rowGap: spacing.xs},
   texts: {flex: 1},
   action: {paddingRight: spacing.sm},
+  wrapping: {flexWrap: 'wrap'},
+  wide: {minWidth: '72%'},
+  wrappingAction: {marginLeft: 'auto', paddingVertical: spacing.sm},
 });

@@ -1,15 +1,17 @@
 import {View} from 'react-native';
 import chunk from 'lodash/chunk';
-import {createThemedStyles, radii, spacing} from '../theme';
+import {createThemedStyles, MIN_TOUCH_SIZE, radii, spacing} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 /**
  * Tiles for one choice among {value, label, description?}[]. A tap on the selected tile clears it to undefined,
- * unless isRequired.
+ * unless isRequired. With large text, tiles take the width of their labels and wrap.
  */
 export function OptionGrid({label, options, value, onChange, columnCount = 3, isRequired}) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   function renderTile(option) {
     const isSelected = option.value === value;
@@ -19,7 +21,7 @@ export function OptionGrid({label, options, value, onChange, columnCount = 3, is
         role="radio"
         aria-checked={isSelected}
         onPress={() => onChange(isSelected && !isRequired ? undefined : option.value)}
-        style={[styles.tile, isSelected && styles.selected]}
+        style={[styles.tile, isLargeText ? styles.labelWidth : styles.equalWidth, isSelected && styles.selected]}
       >
         <Text
           weight={isSelected ? 'semibold' : 'medium'}
@@ -41,7 +43,7 @@ export function OptionGrid({label, options, value, onChange, columnCount = 3, is
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {chunk(options, columnCount).map((rowOptions) => (
-        <View key={String(rowOptions[0].value)} style={styles.row}>
+        <View key={String(rowOptions[0].value)} style={[styles.row, isLargeText && styles.wrapping]}>
           {rowOptions.map(renderTile)}
         </View>
       ))}
@@ -52,8 +54,10 @@ export function OptionGrid({label, options, value, onChange, columnCount = 3, is
 const useStyles = createThemedStyles((colors) => ({
   grid: {gap: spacing.sm},
   row: {flexDirection: 'row', gap: spacing.sm},
+  wrapping: {flexWrap: 'wrap'},
+  equalWidth: {flex: 1},
+  labelWidth: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%'},
   tile: {
-    flex: 1,
     minHeight: 48,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -5,6 +5,9 @@ import {contentColumn, spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
+// The header does not scroll, so it leaves the height to the content.
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 export function BackButton({icon = 'arrow-left'}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -18,7 +21,7 @@ export function ScreenHeader({title, backIcon, children}) {
       <BackButton icon={backIcon} />
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text role="heading" variant="section" numberOfLines={2}>
+          <Text role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </Text>
         )}

@@ -2,12 +2,14 @@ import {View} from 'react-native';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii, spacing} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 /** A choice of two to four short options: {value, label}[]. */
 export function SegmentedControl({label, options, value, onChange, style}) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrapping, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -16,7 +18,7 @@ export function SegmentedControl({label, options, value, onChange, style}) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchArea}
+            style={[styles.touchArea, isLargeText ? styles.labelWidth : styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -37,7 +39,10 @@ export function SegmentedControl({label, options, value, onChange, style}) {
 
 const useStyles = createThemedStyles((colors) => ({
   track: {flexDirection: 'row', borderRadius: radii.tile, backgroundColor: colors.surfaceVariant},
-  touchArea: {flex: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3},
+  wrapping: {flexWrap: 'wrap'},
+  equalWidth: {flex: 1},
+  labelWidth: {flexGrow: 1, maxWidth: '100%'},
+  touchArea: {minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3},
   segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.tile - 3},
   selected: {backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}`},
   label: {fontSize: 14, lineHeight: 18},
