@@ -32,7 +32,7 @@ export function Notice({tone = 'neutral', icon, title, message, actionLabel, onA
             </Text>
           </Touchable>
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 }
