@@ -1,21 +1,6 @@
-const {captureScreen, expect, openApp, test} = require('./support');
+const {breakDatabaseReads, captureScreen, expect, openApp, restoreDatabase, test} = require('./support');
 
 const SNAPSHOT_URL_PATTERN = /\/[\da-f]+\.json$/;
-
-// Makes the reads of a list hang or fail, until restoreListReads is called.
-function breakListReads(page, failureName) {
-  return page.evaluate((name) => {
-    const {database} = window.preview.services;
-    const {queryRows} = database;
-    const failures = {
-      hang: () => new Promise(() => {}),
-      reject: () => Promise.reject(new Error('disk I/O error')),
-    };
-    database.queryRows = (sql, parameters) =>
-      sql.includes('WHERE kind = ?') ? failures[name]() : queryRows(sql, parameters);
-    window.restoreListReads = () => Object.assign(database, {queryRows});
-  }, failureName);
-}
 
 test('the first launch shows its progress until the reference is stored', async ({page}) => {
   await page.route(SNAPSHOT_URL_PATTERN, () => {});
@@ -38,7 +23,7 @@ test('a failed first launch succeeds after Retry', async ({page}) => {
 
 test('a list shows a skeleton while it loads', async ({page}) => {
   await openApp(page, '/reference');
-  await breakListReads(page, 'hang');
+  await breakDatabaseReads(page, 'WHERE kind = ?', 'hang');
 
   await page.getByRole('button', {name: /^Drugs/}).click();
 
@@ -48,11 +33,11 @@ test('a list shows a skeleton while it loads', async ({page}) => {
 
 test('a list that could not be read appears after Retry', async ({page}) => {
   await openApp(page, '/reference');
-  await breakListReads(page, 'reject');
+  await breakDatabaseReads(page, 'WHERE kind = ?', 'reject');
   await page.getByRole('button', {name: /^Patient pages/}).click();
   await expect(page.getByRole('heading', {name: 'Something went wrong'})).toBeVisible();
   await captureScreen(page, 'list-failed');
-  await page.evaluate(() => window.restoreListReads());
+  await restoreDatabase(page);
 
   await page.getByRole('button', {name: 'Retry'}).click();
 

@@ -1,1 +1,7 @@
-module.exports = {...require('./app'), ...require('./captureScreen'), ...require('./fixtures'), ...require('./server')};
+module.exports = {
+  ...require('./app'),
+  ...require('./captureScreen'),
+  ...require('./databaseFaults'),
+  ...require('./fixtures'),
+  ...require('./server'),
+};
