@@ -49,8 +49,8 @@ function renderScreenLayout({children, navigation}) {
 function ScreenStack({routes}) {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
-      {routes.map(({name, component, options}) => (
-        <Stack.Screen key={name} name={name} component={component} options={options} />
+      {routes.map(({name, component, options, getId}) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} getId={getId} />
       ))}
     </Stack.Navigator>
   );

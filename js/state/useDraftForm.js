@@ -4,6 +4,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
 import {useSetting, useSettingsStore} from './settingsStore';
+import {useIsScreenActive} from './useIsScreenActive';
 
 const DRAFTS_KEY = 'account.drafts';
 const NO_DRAFTS = {};
@@ -24,7 +25,9 @@ export function useDraftForm(draftId, {schema, defaultValues}) {
   const [isRestored, setIsRestored] = useState(draftId in drafts);
   const form = useForm({resolver: zodResolver(schema), defaultValues: drafts[draftId] ?? initialValues});
   const {subscribe, getValues} = form;
+  const isScreenActive = useIsScreenActive();
 
+  // A change of isScreenActive flushes the draft, because Android runs no timer in the background.
   useEffect(() => {
     const saveDraft = throttle(() => {
       const values = getValues();
@@ -37,7 +40,7 @@ export function useDraftForm(draftId, {schema, defaultValues}) {
       unsubscribe();
       saveDraft.flush();
     };
-  }, [draftId, getValues, initialValues, setDrafts, subscribe]);
+  }, [draftId, getValues, initialValues, isScreenActive, setDrafts, subscribe]);
 
   function clearDraft() {
     form.reset(initialValues);
@@ -45,5 +48,12 @@ export function useDraftForm(draftId, {schema, defaultValues}) {
     setIsRestored(false);
   }
 
-  return {form, isRestored, clearDraft};
+  // Stores the values itself, because the form may have unmounted.
+  function restoreDraft(values) {
+    form.reset(values);
+    setDrafts((currentDrafts) => ({...currentDrafts, [draftId]: values}));
+    setIsRestored(true);
+  }
+
+  return {form, isRestored, clearDraft, restoreDraft};
 }
