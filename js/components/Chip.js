@@ -20,6 +20,11 @@ export function Chip({label, isSelected, icon, trailingIcon, leading, ...props})
   );
 }
 
+/** Wraps its chips onto as many lines as they need. */
+export function ChipGroup({style, ...props}) {
+  return <View style={[rowStyles.group, style]} {...props} />;
+}
+
 /** A scrolling row of chips, one of which is selected. It spans the screen, so it has its own gutter. */
 export function ChipRow({label, options, value, onChange}) {
   return (
@@ -46,6 +51,7 @@ export function ChipRow({label, options, value, onChange}) {
 }
 
 const rowStyles = StyleSheet.create({
+  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   scroll: {flexGrow: 0, flexShrink: 0},
   row: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg},
 });

@@ -6,11 +6,12 @@ import {cameraRoutes} from '../features/camera/routes';
 import {codesRoutes} from '../features/codes/routes';
 import {CommunityScreen} from '../features/community/CommunityScreen';
 import {communityRoutes} from '../features/community/routes';
+import {ddxRoutes} from '../features/ddx/routes';
 import {editorRoutes} from '../features/editor/routes';
 import {HistoryScreen} from '../features/history/HistoryScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import {KindListScreen} from '../features/library/KindListScreen';
-import {libraryRoutes} from '../features/library/routes';
+import {OnCallScreen} from '../features/library/OnCallScreen';
 import {MeScreen} from '../features/me/MeScreen';
 import {mediaRoutes} from '../features/media/routes';
 import {patientRoutes} from '../features/patient/routes';
@@ -32,12 +33,14 @@ export const TABS = [
 
 /**
  * Every other screen. `path` is its canthus:// address. A screen with `tab` keeps the tab bar when it is opened from
- * any tab, and its address opens it in that one; the rest cover the tab bar. `options` go to the stack navigator.
+ * any tab, and its address opens it in that one; the rest cover the tab bar. `options` and `getId` go to the stack
+ * navigator.
  */
 export const ROUTES = [
   {name: 'Search', component: SearchScreen, path: 'search'},
   {name: 'Item', component: ItemScreen, path: 'item/:itemId'},
   {name: 'KindList', component: KindListScreen, path: 'list/:kind', tab: 'Reference'},
+  {name: 'OnCall', component: OnCallScreen, path: 'on-call', tab: 'Home'},
   {name: 'Recents', component: RecentsScreen, path: 'recent', tab: 'Home'},
   {name: 'Bookmarks', component: BookmarksScreen, path: 'bookmarks', tab: 'Me'},
   {name: 'History', component: HistoryScreen, path: 'history', tab: 'Me'},
@@ -45,7 +48,7 @@ export const ROUTES = [
   ...codesRoutes,
   ...accountRoutes,
   ...atlasRoutes,
-  ...libraryRoutes,
+  ...ddxRoutes,
   ...visionTestsRoutes,
   ...cameraRoutes,
   ...mediaRoutes,

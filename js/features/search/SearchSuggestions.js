@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {CardList} from '../../components/Card';
-import {Chip} from '../../components/Chip';
+import {Chip, ChipGroup} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {ScrollContent} from '../../components/Screen';
@@ -39,16 +39,13 @@ export function SearchSuggestions({onSelect}) {
       )}
       <SectionTitle title={t('search.examplesTitle')} />
       <Text color="muted">{t('search.hint')}</Text>
-      <View style={styles.examples}>
+      <ChipGroup>
         {t('search.examples', {returnObjects: true}).map((example) => (
           <Chip key={example} label={example} onPress={() => onSelect(example)} />
         ))}
-      </View>
+      </ChipGroup>
     </ScrollContent>
   );
 }
 
-const styles = StyleSheet.create({
-  content: {paddingTop: spacing.md},
-  examples: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-});
+const styles = StyleSheet.create({content: {paddingTop: spacing.md}});
