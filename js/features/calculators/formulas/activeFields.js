@@ -1,8 +1,16 @@
-import get from 'lodash/get';
 import groupBy from 'lodash/groupBy';
 import {memoizeByObject} from '../../../state/memoizeByObject';
+import {getFieldValue} from './fieldPaths';
 
-const groupAlternatives = memoizeByObject((fields) => groupBy(fields, 'alternativeTo'));
+const mapVariantsByField = memoizeByObject((fields) => {
+  const alternativesByKey = groupBy(fields, 'alternativeTo');
+  return new Map(
+    fields.map((field) => {
+      const primaryField = field.alternativeTo ? fields.find(({key}) => key === field.alternativeTo) : field;
+      return [field, [primaryField, ...(alternativesByKey[primaryField.key] ?? [])]];
+    }),
+  );
+});
 
 export function isBlank(input) {
   return input == null || (typeof input === 'string' && input.trim() === '');
@@ -13,11 +21,9 @@ export function hasEntry(input) {
   return typeof input === 'object' && input !== null ? Object.values(input).some(hasEntry) : !isBlank(input);
 }
 
-/** Returns the primary field of `field` followed by its alternatives, such as weight in kg and in lb. */
+/** Returns the primary field of `field`, one of `fields`, followed by its alternatives, such as weight in kg and in lb. */
 export function listVariants(fields, field) {
-  const primaryKey = field.alternativeTo ?? field.key;
-  const alternatives = groupAlternatives(fields)[primaryKey];
-  return alternatives ? [fields.find(({key}) => key === primaryKey), ...alternatives] : [field];
+  return mapVariantsByField(fields).get(field);
 }
 
 // The form selects a variant that has no entry yet by giving its key a blank value.
@@ -26,15 +32,16 @@ function selectVariant(variants, inputs) {
     return variants[0];
   }
   return (
-    variants.find(({key}) => hasEntry(get(inputs, key))) ??
-    variants.find(({key}) => get(inputs, key) !== undefined) ??
+    variants.find(({key}) => hasEntry(getFieldValue(inputs, key))) ??
+    variants.find(({key}) => getFieldValue(inputs, key) !== undefined) ??
     variants[0]
   );
 }
 
 /** Returns the fields that apply to `inputs`: those whose `when` holds, and one of each set of variants. */
 export function listActiveFields(fields, inputs) {
+  const variantsByField = mapVariantsByField(fields);
   return fields
-    .filter(({when}) => !when || get(inputs, when.key) === when.equals)
-    .filter((field) => selectVariant(listVariants(fields, field), inputs) === field);
+    .filter(({when}) => !when || getFieldValue(inputs, when.key) === when.equals)
+    .filter((field) => selectVariant(variantsByField.get(field), inputs) === field);
 }

@@ -43,14 +43,19 @@ export {parseNumber} from './numbers';
 /**
  * Validates `inputs` (numbers or typed text) against the definition's fields, then applies its formula.
  *
- * @returns {object} The calculator's result, or `{errors: [{field, code}]}`.
+ * @returns {{values: object, result: object}} The parsed values of the valid fields, and the calculator's result or
+ *   `{errors: [{field, code}]}`.
  */
-export function calculateResult(definition, inputs) {
+export function evaluateInputs(definition, inputs) {
   const calculate = FORMULAS_BY_ID[definition.id];
   if (!calculate) {
     throw new Error(`No formula is registered for calculator "${definition.id}"`);
   }
   const validate = VALIDATORS_BY_ID[definition.id] ?? validateInputs;
   const {values, errors} = validate(definition.inputsSchema, inputs);
-  return errors.length > 0 ? {errors} : calculate(values, definition.ruleTable);
+  return {values, result: errors.length > 0 ? {errors} : calculate(values, definition.ruleTable)};
+}
+
+export function calculateResult(definition, inputs) {
+  return evaluateInputs(definition, inputs).result;
 }

@@ -1,9 +1,8 @@
-import get from 'lodash/get';
 import isPlainObject from 'lodash/isPlainObject';
 import mean from 'lodash/mean';
-import set from 'lodash/set';
 import sum from 'lodash/sum';
 import {hasEntry, isBlank, listActiveFields, listVariants} from './activeFields';
+import {getFieldValue, setFieldValue} from './fieldPaths';
 import {parseNumber, roundForComparison} from './numbers';
 import {rejectField} from './rules';
 
@@ -18,8 +17,9 @@ function checkRange({min = -Infinity, max = Infinity, minMagnitude = 0}, value, 
 }
 
 function combineOutcomes(outcomes) {
-  const errors = outcomes.flatMap((outcome) => outcome.errors ?? []);
-  return errors.length > 0 ? {errors} : {value: outcomes.map((outcome) => outcome.value ?? null)};
+  return outcomes.some((outcome) => outcome.errors)
+    ? {errors: outcomes.flatMap((outcome) => outcome.errors ?? [])}
+    : {value: outcomes.map((outcome) => outcome.value ?? null)};
 }
 
 function validateNumber(field, input, path) {
@@ -90,14 +90,18 @@ export function validateField(field, input, path) {
   return value === undefined ? rejectField(path, 'required') : {value};
 }
 
+function findConflictingVariant(variants, inputs) {
+  return variants.length > 1 ? variants.filter(({key}) => hasEntry(getFieldValue(inputs, key)))[1] : undefined;
+}
+
 function validateActiveField(field, {fields, inputs, values}) {
   const variants = listVariants(fields, field);
-  const [, conflictingVariant] = variants.length > 1 ? variants.filter(({key}) => hasEntry(get(inputs, key))) : [];
+  const conflictingVariant = findConflictingVariant(variants, inputs);
   if (conflictingVariant) {
     return rejectField(conflictingVariant.key, 'inconsistent');
   }
-  const resolvedField = field.requiredWith ? {...field, optional: !get(values, field.requiredWith)} : field;
-  const outcome = validateField(resolvedField, get(inputs, field.key), field.key);
+  const resolvedField = field.requiredWith ? {...field, optional: !getFieldValue(values, field.requiredWith)} : field;
+  const outcome = validateField(resolvedField, getFieldValue(inputs, field.key), field.key);
   if (field.conversionFactor && !outcome.errors) {
     return checkRange(variants[0], outcome.value * field.conversionFactor, field.alternativeTo);
   }
@@ -119,7 +123,7 @@ export function validateInputs(fields, inputs) {
     if (outcome.errors) {
       errors.push(...outcome.errors);
     } else if (outcome.value !== undefined) {
-      set(values, field.conversionFactor ? field.alternativeTo : field.key, outcome.value);
+      setFieldValue(values, field.conversionFactor ? field.alternativeTo : field.key, outcome.value);
     }
   }
   return {values, errors};

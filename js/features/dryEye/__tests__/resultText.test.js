@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import '../../../locales';
-import {calculateResult} from '../../calculators/formulas';
+import {evaluateInputs} from '../../calculators/formulas';
 import {readDefinition} from '../../calculators/formulas/__tests__/definitions';
-import {validateDryEyeInputs} from '../../calculators/formulas/dryEye';
 import {createWorkupArbitrary} from '../../calculators/formulas/dryEye/__tests__/arbitraries';
 import {createRun} from '../state/createRun';
 import {formatNote} from '../text/formatNote';
@@ -13,8 +12,7 @@ const ALL_OPTIONS = definition.ruleTable.plan.options.map(({option}) => option);
 const DRY_EYE_INPUTS = {triageFindings: [], osdi6: {total: 11}, od: {nibutSeconds: [6.2]}};
 
 function calculateRun(inputs, selectedOptions = []) {
-  const {values} = validateDryEyeInputs(definition.inputsSchema, inputs);
-  return createRun({definition, values, result: calculateResult(definition, inputs), selectedOptions});
+  return createRun({definition, ...evaluateInputs(definition, inputs), selectedOptions});
 }
 
 describe('chart note', () => {

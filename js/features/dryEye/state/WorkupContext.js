@@ -1,6 +1,5 @@
 import {createContext, useContext, useEffect, useState} from 'react';
-import {calculateResult} from '../../calculators/formulas';
-import {validateDryEyeInputs} from '../../calculators/formulas/dryEye';
+import {evaluateInputs} from '../../calculators/formulas';
 import {collectMeasurements} from '../../calculators/formulas/dryEye/measurements';
 import {selectCutoffs} from '../../calculators/formulas/dryEye/status';
 import {revealTests, selectVisibleInputs, setInput} from './draft';
@@ -16,7 +15,7 @@ export function WorkupProvider({definition, initialDraft, children}) {
   useEffect(() => setStoredDraft(draft.editedAt === null ? null : draft), [draft, setStoredDraft]);
 
   const inputs = selectVisibleInputs(draft);
-  const {values} = validateDryEyeInputs(definition.inputsSchema, inputs);
+  const {values, result} = evaluateInputs(definition, inputs);
   const measurements = collectMeasurements(values);
   const updateDraft = (changes) => setDraft((current) => ({...current, ...changes}));
 
@@ -29,7 +28,7 @@ export function WorkupProvider({definition, initialDraft, children}) {
     measurements,
     eyes: Object.keys(measurements),
     cutoffs: selectCutoffs(definition.ruleTable, values.criteria),
-    result: calculateResult(definition, inputs),
+    result,
     editDraft: (changes) => updateDraft({...changes, editedAt: Date.now()}),
     markSaved: () => updateDraft({editedAt: null}),
     changeInput(path, value) {

@@ -1,4 +1,5 @@
-import {assessMarkers} from './markers';
+import mapValues from 'lodash/mapValues';
+import {assessBreakup} from './markers';
 import {listEyeValues} from './measurements';
 import {assessSymptoms} from './questionnaires';
 import {combineLenient, combineStrict, UNKNOWN} from './status';
@@ -11,15 +12,27 @@ const OUTCOMES_BY_SYMPTOMS_AND_SIGNS = {
 };
 
 function assessSigns({osmolarity, markersByEye}, criteria) {
-  const combineEyes = (marker) => combineStrict(listEyeValues(markersByEye, marker));
+  const breakup = combineStrict(listEyeValues(markersByEye, 'breakup'));
   if (criteria === 'ades') {
-    return {signs: combineEyes('breakup'), requiredMarkers: ['breakup']};
+    return {signs: breakup, requiredMarkers: ['breakup']};
   }
-  const tearFilm = combineLenient([combineEyes('breakup'), osmolarity]);
+  const tearFilm = combineLenient([breakup, osmolarity]);
   return {
-    signs: combineStrict([tearFilm, ...STAINING_MARKERS.map(combineEyes)]),
+    signs: combineStrict([tearFilm, ...listEyeValues(markersByEye, ...STAINING_MARKERS)]),
     requiredMarkers: tearFilm === UNKNOWN ? ['breakup', ...STAINING_MARKERS] : STAINING_MARKERS,
   };
+}
+
+/** Applies one set of diagnostic criteria: 'dews3', 'dews2' or 'ades'. */
+export function applyCriteria(criteria, {questionnaires, measurements, osmolarity, stainingByEye}, {breakupCutoffs}) {
+  const {symptoms, usesSubstituteQuestionnaire} = assessSymptoms(questionnaires, criteria);
+  const markersByEye = mapValues(measurements, (values, eye) => ({
+    breakup: assessBreakup(values, breakupCutoffs[criteria]),
+    ...stainingByEye[eye],
+  }));
+  const {signs, requiredMarkers} = assessSigns({osmolarity, markersByEye}, criteria);
+  const outcome = OUTCOMES_BY_SYMPTOMS_AND_SIGNS[symptoms]?.[signs] ?? 'incomplete';
+  return {outcome, symptoms, signs, markersByEye, requiredMarkers, usesSubstituteQuestionnaire};
 }
 
 function listUnknownMarkers(markers, markersByEye) {
@@ -30,20 +43,10 @@ function listUnknownMarkers(markers, markersByEye) {
   );
 }
 
-/** Applies one set of diagnostic criteria: 'dews3', 'dews2' or 'ades'. */
-export function applyCriteria(criteria, {questionnaires, measurements}, ruleTable) {
-  const {symptoms, usesSubstituteQuestionnaire} = assessSymptoms(questionnaires, criteria);
-  const markers = assessMarkers(measurements, criteria, ruleTable);
-  const {signs, requiredMarkers} = assessSigns(markers, criteria);
-  return {
-    ...markers,
-    outcome: OUTCOMES_BY_SYMPTOMS_AND_SIGNS[symptoms]?.[signs] ?? 'incomplete',
-    symptoms,
-    signs,
-    usesSubstituteQuestionnaire,
-    missingTests: [
-      ...(symptoms === UNKNOWN ? ['questionnaire'] : []),
-      ...(signs === UNKNOWN ? listUnknownMarkers(requiredMarkers, markers.markersByEye) : []),
-    ],
-  };
+/** Takes a result of `applyCriteria`. */
+export function listMissingTests({symptoms, signs, requiredMarkers, markersByEye}) {
+  return [
+    ...(symptoms === UNKNOWN ? ['questionnaire'] : []),
+    ...(signs === UNKNOWN ? listUnknownMarkers(requiredMarkers, markersByEye) : []),
+  ];
 }

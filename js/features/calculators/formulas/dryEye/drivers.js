@@ -5,9 +5,16 @@ import {assessTest, combineLenient, combineStrict, NEGATIVE, POSITIVE, UNKNOWN} 
 /** Returns the status of each assessed driver, by eye. A driver's test is a marker or a per-eye input. */
 export function assessDrivers({measurements, markersByEye}, {drivers, cutoffs}) {
   return mapValues(measurements, (values, eye) => {
-    const getTestStatus = (key) => markersByEye[eye][key] ?? assessTest(values[key], cutoffs[key]);
-    const entries = drivers.map(({driver, tests}) => [driver, combineLenient(tests.map(getTestStatus))]);
-    return Object.fromEntries(entries.filter(([, status]) => status !== UNKNOWN));
+    const statuses = {};
+    for (const {driver, tests} of drivers) {
+      const status = combineLenient(
+        tests.map((key) => markersByEye[eye][key] ?? assessTest(values[key], cutoffs[key])),
+      );
+      if (status !== UNKNOWN) {
+        statuses[driver] = status;
+      }
+    }
+    return statuses;
   });
 }
 

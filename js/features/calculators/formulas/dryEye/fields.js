@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import reject from 'lodash/reject';
 import sortBy from 'lodash/sortBy';
 import {memoizeByObject} from '../../../../state/memoizeByObject';
 import {EYES, validateInputs} from '../validateInputs';
@@ -20,24 +21,24 @@ function expandListItem(item) {
     : {...item, optional: true};
 }
 
-const expandForBothEyes = memoizeByObject((inputsSchema) =>
-  inputsSchema
+const expandByExcludedEye = memoizeByObject((inputsSchema) => {
+  const fields = inputsSchema
     .map((field) => ({
       ...field,
       optional: field.default === undefined,
       item: field.item && expandListItem(field.item),
       items: field.items?.map(expandListItem),
     }))
-    .flatMap((field) => (field.isPerEye ? EYES.map((eye) => ({...field, eye, key: `${eye}.${field.key}`})) : field)),
-);
+    .flatMap((field) => (field.isPerEye ? EYES.map((eye) => ({...field, eye, key: `${eye}.${field.key}`})) : field));
+  return {none: fields, od: reject(fields, {eye: 'od'}), os: reject(fields, {eye: 'os'})};
+});
 
 /**
  * Converts the definition's fields to those of `validateInputs`. A field without a default is optional, as is each
  * list item, and an `isPerEye` field becomes one field for each examined eye, such as `od.osmolarity`.
  */
 export function expandFields(inputsSchema, {excludedEye}) {
-  const fields = expandForBothEyes(inputsSchema);
-  return EYES.includes(excludedEye) ? fields.filter(({eye}) => eye !== excludedEye) : fields;
+  return expandByExcludedEye(inputsSchema)[EYES.includes(excludedEye) ? excludedEye : 'none'];
 }
 
 /** Like `validateInputs`, with the errors in ASCII order of their field paths. */

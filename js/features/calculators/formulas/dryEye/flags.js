@@ -27,7 +27,7 @@ function hasUrgentHistory(findings, {acuteFindings, urgentFindings, minUrgentFin
   );
 }
 
-function hasNeurotrophicRisk({measurements, markersByEye, symptoms}) {
+function hasNeurotrophicRisk({measurements, diagnosis: {markersByEye, symptoms}}) {
   return some(measurements, ({hasCornealDefect, cornealSensation}, eye) => {
     const hasCornealDamage = markersByEye[eye].cornea === POSITIVE || hasCornealDefect;
     const mayLackSensation = cornealSensation ? cornealSensation === 'reduced' : symptoms === NEGATIVE;
@@ -56,17 +56,17 @@ function listClinicalFlags(assessment, {cutoffs, flags: rules}) {
 }
 
 function listDataQualityFlags(assessment, {breakupCutoffs, flags: rules}) {
-  const {inputs, measurements, markersByEye, drivers} = assessment;
+  const {inputs, measurements, diagnosis, drivers} = assessment;
   const questionnaireStatuses = Object.values(assessment.questionnaires);
   const fbutCutoff = breakupCutoffs[inputs.criteria].fbutSeconds;
   const {above, below} = rules.borderlineSchirmer;
   return listTrueKeys({
     triageSkipped: inputs.triageFindings === undefined,
-    substituteQuestionnaire: assessment.usesSubstituteQuestionnaire,
+    substituteQuestionnaire: diagnosis.usesSubstituteQuestionnaire,
     questionnairesDisagree: questionnaireStatuses.includes(POSITIVE) && questionnaireStatuses.includes(NEGATIVE),
     breakupMethodsDisagree: some(
       measurements,
-      ({fbutSeconds}, eye) => markersByEye[eye].breakup === NEGATIVE && meetsCutoff(fbutSeconds, fbutCutoff),
+      ({fbutSeconds}, eye) => diagnosis.markersByEye[eye].breakup === NEGATIVE && meetsCutoff(fbutSeconds, fbutCutoff),
     ),
     schirmerBorderline: listEyeValues(measurements, 'schirmerMm', 'schirmerAnesthetizedMm').some(
       (lengthMm) => lengthMm > above && lengthMm < below,

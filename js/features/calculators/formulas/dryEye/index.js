@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues';
-import {applyCriteria} from './diagnosis';
+import {applyCriteria, listMissingTests} from './diagnosis';
 import {assessDrivers, classifySubtype} from './drivers';
 import {countSjogrenPoints, listFlags} from './flags';
+import {assessSharedMarkers} from './markers';
 import {collectMeasurements} from './measurements';
 import {createPlan} from './plan';
 import {assessQuestionnaires, scoreQuestionnaires} from './questionnaires';
@@ -15,34 +16,48 @@ export function calculateDryEye(inputs, ruleTable) {
   const measurements = collectMeasurements(inputs);
   const scores = scoreQuestionnaires(inputs, ruleTable);
   const questionnaires = assessQuestionnaires(inputs, scores, ruleTable);
+  const {osmolarity, stainingByEye} = assessSharedMarkers(measurements, ruleTable);
   const diagnoses = mapValues(ruleTable.breakupCutoffs, (_, criteria) =>
-    applyCriteria(criteria, {questionnaires, measurements}, ruleTable),
+    applyCriteria(criteria, {questionnaires, measurements, osmolarity, stainingByEye}, ruleTable),
   );
-  const assessment = {inputs, measurements, scores, questionnaires, diagnoses, ...diagnoses[inputs.criteria]};
-  const {outcome, symptoms, signs, missingTests, osmolarity, markersByEye} = assessment;
+  const diagnosis = diagnoses[inputs.criteria];
+  const {outcome, symptoms, signs, markersByEye} = diagnosis;
 
-  const drivers = assessDrivers(assessment, ruleTable);
+  const drivers = assessDrivers({measurements, markersByEye}, ruleTable);
   const {subtype, isSubtypeProvisional} = classifySubtype(outcome, drivers);
-  const {severityRows, severityLevel} = gradeSeverity(assessment, ruleTable);
+  const {severityRows, severityLevel} = gradeSeverity({outcome, inputs, measurements}, ruleTable);
   const sjogrenOcularPoints = countSjogrenPoints(measurements, ruleTable);
-  const flags = listFlags({...assessment, drivers, isSubtypeProvisional, sjogrenOcularPoints}, ruleTable);
+  const flags = listFlags(
+    {
+      inputs,
+      measurements,
+      scores,
+      questionnaires,
+      diagnoses,
+      diagnosis,
+      drivers,
+      isSubtypeProvisional,
+      sjogrenOcularPoints,
+    },
+    ruleTable,
+  );
 
   return {
     outcome,
     outcomeByCriteria: mapValues(diagnoses, 'outcome'),
     symptoms,
     signs,
-    missingTests,
+    missingTests: listMissingTests(diagnosis),
     scores,
     markers: {osmolarity, ...markersByEye},
     drivers,
     subtype,
     severityRows,
     severityLevel,
-    mgdStage: stageMgd(assessment, ruleTable),
+    mgdStage: stageMgd({measurements, symptoms}, ruleTable),
     sjogrenOcularPoints,
     flags,
-    plan: createPlan({...assessment, drivers, severityLevel, flags}, ruleTable),
+    plan: createPlan({outcome, inputs, measurements, drivers, severityLevel, flags}, ruleTable),
     scoreChange: calculateScoreChange(inputs.previous, scores, ruleTable),
   };
 }

@@ -1,11 +1,10 @@
 import mapValues from 'lodash/mapValues';
-import sortBy from 'lodash/sortBy';
 import {roundForComparison} from '../numbers';
 import {listExaminedEyes} from './fields';
 
 /** Returns the median of the readings that are not null, or undefined if there are none. */
 function calculateMedian(readings) {
-  const sortedReadings = sortBy(readings.filter(Number.isFinite));
+  const sortedReadings = readings.filter(Number.isFinite).sort((first, second) => first - second);
   if (sortedReadings.length === 0) {
     return undefined;
   }
@@ -21,7 +20,11 @@ export function collectMeasurements(inputs) {
 
 /** Returns the value of each of `keys` in each eye of `recordsByEye`, including those that are undefined. */
 export function listEyeValues(recordsByEye, ...keys) {
-  return Object.values(recordsByEye).flatMap((record) => keys.map((key) => record[key]));
+  const values = [];
+  for (const record of Object.values(recordsByEye)) {
+    keys.forEach((key) => values.push(record[key]));
+  }
+  return values;
 }
 
 /** Returns undefined unless both eyes have an osmolarity. */
