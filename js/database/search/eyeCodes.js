@@ -1,3 +1,6 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+import mapValues from 'lodash/mapValues';
+
 // Code prefixes that concern eye care: the eye chapters, then diabetes, infections, neoplasms, congenital anomalies,
 // injuries, implant complications, encounters, and related systemic conditions.
 const EYE_CODE_PREFIXES = {
@@ -14,6 +17,11 @@ const EYE_CODE_PREFIXES = {
     242.00 333.81 348.2 446.5 710.2 V58.67 V58.69`.split(/\s+/),
 };
 
+const EYE_CODE_PATTERNS = mapValues(
+  EYE_CODE_PREFIXES,
+  (prefixes) => new RegExp(`^(${prefixes.map(escapeRegExp).join('|')})`),
+);
+
 export function isEyeCode({system, code}) {
-  return EYE_CODE_PREFIXES[system].some((prefix) => code.startsWith(prefix));
+  return EYE_CODE_PATTERNS[system].test(code);
 }

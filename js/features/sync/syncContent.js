@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 import {createApiClient} from '../../api/client';
 import {readChangePages} from '../../api/readChangePages';
-import {getSyncPage} from '../../api/sync';
+import {createSyncPageReader} from '../../api/sync';
 import {applySyncPage, SYNC_CURSOR_KEY} from '../../database/applySyncPage';
 import {readMetadata} from '../../database/metadata';
 import {OPTIMIZE_INDEX_STATEMENT} from '../../database/search/indexStatements';
@@ -37,23 +37,23 @@ async function applyUsableRows({database, bundledContent}, page) {
  */
 export async function syncContent({services, queryClient}) {
   const {database} = services;
-  const api = createApiClient({baseUrl: services.apiBaseUrl});
+  const readPage = createSyncPageReader(createApiClient({baseUrl: services.apiBaseUrl}));
   // The history compares each run with the current version of its calculator.
   const invalidateQueries = () =>
     [[REFERENCE_QUERY_KEY], HISTORY_QUERY_KEY].forEach((queryKey) => queryClient.invalidateQueries({queryKey}));
   let changeCount = 0;
   try {
     await readChangePages(await readMetadata(database, SYNC_CURSOR_KEY), async (cursor) => {
-      const page = await getSyncPage(api, cursor);
+      const page = await readPage(cursor);
       changeCount += await applyUsableRows(services, page);
       return page;
     });
   } finally {
-    if (changeCount >= MIN_CHANGE_COUNT_TO_OPTIMIZE) {
-      await database.executeBatch([OPTIMIZE_INDEX_STATEMENT]);
-    }
     if (changeCount > 0) {
       invalidateQueries();
+    }
+    if (changeCount >= MIN_CHANGE_COUNT_TO_OPTIMIZE) {
+      await database.executeBatch([OPTIMIZE_INDEX_STATEMENT]);
     }
   }
   const {downloadCount, missingImageCount} = await syncImages(services);

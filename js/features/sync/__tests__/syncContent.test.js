@@ -4,6 +4,8 @@ import {RESPONSES} from '../../../../dev/servers/fakeServer';
 import {buildContentItem, buildSyncPage} from '../../../../dev/testing/builders';
 import {setUpDevice} from '../../../../dev/testing/setUpDevice';
 import {applyBundledSnapshot} from '../../../database/applyBundledSnapshot';
+import {SYNC_CURSOR_KEY} from '../../../database/applySyncPage';
+import {readMetadata} from '../../../database/metadata';
 import {OPTIMIZE_INDEX_STATEMENT} from '../../../database/search/indexStatements';
 import {REFERENCE_QUERY_KEY} from '../../../state/useReferenceQuery';
 import {syncContent} from '../syncContent';
@@ -70,6 +72,31 @@ test('resumes an interrupted sync after its last complete page', async () => {
 
   expect(listCursors()).toEqual([undefined, 'first', 'first']);
   expect(await listItemIds()).toEqual(['chalazion', 'hyphema']);
+});
+
+test('requests the next page before the current one is stored', async () => {
+  const {executeBatch} = device.database;
+  let notifyRequest;
+  const nextRequest = new Promise((resolve) => {
+    notifyRequest = resolve;
+  });
+  device.database.executeBatch = (statements) => nextRequest.then(() => executeBatch(statements));
+
+  await syncWith(createPage({contentItems: [chalazion], cursor: 'first', hasMore: true}), async () => {
+    notifyRequest();
+    return createPage();
+  });
+
+  expect(await listItemIds()).toContain('chalazion');
+});
+
+test('does not skip a page that could not be stored', async () => {
+  const firstPage = createPage({contentItems: [chalazion], cursor: 'first', hasMore: true});
+  jest.spyOn(device.database, 'executeBatch').mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await expect(syncWith(firstPage, createPage({cursor: 'second'}))).rejects.toThrow('disk is full');
+
+  expect(await readMetadata(device.database, SYNC_CURSOR_KEY)).toBeNull();
 });
 
 test('starts from the beginning after a 410', async () => {
