@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import noop from 'lodash/noop';
 import {contentColumn, createThemedStyles, radii, spacing} from '../theme';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
@@ -30,7 +31,10 @@ export function Sheet({title, isVisible, onClose, footer, children}) {
   );
 }
 
-/** Asks before an action. The message of a destructive one names what will be lost. */
+/**
+ * Asks before an action. The message of a destructive one names what will be lost. While isLoading it cannot be
+ * canceled, because the action would still complete.
+ */
 export function ConfirmDialog({
   title,
   message,
@@ -46,7 +50,7 @@ export function ConfirmDialog({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay title={title} isVisible={isVisible} onClose={onCancel} style={styles.dialogOverlay}>
+    <Overlay title={title} isVisible={isVisible} onClose={isLoading ? noop : onCancel} style={styles.dialogOverlay}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.dialog}
@@ -58,7 +62,7 @@ export function ConfirmDialog({
         <Text color="muted">{message}</Text>
         {children}
         <View style={styles.dialogActions}>
-          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+          <Button variant="text" label={cancelLabel ?? t('common.cancel')} disabled={isLoading} onPress={onCancel} />
           <Button
             variant={isDestructive ? 'destructive' : 'filled'}
             label={confirmLabel}
