@@ -2,6 +2,13 @@ const {breakDatabaseReads, captureScreen, expect, openApp, restoreDatabase, test
 
 const SNAPSHOT_URL_PATTERN = /\/[\da-f]+\.json$/;
 
+// React logs each error that a boundary catches, and a console error fails a test.
+function silenceConsoleErrors(page) {
+  return page.evaluate(() => {
+    console.error = () => {};
+  });
+}
+
 test('the first launch shows its progress until the reference is stored', async ({page}) => {
   await page.route(SNAPSHOT_URL_PATTERN, () => {});
 
@@ -21,7 +28,7 @@ test('a failed first launch succeeds after Retry', async ({page}) => {
   await expect(page.getByText('Ready offline')).toBeVisible({timeout: 60_000});
 });
 
-test('a list shows a skeleton while it loads', async ({page}) => {
+test('a list shows a skeleton while it loads', {tag: '@screenshots'}, async ({page}) => {
   await openApp(page, '/reference');
   await breakDatabaseReads(page, 'WHERE kind = ?', 'hang');
 
@@ -43,4 +50,33 @@ test('a list that could not be read appears after Retry', async ({page}) => {
 
   await expect(page.getByRole('button', {name: /^Blepharitis/})).toBeVisible();
   await captureScreen(page, 'library-patient-pages');
+});
+
+test('Back leaves a screen that has crashed', async ({page}) => {
+  await openApp(page, '/reference');
+  await silenceConsoleErrors(page);
+  await page.evaluate(() =>
+    window.preview.services.database.executeBatch([["UPDATE content_item SET details = 'null' WHERE kind = 'drug'"]]),
+  );
+  await page.getByRole('button', {name: /^Drugs/}).click();
+  await page.getByRole('heading', {name: 'Something went wrong'}).waitFor();
+  await captureScreen(page, 'screen-crashed');
+
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(page.getByRole('button', {name: /^Wiki/})).toBeVisible();
+});
+
+test('offers Retry when the navigator has crashed', {tag: '@screenshots'}, async ({page}) => {
+  await openApp(page);
+  await silenceConsoleErrors(page);
+  await page.evaluate(() => {
+    window.preview.services.linking = {config: {unknownKey: true}};
+  });
+
+  // A change of theme renders the navigator again.
+  await page.emulateMedia({colorScheme: 'dark'});
+
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await captureScreen(page, 'app-crashed');
 });

@@ -3,5 +3,6 @@ module.exports = {
   ...require('./captureScreen'),
   ...require('./databaseFaults'),
   ...require('./fixtures'),
+  ...require('./locators'),
   ...require('./server'),
 };
