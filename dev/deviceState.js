@@ -5,7 +5,7 @@ const CHANGE_EVENT = 'storage';
 export const DEVICE_CONTROLS = {
   connection: {label: 'Connection', values: ['wifi', 'cellular', 'airplane']},
   cameraPermission: {label: 'Camera permission', values: ['undetermined', 'granted', 'denied']},
-  camera: {label: 'Camera', values: ['dimmable torch', 'on/off torch', 'none']},
+  camera: {label: 'Camera', values: ['dimmable torch', 'on/off torch', 'in use', 'none']},
   brightness: {label: 'Screen brightness', values: [1, 0.4]},
   passcode: {label: 'Device passcode', values: ['set', 'none']},
   storage: {label: 'Storage', values: ['free', 'full']},
