@@ -57,7 +57,7 @@ const rowStyles = StyleSheet.create({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  touchArea: {minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center'},
+  touchArea: {minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', paddingVertical: spacing.xs},
   chip: {
     minHeight: 36,
     flexDirection: 'row',

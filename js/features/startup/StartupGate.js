@@ -26,7 +26,9 @@ function LaunchScreen() {
         <Text variant="largeTitle" color="onBrand">
           {t('common.appName')}
         </Text>
-        <Text color="onBrandMuted">{t('common.startup.preparing')}</Text>
+        <Text color="onBrandMuted" align="center">
+          {t('common.startup.preparing')}
+        </Text>
         <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.spinner} />
       </View>
     </View>
@@ -56,6 +58,13 @@ export function StartupGate({children}) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brand},
-  status: {position: 'absolute', top: '50%', alignItems: 'center', gap: spacing.xs, marginTop: LOGO_SIZE / 2},
+  status: {
+    position: 'absolute',
+    top: '50%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: LOGO_SIZE / 2,
+    paddingHorizontal: spacing.xl,
+  },
   spinner: {marginTop: spacing.lg},
 }));
