@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"sync"
 	"time"
 
@@ -26,6 +27,10 @@ const (
 	shutdownTimeout = 10 * time.Second
 	maxHeaderBytes  = 32 << 10
 )
+
+// heapBallastBytes is allocated and never written. The garbage collector runs when the heap has doubled, which for the
+// server's few live megabytes would be many times a second. A higher GOGC would also multiply the memory of an upload.
+const heapBallastBytes = 32 << 20
 
 var serveCommand = command{name: "serve", summary: "Serve the API until SIGINT or SIGTERM", run: runServe}
 
@@ -60,6 +65,8 @@ func runServe(ctx context.Context, env environment, arguments []string) error {
 	if err != nil {
 		return err
 	}
+
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 
 	var background sync.WaitGroup
 	defer background.Wait()

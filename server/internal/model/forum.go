@@ -113,18 +113,21 @@ func NewMember(user *User) Member {
 	return Member{UserID: &user.ID, DisplayName: user.DisplayName, Profession: user.Profession, Role: user.Role}
 }
 
+// Author names the Member that a view embeds.
+type Author = Member
+
 // PostView is a post as one viewer sees it.
 type PostView struct {
 	Post
+	Author
 	ForumID string
-	Author  Member `gorm:"embedded"`
 }
 
 // ThreadView is a thread as one viewer sees it. State, Author and Excerpt are those of its opening post.
 type ThreadView struct {
 	Thread
+	Author
 	State       PostState
-	Author      Member `gorm:"embedded"`
 	Excerpt     string
 	IsFollowed  bool
 	UnreadCount int

@@ -45,5 +45,5 @@ func (s *Store) ListAuditEntries(ctx context.Context, cursor string) (model.Page
 	if cursor != "" {
 		query = query.Where("id < ?", lastID)
 	}
-	return findPage(query, auditPageSize, cursor, func(entry model.AuditEntry) string { return formatNumericCursor(entry.ID) })
+	return findPage(findRows, query, auditPageSize, cursor, func(entry model.AuditEntry) string { return formatNumericCursor(entry.ID) })
 }

@@ -24,7 +24,7 @@ func (s *Store) FindContribution(ctx context.Context, id uuid.UUID) (model.Contr
 // ListContributions returns a page of the contributions of userID, newest first.
 func (s *Store) ListContributions(ctx context.Context, userID uuid.UUID, cursor string) (model.Page[model.Contribution], error) {
 	query := s.query(ctx).Preload("User").Where("user_id = ?", userID)
-	return findNewestFirst(query, [2]string{"created_at", "id"}, contributionPageSize, cursor,
+	return findNewestFirst(findRows, query, [2]string{"created_at", "id"}, contributionPageSize, cursor,
 		func(contribution model.Contribution) (time.Time, uuid.UUID) {
 			return contribution.CreatedAt, contribution.ID
 		})

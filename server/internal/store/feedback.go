@@ -18,7 +18,7 @@ func (s *Store) CreateFeedback(ctx context.Context, message model.FeedbackMessag
 
 // ListFeedback returns a page of messages, newest first.
 func (s *Store) ListFeedback(ctx context.Context, cursor string) (model.Page[model.FeedbackMessage], error) {
-	return findNewestFirst(s.query(ctx).Preload("User"), [2]string{"created_at", "id"}, feedbackPageSize, cursor,
+	return findNewestFirst(findRows, s.query(ctx).Preload("User"), [2]string{"created_at", "id"}, feedbackPageSize, cursor,
 		func(message model.FeedbackMessage) (time.Time, uuid.UUID) { return message.CreatedAt, message.ID })
 }
 

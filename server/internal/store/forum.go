@@ -12,7 +12,7 @@ const postCounter = "posts"
 
 // ListForums returns the forums in display order.
 func (s *Store) ListForums(ctx context.Context) ([]model.Forum, error) {
-	return findRows[model.Forum](s.query(ctx).Order("position, id"))
+	return scanRows[model.Forum](s.query(ctx).Order("position, id"))
 }
 
 // ImportForums adds, renames and orders forums. It deletes none, because a forum holds users' posts.

@@ -33,5 +33,5 @@ func (s *Store) newMigrationProvider() (*goose.Provider, error) {
 	if err != nil {
 		return nil, err
 	}
-	return goose.NewProvider(goose.DialectPostgres, s.sqlDB, migrations.Files, goose.WithSessionLocker(locker))
+	return goose.NewProvider(goose.DialectPostgres, s.pool.DB, migrations.Files, goose.WithSessionLocker(locker))
 }

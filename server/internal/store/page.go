@@ -15,9 +15,14 @@ import (
 // queueLimit is the number of entries that an editor queue shows at a time.
 const queueLimit = 100
 
+// rowFinder is findRows or scanRows.
+type rowFinder[T any] func(query *gorm.DB) ([]T, error)
+
 // findPage returns the first pageSize rows of query. An empty page keeps previousCursor.
-func findPage[T any](query *gorm.DB, pageSize int, previousCursor string, formatCursor func(T) string) (model.Page[T], error) {
-	rows, err := findRows[T](query.Limit(pageSize + 1))
+func findPage[T any](find rowFinder[T], query *gorm.DB, pageSize int, previousCursor string,
+	formatCursor func(T) string,
+) (model.Page[T], error) {
+	rows, err := find(query.Limit(pageSize + 1))
 	page := model.Page[T]{Items: rows[:min(len(rows), pageSize)], Cursor: previousCursor, HasMore: len(rows) > pageSize}
 	if len(page.Items) > 0 {
 		page.Cursor = formatCursor(page.Items[len(page.Items)-1])
@@ -42,7 +47,7 @@ func parseNumericCursor(cursor string) (int64, error) {
 }
 
 // findNewestFirst pages query in descending order of columns, a time and a UUID whose values getKey returns.
-func findNewestFirst[T any](query *gorm.DB, columns [2]string, pageSize int, cursor string,
+func findNewestFirst[T any](find rowFinder[T], query *gorm.DB, columns [2]string, pageSize int, cursor string,
 	getKey func(T) (time.Time, uuid.UUID),
 ) (model.Page[T], error) {
 	if cursor != "" {
@@ -54,7 +59,7 @@ func findNewestFirst[T any](query *gorm.DB, columns [2]string, pageSize int, cur
 		}
 		query = query.Where(fmt.Sprintf("(%s, %s) < (?, ?)", columns[0], columns[1]), lastTime, lastID)
 	}
-	return findPage(query.Order(columns[0]+" DESC").Order(columns[1]+" DESC"), pageSize, cursor, func(row T) string {
+	return findPage(find, query.Order(columns[0]+" DESC").Order(columns[1]+" DESC"), pageSize, cursor, func(row T) string {
 		rowTime, rowID := getKey(row)
 		return rowTime.Format(time.RFC3339Nano) + "_" + rowID.String()
 	})
@@ -66,7 +71,7 @@ func findPageByOffset[T any](query *gorm.DB, pageSize int, cursor string) (model
 	if err != nil {
 		return model.Page[T]{}, err
 	}
-	return findPage(query.Offset(int(offset)), pageSize, cursor, func(T) string {
+	return findPage(findRows, query.Offset(int(offset)), pageSize, cursor, func(T) string {
 		return formatNumericCursor(offset + int64(pageSize))
 	})
 }

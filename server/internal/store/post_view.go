@@ -16,7 +16,8 @@ const (
 
 // These columns need joinAuthor.
 const (
-	authorColumns     = "users.id AS user_id, users.display_name, users.profession, users.role"
+	authorColumns = `users.id AS user_id, coalesce(users.display_name, '') AS display_name,
+		coalesce(users.profession, '') AS profession, coalesce(users.role, '') AS role`
 	viewedStateColumn = "CASE WHEN blocks.user_id IS NULL THEN posts.state ELSE 'blocked' END AS state"
 	postViewColumns   = `posts.id, posts.thread_id, posts.position, posts.body, posts.image, posts.revision,
 		posts.created_at, posts.edited_at, threads.forum_id, ` + authorColumns + `, ` + viewedStateColumn
@@ -40,7 +41,7 @@ func (s *Store) ListPosts(ctx context.Context, viewerID *uuid.UUID, threadID uui
 	}
 	query := s.selectPostViews(ctx, viewerID).
 		Where("posts.thread_id = ? AND posts.position > ?::bigint", threadID, position).Order("posts.position")
-	page, err := findPage(query, postPageSize, cursor, func(post model.PostView) string {
+	page, err := findPage(scanRows, query, postPageSize, cursor, func(post model.PostView) string {
 		return formatNumericCursor(int64(post.Position))
 	})
 	// Every thread has an opening post.
@@ -61,13 +62,13 @@ func (s *Store) ListPostChanges(ctx context.Context, viewerID *uuid.UUID, cursor
 		return model.Page[model.PostView]{}, err
 	}
 	query := s.selectPostViews(ctx, viewerID).Where("posts.revision > ?", revision).Order("posts.revision")
-	return findPage(query, postChangePageSize, cursor, func(post model.PostView) string {
+	return findPage(scanRows, query, postChangePageSize, cursor, func(post model.PostView) string {
 		return formatNumericCursor(post.Revision)
 	})
 }
 
 func (s *Store) selectPostViews(ctx context.Context, viewerID *uuid.UUID) *gorm.DB {
-	query := s.query(ctx).Table("posts").Select(postViewColumns).Joins("JOIN threads ON threads.id = posts.thread_id")
+	query := s.query(ctx).Table("posts").Select("?", gorm.Expr(postViewColumns)).Joins("JOIN threads ON threads.id = posts.thread_id")
 	return joinAuthor(query, viewerID)
 }
 

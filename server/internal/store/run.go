@@ -22,7 +22,7 @@ func (s *Store) ListRunChanges(ctx context.Context, userID uuid.UUID, cursor str
 		return model.Page[model.Run]{}, err
 	}
 	query := s.query(ctx).Where("user_id = ? AND revision > ?", userID, revision).Order("revision")
-	return findPage(query, runPageSize, cursor, func(run model.Run) string { return formatNumericCursor(run.Revision) })
+	return findPage(findRows, query, runPageSize, cursor, func(run model.Run) string { return formatNumericCursor(run.Revision) })
 }
 
 // CreateRun saves entry, unless userID has saved or deleted a run with id before.

@@ -20,7 +20,7 @@ func (s *Store) RunExclusively(ctx context.Context, lockName string, action func
 
 // withSession runs action on a connection of its own. Closing it releases its locks and subscriptions.
 func (s *Store) withSession(ctx context.Context, action func(*pgx.Conn) error) error {
-	connection, err := pgx.ConnectConfig(ctx, s.pool.Config().ConnConfig)
+	connection, err := pgx.ConnectConfig(ctx, s.pool.native.Config().ConnConfig)
 	if err != nil {
 		return err
 	}

@@ -24,7 +24,7 @@ const threadViewColumns = `threads.*, ` + authorColumns + `, ` + viewedStateColu
 
 // FindThread returns the thread with id as viewerID, who can be nil, sees it.
 func (s *Store) FindThread(ctx context.Context, viewerID *uuid.UUID, id uuid.UUID) (model.ThreadView, error) {
-	return takeRow[model.ThreadView](s.selectThreadViews(ctx, viewerID).Where("threads.id = ?", id))
+	return scanRow[model.ThreadView](s.selectThreadViews(ctx, viewerID).Where("threads.id = ?", id))
 }
 
 // ListThreads returns a page of the threads in forumID that viewerID, who can be nil, can read.
@@ -90,13 +90,13 @@ func (s *Store) selectThread(ctx context.Context, id uuid.UUID) *gorm.DB {
 }
 
 func (s *Store) selectThreadViews(ctx context.Context, viewerID *uuid.UUID) *gorm.DB {
-	query := s.query(ctx).Table("threads").Select(threadViewColumns).Joins("JOIN posts ON posts.id = threads.id")
+	query := s.query(ctx).Table("threads").Select("?", gorm.Expr(threadViewColumns)).Joins("JOIN posts ON posts.id = threads.id")
 	return joinAuthor(query, viewerID).
 		Joins("LEFT JOIN follows ON follows.thread_id = threads.id AND follows.user_id = ?", viewerID)
 }
 
 func findThreadPage(query *gorm.DB, cursor string) (model.Page[model.ThreadView], error) {
-	return findNewestFirst(query.Where("threads.is_listed AND blocks.user_id IS NULL"),
+	return findNewestFirst(scanRows, query.Where("threads.is_listed AND blocks.user_id IS NULL"),
 		[2]string{"threads.last_post_at", "threads.id"}, threadPageSize, cursor,
 		func(thread model.ThreadView) (time.Time, uuid.UUID) { return thread.LastPostAt, thread.ID })
 }

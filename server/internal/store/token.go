@@ -16,7 +16,7 @@ type revokedToken struct {
 
 // FindUserByToken returns the user of token, or model.ErrNotFound if the user is deleted or token is revoked.
 func (s *Store) FindUserByToken(ctx context.Context, token model.Token) (model.User, error) {
-	return takeRow[model.User](s.query(ctx).
+	return scanRow[model.User](s.query(ctx).
 		Where("id = ? AND NOT EXISTS (SELECT FROM revoked_tokens WHERE revoked_tokens.id = ?)", token.UserID, token.ID))
 }
 
