@@ -57,7 +57,10 @@ paths:
     get:
       operationId: getContentImage
       summary: Download the content image with a media key
-      security: []
+      description: |
+        Serves an image that a published item uses, and for one day a new upload that no item has used. With an
+        editor's token it serves every image. 404 `not_found`.
+      security: [{}, {userToken: []}]
       parameters:
         - $ref: '#/components/parameters/Key'
       responses:

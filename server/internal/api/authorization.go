@@ -77,3 +77,7 @@ func getOptionalUserID(ctx context.Context) *uuid.UUID {
 	}
 	return new(getUser(ctx).ID)
 }
+
+func isEditor(ctx context.Context) bool {
+	return getOptionalUserID(ctx) != nil && getUser(ctx).Role == model.RoleEditor
+}

@@ -50,3 +50,14 @@ func TestCleanUp_DeletesUploadsThatStayedUnused(t *testing.T) {
 	assert.Empty(t, server.listFiles("uploads"))
 	assert.Equal(t, []string{"lecture.mp4"}, server.listFiles("recordings"))
 }
+
+func TestCleanUp_DeletesTheUnusedUploadsOfADeletedAccount(t *testing.T) {
+	server := newTestServer(t)
+	member := server.createMember("member")
+	member.upload("/uploads", photoWithGPS).requireSuccess()
+	member.delete("/me").requireSuccess()
+
+	server.cleanUpAfter(2 * time.Hour)
+
+	assert.Empty(t, server.listFiles("uploads"))
+}

@@ -142,7 +142,7 @@ func TestGetContributionReview_GivesTheBaseOfASuggestionOnAnOlderVersion(t *test
 func TestGetContributionReview_ReportsAWithdrawnItem(t *testing.T) {
 	library := newTestLibrary(t)
 	path := library.submitContribution(newSuggestedEdit())
-	library.editor.post(itemPath+"/withdraw", object{"baseVersion": 1}).requireSuccess()
+	library.withdrawItem(1)
 
 	assert.True(t, decodeBody[openapi.ContributionReview](library.editor.get(path)).IsWithdrawn)
 }

@@ -6,7 +6,6 @@ import (
 	"net/http"
 
 	"canthus/internal/media"
-	"canthus/internal/openapi"
 )
 
 // fileResponse serves a stored file with support for Range, If-Range and If-None-Match.
@@ -35,10 +34,4 @@ func (r fileResponse) write(w http.ResponseWriter) error {
 	w.Header().Set("ETag", fmt.Sprintf(`"%x-%x"`, info.ModTime().UnixNano(), info.Size()))
 	http.ServeContent(w, r.request, r.key, info.ModTime(), file)
 	return nil
-}
-
-func (r fileResponse) VisitGetContentImageResponse(w http.ResponseWriter) error { return r.write(w) }
-
-func (s *server) GetContentImage(ctx context.Context, request openapi.GetContentImageRequestObject) (openapi.GetContentImageResponseObject, error) {
-	return newFileResponse(ctx, s.Storage.ContentImages, request.Key, "public, max-age=3600"), nil
 }

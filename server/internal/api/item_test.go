@@ -52,6 +52,11 @@ func (l *testLibrary) markReviewed(date string) testResponse {
 	return l.editor.post(itemPath+"/review", object{"baseVersion": 1, "reviewedBy": "Test reviewer", "reviewedAt": date})
 }
 
+func (l *testLibrary) withdrawItem(baseVersion int) {
+	l.t.Helper()
+	l.editor.post(itemPath+"/withdraw", object{"baseVersion": baseVersion}).requireSuccess()
+}
+
 func TestPublishItem_SyncsTheNextVersion(t *testing.T) {
 	library := newTestLibrary(t)
 	cursor := library.getSyncPage("").Cursor
@@ -156,7 +161,7 @@ func TestPublishItem_EndsTheReviewOnlyIfItChangesTheItem(t *testing.T) {
 func TestWithdrawItem_SyncsADeletionThatAnImportDoesNotUndo(t *testing.T) {
 	library := newTestLibrary(t)
 
-	library.editor.post(itemPath+"/withdraw", object{"baseVersion": 1}).requireSuccess()
+	library.withdrawItem(1)
 	library.importItems(storetest.NewContentItem("hyphema"))
 
 	assert.Equal(t, []openapi.Deletion{{Collection: "contentItems", ID: "hyphema"}}, library.getSyncPage("").Deletions)
@@ -167,7 +172,7 @@ func TestWithdrawItem_SyncsADeletionThatAnImportDoesNotUndo(t *testing.T) {
 func TestRestoreItem_PublishesAnEarlierVersionOfAWithdrawnItem(t *testing.T) {
 	library := newTestLibrary(t)
 	library.editor.put(itemPath, newItemDraft(1, "Edited")).requireSuccess()
-	library.editor.post(itemPath+"/withdraw", object{"baseVersion": 2}).requireSuccess()
+	library.withdrawItem(2)
 
 	library.editor.post(itemPath+"/restore", object{"baseVersion": 3, "version": 1}).requireSuccess()
 

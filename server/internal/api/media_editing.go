@@ -3,28 +3,10 @@ package api
 import (
 	"context"
 
-	"canthus/internal/media"
 	"canthus/internal/model"
 	"canthus/internal/openapi"
 	"canthus/internal/store"
 )
-
-func (s *server) UploadContentImage(ctx context.Context, request openapi.UploadContentImageRequestObject) (openapi.UploadContentImageResponseObject, error) {
-	data, err := readFilePart(request.Body)
-	if err != nil {
-		return nil, err
-	}
-	image, err := s.Storage.ContentImages.WriteImage(ctx, data, media.FullSize)
-	if err != nil {
-		return nil, err
-	}
-	thumbnail, err := s.Storage.ContentImages.WriteImage(ctx, data, media.ThumbnailSize)
-	if err != nil {
-		return nil, err
-	}
-	response := openapi.UploadContentImage201JSONResponse{Key: image.Key, ThumbnailKey: thumbnail.Key, Width: image.Width, Height: image.Height}
-	return response, s.recordUpload(ctx, openapi.AuditActionUploadImage, image.Key)
-}
 
 func (s *server) UploadRecording(ctx context.Context, request openapi.UploadRecordingRequestObject) (openapi.UploadRecordingResponseObject, error) {
 	file, err := findFilePart(request.Body)

@@ -2,14 +2,22 @@ package api
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"canthus/internal/media"
 	"canthus/internal/model"
 	"canthus/internal/openapi"
 )
+
+func writeFile(t *testing.T, bucket media.Bucket, key, content string) {
+	t.Helper()
+	_, err := bucket.Write(key, strings.NewReader(content))
+	require.NoError(t, err)
+}
 
 // importLecture imports the media item "lecture", whose file lecture.mp4 holds the ten digits.
 func (s *testServer) importLecture() {

@@ -37,8 +37,7 @@ func (s *server) GetPostImage(ctx context.Context, request openapi.GetPostImageR
 	if err != nil {
 		return nil, err
 	}
-	isEditor := getOptionalUserID(ctx) != nil && getUser(ctx).Role == model.RoleEditor
-	if post.State != model.PostVisible && !isEditor {
+	if post.State != model.PostVisible && !isEditor(ctx) {
 		return nil, model.ErrNotFound
 	}
 	return newFileResponse(ctx, s.Storage.PostImages, request.Key, "private, no-cache"), nil

@@ -143,3 +143,29 @@ func TestGetPostImage_ServesAHiddenImageOnlyToEditors(t *testing.T) {
 	forum.author.get("/uploads/"+post.Image.Key).requireError(http.StatusNotFound, "not_found")
 	forum.createEditor().get("/uploads/" + post.Image.Key).requireSuccess()
 }
+
+func TestGetPostImage_WithholdsAnUploadThatNoPostUses(t *testing.T) {
+	forum := newTestForum(t)
+
+	key := *forum.author.newPostRequestWithPhoto().ImageKey
+
+	forum.get("/uploads/"+key).requireError(http.StatusNotFound, "not_found")
+}
+
+func TestGetPostImage_WithholdsTheImageOfADeletedPostFromEditorsToo(t *testing.T) {
+	forum := newTestForum(t)
+	post := forum.createReplyWithPhoto()
+
+	forum.author.delete(getPostPath(post.ID)).requireSuccess()
+
+	forum.createEditor().get("/uploads/"+post.Image.Key).requireError(http.StatusNotFound, "not_found")
+}
+
+func TestGetPostImage_WithholdsAnImageThatAnEditRemoved(t *testing.T) {
+	forum := newTestForum(t)
+	post := forum.createReplyWithPhoto()
+
+	forum.author.put(getPostPath(post.ID), openapi.PostUpdate{Body: "Text"}).requireSuccess()
+
+	forum.get("/uploads/"+post.Image.Key).requireError(http.StatusNotFound, "not_found")
+}

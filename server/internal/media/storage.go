@@ -62,10 +62,19 @@ func (b Bucket) Open(key string) (*os.File, error) {
 	return file, err
 }
 
-// RequireFile returns the size in bytes of the file with key, or an error on the request field that named it.
-func (b Bucket) RequireFile(field, key string) (int64, error) {
+// Stat describes the file with key, or returns model.ErrNotFound.
+func (b Bucket) Stat(key string) (fs.FileInfo, error) {
 	info, err := os.Stat(b.resolvePath(key))
 	if !IsValidKey(key) || errors.Is(err, fs.ErrNotExist) {
+		return nil, model.ErrNotFound
+	}
+	return info, err
+}
+
+// RequireFile returns the size in bytes of the file with key, or an error on the request field that named it.
+func (b Bucket) RequireFile(field, key string) (int64, error) {
+	info, err := b.Stat(key)
+	if errors.Is(err, model.ErrNotFound) {
 		return 0, model.NewFieldError(field, fmt.Sprintf("The file “%s” has not been uploaded.", key))
 	}
 	if err != nil {

@@ -17,9 +17,6 @@ const (
 	PostBlocked PostState = "blocked"
 )
 
-// UploadLifetime is how long an uploaded file waits to be used.
-const UploadLifetime = 7 * 24 * time.Hour
-
 // Errors of the forums.
 var (
 	ErrRulesNotAccepted = newError(KindForbidden, "rules_not_accepted", "Accept the community rules before you post.")
@@ -28,9 +25,6 @@ var (
 	ErrNotAuthor        = newError(KindForbidden, "not_author", "You can only change your own posts.")
 	ErrPostHidden       = newError(KindForbidden, "post_hidden", "This post is hidden or deleted, so it cannot be edited.")
 	ErrCannotBlockSelf  = newError(KindInvalid, "cannot_block_self", "You cannot block yourself.")
-	ErrImageNotFound    = newError(KindInvalid, "image_not_found", "The image is no longer available. Attach it again.")
-	ErrInvalidImage     = newError(KindInvalid, "invalid_image", "This image could not be read. Use a JPEG or PNG file.")
-	ErrImageTooLarge    = newError(KindInvalid, "image_too_large", "This image is too large. Use one under 25 megapixels.")
 )
 
 // Forum is a subject that holds threads.
@@ -81,20 +75,6 @@ type PostDraft struct {
 	Title    *string
 	Body     string
 	ImageKey *string
-}
-
-// Image is a stored picture.
-type Image struct {
-	Key    string `json:"key"`
-	Width  int    `json:"width"`
-	Height int    `json:"height"`
-}
-
-// Upload is an image that its owner can attach to one post.
-type Upload struct {
-	Image
-	OwnerID   uuid.UUID
-	ExpiresAt time.Time
 }
 
 // Member is the public part of an account. Its zero value is a deleted account.
