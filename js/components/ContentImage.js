@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Image} from 'expo-image';
-import {getBundledImageUri, resolveImageUri} from '../services/images';
+import {getBundledImageUri, getImageUrl, resolveImageUri} from '../services/images';
 import {useServices} from '../services/ServicesContext';
 import {useReferenceQuery} from '../state/useReferenceQuery';
 import {createThemedStyles} from '../theme';
@@ -17,10 +17,15 @@ export function useImageUri(mediaKey) {
   return bundledUri ?? query.data;
 }
 
-/** A content image that fills `style`. Without a label it is decorative. */
-export function ContentImage({mediaKey, label = '', contentFit = 'cover', style}) {
+/**
+ * A content image that fills `style`. Without a label it is decorative. With editorToken, the server also supplies an
+ * image that no published item uses.
+ */
+export function ContentImage({mediaKey, label = '', contentFit = 'cover', editorToken, style}) {
   const styles = useStyles();
   const uri = useImageUri(mediaKey);
+  const isOnServer = uri === getImageUrl(useServices(), mediaKey);
+  const headers = editorToken && isOnServer ? {Authorization: `Bearer ${editorToken}`} : undefined;
   const [failedUri, setFailedUri] = useState(null);
   return (
     <View aria-hidden={label === ''} style={[styles.frame, style]}>
@@ -28,7 +33,7 @@ export function ContentImage({mediaKey, label = '', contentFit = 'cover', style}
         <Icon name="image-off-outline" color="muted" />
       ) : (
         <Image
-          source={uri && {uri}}
+          source={uri && {uri, headers}}
           accessible={label !== ''}
           accessibilityLabel={label}
           contentFit={contentFit}
