@@ -1,20 +1,28 @@
+import compact from 'lodash/compact';
 import noop from 'lodash/noop';
-import {deleteAccount, signOut} from '../../api/account';
+import {deleteAccount} from '../../api/account';
 import {createApiClient} from '../../api/client';
 import {createDiscardAllStatement} from '../outbox/outboxRepository';
 import {assignOwner, eraseAccountData, readOwner, writeOwner} from './accountData';
 import {getOwnerId, runWithAccountLock, useAccountStore} from './accountStore';
+import {readCredentialsOrDefault, writeCredentials} from './credentials';
 
 /** Loads the stored session at launch. An unreadable keychain counts as an expired session. */
 export async function restoreSession(services) {
-  const session = JSON.parse(await services.keychain.readSecret().catch(() => null));
+  const credentials = await readCredentialsOrDefault(services.keychain);
   let user = await readOwner(services.database);
   // iOS keeps the keychain, but not the database, when the app is reinstalled.
-  if (session && session.user.id !== user?.id) {
-    user = session.user;
+  if (credentials.token && credentials.user.id !== user?.id) {
+    user = credentials.user;
     await assignOwner(services, user);
   }
-  useAccountStore.setState({user, token: session?.token ?? null});
+  useAccountStore.setState({user, token: credentials.token});
+}
+
+/** Stores session, which may be null, in the keychain, and queues the token that it replaces for revocation. */
+async function replaceStoredSession(keychain, session) {
+  const {token, signedOutTokens} = await readCredentialsOrDefault(keychain);
+  await writeCredentials(keychain, {...session, signedOutTokens: compact([...signedOutTokens, token])});
 }
 
 export function startSession(services, {token, user}) {
@@ -22,27 +30,20 @@ export function startSession(services, {token, user}) {
     await assignOwner(services, user);
     // If the keychain fails, the store must not keep the previous owner.
     useAccountStore.setState({user, token: null});
-    await services.keychain.writeSecret(JSON.stringify({token, user}));
+    await replaceStoredSession(services.keychain, {token, user});
     useAccountStore.setState({token});
   });
 }
 
 async function eraseSession(services) {
-  await services.keychain.deleteSecret();
+  await replaceStoredSession(services.keychain, null);
   await eraseAccountData(services, [createDiscardAllStatement(getOwnerId())]);
   useAccountStore.setState({user: null, token: null});
 }
 
-/** Signs out, and erases the account's data and outbox entries from this phone. */
+/** Signs out, and erases the account's data and outbox entries from this phone. It needs no connection. */
 export function endSession(services) {
-  return runWithAccountLock(async () => {
-    const {token} = useAccountStore.getState();
-    await eraseSession(services);
-    if (token) {
-      // Sign-out has to work offline, so it neither waits for the revocation nor fails with it.
-      signOut(createSessionApi(services, () => token)).catch(noop);
-    }
-  });
+  return runWithAccountLock(() => eraseSession(services));
 }
 
 /** Deletes the account on the server, then signs out. */
@@ -61,7 +62,7 @@ export function expireSession({keychain}, refusedToken) {
     if (token === refusedToken) {
       useAccountStore.setState({token: null, expiryCount: expiryCount + 1});
       // A token that stays in the keychain is refused again at the next launch.
-      await keychain.deleteSecret().catch(noop);
+      await replaceStoredSession(keychain, null).catch(noop);
     }
   });
 }

@@ -1,14 +1,19 @@
 import {useConnectivityStore} from '../../state/connectivityStore';
 import {useAccountStore} from '../account/accountStore';
+import {revokeNextToken} from '../account/revokeNextToken';
 import {createOutboxWorker} from './createOutboxWorker';
+import {createQueueWorker} from './createQueueWorker';
 import {OUTBOX_QUERY_KEY, useOutboxStore} from './outboxStore';
 
 /**
- * Sends the outbox now and after each new entry, reconnection and sign-in. Each of senderGroups has its own worker, so
- * that a rate-limited post does not delay a bookmark.
+ * Sends the outbox and revokes the signed-out tokens, now and after each new entry, reconnection and change of token.
+ * Each of senderGroups has its own worker, so that a rate-limited post does not delay a bookmark.
  */
 export function startOutbox(senderGroups, {services, queryClient}) {
-  const workers = senderGroups.map((senders) => createOutboxWorker(senders, {services, queryClient}));
+  const workers = [
+    ...senderGroups.map((senders) => createOutboxWorker(senders, {services, queryClient})),
+    createQueueWorker(() => revokeNextToken(services)),
+  ];
   const flush = () => Promise.all(workers.map((worker) => worker.flush()));
   const subscriptions = [
     useOutboxStore.subscribe(() => {
