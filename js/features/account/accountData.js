@@ -3,11 +3,10 @@ import {createMetadataStatement, readMetadata} from '../../database/metadata';
 import {useSettingsStore} from '../../state/settingsStore';
 import {createBookmarkChange, listBookmarks} from '../bookmarks/bookmarkRepository';
 import {createRunChange, listHistoryEntries} from '../history/historyRepository';
-import {createEnqueueStatements} from '../outbox/outboxRepository';
+import {createEnqueueStatements, listAttachmentPaths} from '../outbox/outboxRepository';
+import {ACCOUNT_DIRECTORY, deleteUnusedFiles} from './accountFiles';
 
-/** The files in this directory belong to the account, as do tables named account_* and keys named account.*. */
-export const ACCOUNT_DIRECTORY = 'account';
-
+/** The settings and metadata with this key prefix belong to the account, as do the tables named account_*. */
 const KEY_PREFIX = 'account.';
 const USER_KEY = `${KEY_PREFIX}user`;
 
@@ -16,19 +15,18 @@ export const readOwner = (database) => readMetadata(database, USER_KEY);
 
 export const writeOwner = (database, user) => database.executeBatch([createMetadataStatement(USER_KEY, user)]);
 
-/** Erases the owner and all account data except the outbox, in one transaction with extraStatements. */
+/** Erases all account data except the outbox and its attachments, in one transaction with extraStatements. */
 export async function eraseAccountData({database, files}, extraStatements = []) {
   const tables = await database.queryRows(
     "SELECT name FROM sqlite_master WHERE type = 'table' AND name GLOB 'account_*'",
   );
-  const accountFiles = await files.listFiles(ACCOUNT_DIRECTORY);
-  await Promise.all(accountFiles.map(({name}) => files.deleteFile(`${ACCOUNT_DIRECTORY}/${name}`)));
   await database.executeBatch([
     ...['bookmark', 'history_entry', ...tables.map(({name}) => name)].map((name) => [`DELETE FROM ${name}`]),
     ...['setting', 'metadata'].map((name) => [`DELETE FROM ${name} WHERE key GLOB '${KEY_PREFIX}*'`]),
     ...extraStatements,
   ]);
   useSettingsStore.setState((settings) => omitBy(settings, (value, key) => key.startsWith(KEY_PREFIX)), true);
+  await deleteUnusedFiles(files, ACCOUNT_DIRECTORY, await listAttachmentPaths(database));
 }
 
 /** Makes user the owner. Another account's data is erased; what was saved without an account is queued for upload. */
@@ -39,7 +37,7 @@ export async function assignOwner(services, user) {
     return writeOwner(database, user);
   }
   if (previousOwner) {
-    await eraseAccountData(services);
+    return eraseAccountData(services, [createMetadataStatement(USER_KEY, user)]);
   }
   const changes = [
     ...(await listBookmarks(database)).map(({targetId, createdAt}) => createBookmarkChange('add', targetId, createdAt)),

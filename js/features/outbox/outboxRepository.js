@@ -50,6 +50,12 @@ export async function listOutboxEntries(database, {ownerId, kinds, state, limit 
   return rows.map(outboxTable.decodeRow);
 }
 
+/** Resolves to the `image.path` of every entry that has one, whichever account owns it. */
+export async function listAttachmentPaths(database) {
+  const rows = await database.queryRows('SELECT payload FROM outbox_entry');
+  return rows.map(outboxTable.decodeRow).flatMap(({payload}) => payload.image?.path ?? []);
+}
+
 /** Resolves to a number that grows with every enqueued entry. */
 export async function readLastSequence(database) {
   const [row] = await database.queryRows("SELECT seq FROM sqlite_sequence WHERE name = 'outbox_entry'");

@@ -4,12 +4,14 @@ import {setUpDevice} from '../../../../dev/testing/setUpDevice';
 import {loadSettings, saveSetting, useSettingsStore} from '../../../state/settingsStore';
 import {addBookmark, listBookmarks} from '../../bookmarks/bookmarkRepository';
 import {addHistoryEntry, listHistoryEntries} from '../../history/historyRepository';
-import {listOutboxEntries} from '../../outbox/outboxRepository';
+import {createEnqueueStatements, listOutboxEntries} from '../../outbox/outboxRepository';
 import {useAccountStore} from '../accountStore';
 import {deleteCurrentAccount, endSession, expireSession, restoreSession, startSession} from '../session';
 
 const session = {token: 'token', user: buildUser()};
 const bookmark = {targetId: 'hyphema', createdAt: '2020-01-01T00:00:00.000Z'};
+const otherSession = {token: 'second', user: buildUser({id: 'other'})};
+const attachmentPath = 'account/post-attachment-1.jpg';
 const device = setUpDevice();
 
 const listEntries = (ownerId = session.user.id) => listOutboxEntries(device.database, {ownerId});
@@ -17,6 +19,12 @@ const listEntries = (ownerId = session.user.id) => listOutboxEntries(device.data
 async function saveBookmarkAndRun() {
   await addBookmark(device.database, bookmark);
   await addHistoryEntry(device.database, buildHistoryEntry());
+}
+
+async function enqueueReplyWithImage() {
+  const payload = {threadId: 'thread-1', body: 'Reply text', image: {path: attachmentPath}};
+  await device.database.executeBatch(createEnqueueStatements(session.user.id, [{kind: 'post', payload}]));
+  device.services.files.paths.add(attachmentPath);
 }
 
 async function restartApp() {
@@ -97,11 +105,38 @@ describe('when signed in', () => {
   test('another account that signs in after an expiry gets none of the data', async () => {
     await expireSession(device.services, session.token);
 
-    await startSession(device.services, {token: 'second', user: buildUser({id: 'other'})});
+    await startSession(device.services, otherSession);
 
     expect(await listBookmarks(device.database)).toEqual([]);
     expect(await listHistoryEntries(device.database)).toEqual([]);
     expect(await listEntries('other')).toEqual([]);
+  });
+
+  test('a queued post keeps its image while another account signs in and out', async () => {
+    await enqueueReplyWithImage();
+    await expireSession(device.services, session.token);
+
+    await startSession(device.services, otherSession);
+    await endSession(device.services);
+
+    expect([...device.services.files.paths]).toEqual([attachmentPath]);
+  });
+
+  test('sign-out deletes the image of a queued post', async () => {
+    await enqueueReplyWithImage();
+
+    await endSession(device.services);
+
+    expect([...device.services.files.paths]).toEqual([]);
+  });
+
+  test('a sign-out that cannot be stored keeps the image of a queued post', async () => {
+    await enqueueReplyWithImage();
+    jest.spyOn(device.database, 'executeBatch').mockRejectedValue(new Error('database or disk is full'));
+
+    await expect(endSession(device.services)).rejects.toThrow('disk is full');
+
+    expect([...device.services.files.paths]).toEqual([attachmentPath]);
   });
 
   test('a deletion that fails on the server erases nothing', async () => {

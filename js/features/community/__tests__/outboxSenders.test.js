@@ -99,3 +99,12 @@ test('deletes only the attachments that no draft or outbox entry uses', async ()
 
   expect([...paths]).toEqual([ATTACHMENT.path, draftPath, 'account/other.jpg']);
 });
+
+test("keeps the attachment of another account's queued post", async () => {
+  await enqueueReply();
+  await startSession(device.services, {token: 'token-2', user: buildUser({id: 'other'})});
+
+  await deleteUnusedAttachments(device.services);
+
+  expect([...device.services.files.paths]).toEqual([ATTACHMENT.path]);
+});

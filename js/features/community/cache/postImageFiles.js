@@ -1,18 +1,10 @@
 import {getPostImageUrl} from '../../../api/forums';
-import {ACCOUNT_DIRECTORY} from '../../account/accountData';
+import {ACCOUNT_DIRECTORY, deleteUnusedFiles} from '../../account/accountFiles';
 import {readPostImages} from './forumRepository';
 
 const PATH_PREFIX = `${ACCOUNT_DIRECTORY}/post-image-`;
 
 export const getPostImagePath = ({key}) => PATH_PREFIX + encodeURIComponent(key);
-
-/** Deletes the account's files whose path starts with pathPrefix, except usedPaths and their partial downloads. */
-export async function deleteUnusedFiles(files, pathPrefix, usedPaths) {
-  const unusedPaths = (await files.listFiles(ACCOUNT_DIRECTORY))
-    .map(({name}) => `${ACCOUNT_DIRECTORY}/${name}`)
-    .filter((path) => path.startsWith(pathPrefix) && !usedPaths.some((usedPath) => path.startsWith(usedPath)));
-  await Promise.all(unusedPaths.map((path) => files.deleteFile(path)));
-}
 
 export async function deleteUnusedPostImages({database, files}) {
   await deleteUnusedFiles(files, PATH_PREFIX, (await readPostImages(database)).map(getPostImagePath));

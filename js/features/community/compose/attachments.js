@@ -2,10 +2,8 @@ import uuid from 'react-native-uuid';
 import {t} from 'i18next';
 import {uploadPostImage} from '../../../api/forums';
 import {listDrafts} from '../../../state/useDraftForm';
-import {ACCOUNT_DIRECTORY} from '../../account/accountData';
-import {getOwnerId} from '../../account/accountStore';
-import {listOutboxEntries} from '../../outbox/outboxRepository';
-import {deleteUnusedFiles} from '../cache/postImageFiles';
+import {ACCOUNT_DIRECTORY, deleteUnusedFiles} from '../../account/accountFiles';
+import {listAttachmentPaths} from '../../outbox/outboxRepository';
 
 /** @typedef {{path: string, width: number, height: number}} Attachment An image that has not been posted yet. */
 
@@ -45,7 +43,7 @@ export async function deleteAttachment({files}, image) {
 
 /** Deletes the attachments that are in no draft and no outbox entry. */
 export async function deleteUnusedAttachments({database, files}) {
-  const entries = await listOutboxEntries(database, {ownerId: getOwnerId()});
-  const usedPaths = [...listDrafts(), ...entries.map(({payload}) => payload)].flatMap(({image}) => image?.path ?? []);
-  await deleteUnusedFiles(files, PATH_PREFIX, usedPaths);
+  const outboxPaths = await listAttachmentPaths(database);
+  const draftPaths = listDrafts().flatMap(({image}) => image?.path ?? []);
+  await deleteUnusedFiles(files, PATH_PREFIX, [...outboxPaths, ...draftPaths]);
 }
