@@ -1,4 +1,3 @@
-import {t} from 'i18next';
 import {ApiError} from '../../api/ApiError';
 import {useAccountStore} from '../account/accountStore';
 import {createSessionApi} from '../account/session';
@@ -7,7 +6,8 @@ import {deleteEntry, listOutboxEntries, markEntryFailed, saveEntryPayload} from 
 import {OUTBOX_QUERY_KEY} from './outboxStore';
 
 /**
- * Sends an entry, which is deleted when the promise resolves. It may run again for the same entry.
+ * Sends an entry, which is deleted when the promise resolves. It may run again for the same entry. To mark the entry
+ * failed, it rejects with an error that has a `userMessage`.
  *
  * @callback Sender
  * @param {import('./outboxRepository').OutboxEntry} entry
@@ -30,12 +30,13 @@ export function createOutboxWorker(senders, {services, queryClient}) {
     try {
       await senders[entry.kind](entry, {api, services, queryClient, savePayload});
     } catch (error) {
-      if (error.isRetryable || (error.status === 401 && entry.ownerId)) {
+      // An error without userMessage is a local storage failure, and the server may already have accepted the entry.
+      if (error.isRetryable || !error.userMessage || (error.status === 401 && entry.ownerId)) {
         throw error;
       }
       return markEntryFailed(database, entry.id, {
         errorCode: error instanceof ApiError ? error.code : 'sender_error',
-        errorMessage: error.userMessage ?? t('account.outbox.sendFailed'),
+        errorMessage: error.userMessage,
       });
     }
     return deleteEntry(database, entry.id);

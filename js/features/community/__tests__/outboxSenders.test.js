@@ -79,6 +79,32 @@ test('keeps the text and attachment of a refused post', async () => {
   expect([...device.services.files.paths]).toEqual([ATTACHMENT.path]);
 });
 
+test('does not mark a post failed when the server has accepted it and the cleanup fails', async () => {
+  device.server.routes[POST_ROUTE] = [CREATED];
+  jest.spyOn(device.services.files, 'deleteFile').mockRejectedValueOnce(new Error('EBUSY'));
+  await enqueueReply();
+
+  await flushOutbox();
+  await flushOutbox();
+
+  expect(await listEntries()).toEqual([]);
+});
+
+test('resumes with the uploaded image after a 401 between the upload and the post', async () => {
+  device.server.routes[POST_ROUTE] = [RESPONSES.unauthorized, CREATED];
+  await enqueueReply();
+  await flushOutbox();
+
+  await startSession(device.services, {token: 'token-2', user: USER});
+  await flushOutbox();
+
+  expect(device.server.requests.at(-1)).toMatchObject({
+    authorization: 'Bearer token-2',
+    body: {id: 'reply-1', imageKey: 'uploaded.jpg'},
+  });
+  expect(uploadPostImage).toHaveBeenCalledTimes(1);
+});
+
 test('fails a post whose attachment file is missing', async () => {
   device.services.files.paths.clear();
   await enqueueReply();
