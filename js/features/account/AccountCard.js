@@ -66,8 +66,8 @@ function SignedOutCard({isExpired}) {
 }
 
 export function AccountCard() {
-  const {user, isSignedIn} = useAccount();
-  return isSignedIn ? <SignedInCard user={user} /> : <SignedOutCard isExpired={user !== null} />;
+  const {user, isSignedIn, isExpired} = useAccount();
+  return isSignedIn ? <SignedInCard user={user} /> : <SignedOutCard isExpired={isExpired} />;
 }
 
 const styles = StyleSheet.create({

@@ -19,8 +19,7 @@ import {useSignInFlow} from './useSignInFlow';
 
 function Introduction({reason}) {
   const {t} = useTranslation();
-  const {user, isSignedIn} = useAccount();
-  const isExpired = user !== null && !isSignedIn;
+  const {isExpired} = useAccount();
   return (
     <HeroCard>
       <Logo size={44} />
@@ -35,6 +34,7 @@ function Introduction({reason}) {
 function DetailsStep({flow, reason}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  const {user} = useAccount();
   const {form, isNewAccount, isEmailVerified} = flow;
   return (
     <>
@@ -54,6 +54,7 @@ function DetailsStep({flow, reason}) {
           enterKeyHint={isNewAccount ? 'next' : 'send'}
           onSubmitEditing={() => (isNewAccount ? form.setFocus('displayName') : flow.isPending || flow.submitDetails())}
         />
+        {flow.erasesDrafts && <Notice tone="warning" message={t('account.expired.draftLoss', {email: user.email})} />}
         {isNewAccount && <ProfileFields control={form.control} />}
         <Button
           variant="text"

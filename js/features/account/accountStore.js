@@ -10,7 +10,7 @@ export const useAccountStore = create(() => ({user: null, token: null, expiryCou
 export function useAccount() {
   const {user, token} = useAccountStore();
   const isSignedIn = token !== null;
-  return {user, isSignedIn, isEditor: isSignedIn && user.role === 'editor'};
+  return {user, isSignedIn, isExpired: user !== null && !isSignedIn, isEditor: isSignedIn && user.role === 'editor'};
 }
 
 export function getOwnerId() {

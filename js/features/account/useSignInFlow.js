@@ -6,6 +6,7 @@ import {requestSignInCode, signIn, signUp} from '../../api/account';
 import {createApiClient} from '../../api/client';
 import {setFieldErrors} from '../../api/validation';
 import {useServices} from '../../services/ServicesContext';
+import {listDrafts} from '../../state/useDraftForm';
 import {emailSchema, newAccountSchema} from './accountSchemas';
 import {useAccount} from './accountStore';
 import {startSession} from './session';
@@ -25,8 +26,9 @@ export function useSignInFlow({startsAsNewAccount, onSignedIn}) {
     defaultValues: {email: user?.email ?? '', displayName: '', profession: '', country: ''},
   });
   const typedEmail = useWatch({control: form.control, name: 'email'});
-  const isEmailVerified =
-    verified !== null && emailSchema.safeParse({email: typedEmail}).data?.email === verified.email;
+  const validEmail = emailSchema.safeParse({email: typedEmail}).data?.email;
+  const isEmailVerified = verified !== null && validEmail === verified.email;
+  const isOtherAccount = user !== null && validEmail !== undefined && validEmail !== user.email;
 
   const codeRequest = useMutation({
     mutationFn: ({email}) => requestSignInCode(api, email),
@@ -81,6 +83,7 @@ export function useSignInFlow({startsAsNewAccount, onSignedIn}) {
     form,
     isNewAccount,
     isEmailVerified,
+    erasesDrafts: isOtherAccount && listDrafts().length > 0,
     mailedAddress: details?.email,
     isPending: codeRequest.isPending || verification.isPending,
     error: codeRequest.error ?? verification.error,

@@ -6,9 +6,10 @@ import {Screen, ScrollContent} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {GroupLabel} from '../../components/SectionTitle';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {AccountActions} from '../account/AccountActions';
 import {AccountCard} from '../account/AccountCard';
 import {useAccount} from '../account/accountStore';
+import {DeleteAccountRow} from '../account/DeleteAccountRow';
+import {SignOutRow} from '../account/SignOutRow';
 import {SyncStatusCard} from '../sync/SyncStatusCard';
 import {ME_SECTIONS} from './meSections';
 import {APPEARANCES, useAppearance} from './useAppearance';
@@ -42,7 +43,7 @@ function LinkSection({section}) {
 
 export function MeScreen() {
   const {t} = useTranslation();
-  const {user} = useAccount();
+  const {user, isSignedIn} = useAccount();
   const [appearance, setAppearance] = useAppearance();
   return (
     <Screen>
@@ -63,7 +64,10 @@ export function MeScreen() {
         {user && (
           <>
             <GroupLabel title={t('me.account')} />
-            <AccountActions />
+            <CardList>
+              <SignOutRow />
+              {isSignedIn && <DeleteAccountRow />}
+            </CardList>
           </>
         )}
       </ScrollContent>
