@@ -21,6 +21,7 @@ import {useAccount} from '../account/accountStore';
 import {useOutboxEntries} from '../outbox/useOutbox';
 import {SERVER_QUERY_KEY} from './cache/queryKeys';
 import {ForumRow} from './ForumRow';
+import {POST_KINDS} from './outboxSenders';
 import {RulesSheet} from './RulesSheet';
 import {ThreadRow} from './ThreadRow';
 import {useForums, useThreadList} from './useForumQueries';
@@ -30,7 +31,7 @@ const FOLLOWED_THREAD_COUNT = 3;
 function FailedPostNotice() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const entries = useOutboxEntries(['thread', 'post']).data?.filter(({state}) => state === 'failed') ?? [];
+  const entries = useOutboxEntries(POST_KINDS).data?.filter(({state}) => state === 'failed') ?? [];
   return (
     entries.length > 0 && (
       <Notice

@@ -5,6 +5,9 @@ import {writePosts, writeThreads} from './cache/forumRepository';
 import {getThreadListQueryKey} from './cache/queryKeys';
 import {deleteAttachment, uploadAttachment} from './compose/attachments';
 
+/** The kinds of the outbox entries that hold a post. */
+export const POST_KINDS = ['thread', 'post'];
+
 /** Resolves to the result of sendPost(imageKey). The key is saved with the entry, so that a retry skips the upload. */
 async function sendWithImage(payload, context, sendPost) {
   if (!payload.image) {

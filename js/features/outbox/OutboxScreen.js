@@ -1,54 +1,38 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {Button} from '../../components/Button';
+import {StyleSheet} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
 import {EmptyState} from '../../components/EmptyState';
-import {FieldError} from '../../components/FieldError';
 import {GroupedList} from '../../components/GroupedList';
-import {ListRow} from '../../components/ListRow';
+import {Notice, OfflineBanner} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ConfirmDialog} from '../../components/Sheet';
-import {Text} from '../../components/Text';
-import {formatDateTime} from '../../format/dates';
+import {useIsOnline} from '../../state/connectivityStore';
 import {spacing} from '../../theme';
-import {useDiscardEntry, useOutboxEntries, useResendEntry} from './useOutbox';
+import {useAccount} from '../account/accountStore';
+import {OutboxRow} from './OutboxRow';
+import {useDiscardEntry, useOutboxEntries} from './useOutbox';
 
-const STATE_BADGES = {
-  queued: {tone: 'warning', icon: 'clock-outline'},
-  failed: {tone: 'error', icon: 'alert-circle-outline'},
-};
-
-function OutboxRow({entry, onDiscard}) {
+/** Says why the queued entries are not being sent. */
+function WaitingNotice() {
   const {t} = useTranslation();
-  const resend = useResendEntry();
-  const {id, kind, payload, state} = entry;
-  const typedText = payload.text ?? payload.title ?? payload.body;
-  return (
-    <View>
-      <ListRow
-        title={t([`account.outbox.kinds.${kind}`, 'account.outbox.kinds.other'])}
-        subtitle={formatDateTime(entry.createdAt)}
-        trailing={<Badge {...STATE_BADGES[state]} label={t(`account.outbox.states.${state}`)} />}
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const {isExpired} = useAccount();
+  if (isExpired) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('account.outbox.expired')}
+        actionLabel={t('account.signIn')}
+        onAction={() => navigation.navigate('SignIn')}
+        style={styles.notice}
       />
-      {Boolean(typedText) && (
-        <Text selectable numberOfLines={state === 'failed' ? undefined : 3} style={styles.text}>
-          {typedText}
-        </Text>
-      )}
-      {state === 'failed' && (
-        <View style={styles.text}>
-          <FieldError message={entry.errorMessage} />
-          <View style={styles.actions}>
-            <Button variant="destructiveText" isCompact label={t('account.outbox.discard')} onPress={onDiscard} />
-            <Button variant="tonal" isCompact label={t('common.retry')} onPress={() => resend.mutate({id})} />
-          </View>
-        </View>
-      )}
-    </View>
-  );
+    );
+  }
+  return !isOnline && <OfflineBanner message={t('account.outbox.offline')} style={styles.notice} />;
 }
 
 export function OutboxScreen({navigation}) {
@@ -66,6 +50,7 @@ export function OutboxScreen({navigation}) {
               sections={[{items: entries}]}
               getItemKey={(entry) => entry.id}
               renderItem={(entry) => <OutboxRow entry={entry} onDiscard={() => setDiscardedId(entry.id)} />}
+              ListHeaderComponent={entries.some(({state}) => state === 'queued') ? WaitingNotice : null}
             />
           ) : (
             <EmptyState
@@ -91,7 +76,4 @@ export function OutboxScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({
-  text: {marginHorizontal: 14, marginBottom: spacing.md},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm, marginTop: spacing.sm},
-});
+const styles = StyleSheet.create({notice: {marginBottom: spacing.md}});

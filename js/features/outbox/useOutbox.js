@@ -1,5 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import omit from 'lodash/omit';
 import {useServices} from '../../services/ServicesContext';
+import {useDrafts} from '../../state/useDraftForm';
 import {getOwnerId} from '../account/accountStore';
 import {
   createEnqueueStatements,
@@ -43,5 +45,14 @@ export function useEnqueue() {
 /** A mutation that queues the failed entry {id} again, with a new `payload` if one is given. */
 export const useResendEntry = () => useOutboxMutation(requeueEntry);
 
-/** A mutation that deletes the entry with the given identifier. */
-export const useDiscardEntry = () => useOutboxMutation(deleteEntry);
+/** Returns the identifier of the draft that corrects a failed entry. */
+export const getEntryDraftId = (entryId) => `unsent:${entryId}`;
+
+/** A mutation that deletes the entry with the given identifier, and the draft of its correction. */
+export function useDiscardEntry() {
+  const [, setDrafts] = useDrafts();
+  return useOutboxMutation(async (database, entryId) => {
+    await deleteEntry(database, entryId);
+    setDrafts((drafts) => omit(drafts, getEntryDraftId(entryId)));
+  });
+}

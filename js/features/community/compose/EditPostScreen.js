@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {setFieldErrors} from '../../../api/validation';
 import {useUpdatePost} from '../useForumMutations';
-import {PostForm, PostFormScreen, usePostDraft} from './PostForm';
+import {PostForm} from './PostForm';
+import {PostFormScreen} from './PostFormScreen';
+import {usePostDraft} from './usePostDraft';
 
 function EditPostForm({postId, values}) {
   const {t} = useTranslation();

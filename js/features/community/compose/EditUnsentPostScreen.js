@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import pick from 'lodash/pick';
-import {useResendEntry} from '../../outbox/useOutbox';
-import {DiscardEntryButton, getEntryDraftId} from './DiscardEntryButton';
-import {PostForm, PostFormScreen, usePostDraft} from './PostForm';
+import {getEntryDraftId, useResendEntry} from '../../outbox/useOutbox';
+import {DiscardEntryButton} from './DiscardEntryButton';
+import {PostForm} from './PostForm';
+import {PostFormScreen} from './PostFormScreen';
+import {usePostDraft} from './usePostDraft';
 
 function UnsentPostForm({entry: {id, payload, errorMessage}}) {
   const {t} = useTranslation();

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useForum} from '../useForumQueries';
-import {PostForm, PostFormScreen, usePostDraft} from './PostForm';
+import {PostForm} from './PostForm';
+import {PostFormScreen} from './PostFormScreen';
+import {usePostDraft} from './usePostDraft';
 import {useQueuePost} from './useQueuePost';
 
 function NewThreadForm({forumId}) {

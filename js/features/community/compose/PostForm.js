@@ -1,46 +1,15 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../../components/Button';
 import {DraftNotice} from '../../../components/DraftNotice';
 import {FormTextField} from '../../../components/FormTextField';
 import {Notice, OfflineBanner} from '../../../components/Notice';
-import {BottomBar, Screen, ScrollContent} from '../../../components/Screen';
-import {ScreenHeader} from '../../../components/ScreenHeader';
+import {BottomBar, ScrollContent} from '../../../components/Screen';
 import {useIsOnline} from '../../../state/connectivityStore';
-import {useDraftForm} from '../../../state/useDraftForm';
 import {useAccount} from '../../account/accountStore';
 import {RequestError} from '../../account/RequestError';
-import {SignInRequired} from '../../account/SignInRequired';
 import {AttachmentField} from './AttachmentField';
-import {replySchema, threadSchema} from './postSchemas';
-
-/** Returns the `draft` of a PostForm, which has a title if defaultValues does. closeForm clears it and goes back. */
-export function usePostDraft(draftId, defaultValues) {
-  const navigation = useNavigation();
-  const hasTitle = 'title' in defaultValues;
-  const draft = useDraftForm(draftId, {schema: hasTitle ? threadSchema : replySchema, defaultValues});
-
-  function closeForm() {
-    draft.clearDraft();
-    navigation.goBack();
-  }
-
-  return {...draft, hasTitle, closeForm};
-}
-
-export function PostFormScreen({title, action, children}) {
-  const {t} = useTranslation();
-  return (
-    <Screen>
-      <ScreenHeader title={title} backIcon="close">
-        {action}
-      </ScreenHeader>
-      <SignInRequired message={t('community.compose.signInReason')}>{children}</SignInRequired>
-    </Screen>
-  );
-}
 
 export function PostForm({draft, offlineMessage, error, submitLabel, isPending, onSubmit}) {
   const {t} = useTranslation();

@@ -40,7 +40,8 @@ export function PostList({thread, posts, serverQuery, unreadCount, lastReplyId})
   const renderItem = ({item}) => (
     <ContentColumn style={styles.item}>
       {getItemType(item) === 'entry' ? (
-        <UnsentPostCard entry={item} />
+        // The key keeps an open discard dialog from moving to another entry when the cell is recycled.
+        <UnsentPostCard key={item.id} entry={item} />
       ) : (
         <PostCard
           post={item}

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
-import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {FieldError} from '../../../components/FieldError';
 import {Text} from '../../../components/Text';
 import {formatRelativeTime} from '../../../format/dates';
 import {useIsOnline} from '../../../state/connectivityStore';
 import {useAccount} from '../../account/accountStore';
+import {EntryStateBadge} from '../../outbox/EntryStateBadge';
 import {DiscardEntryButton} from '../compose/DiscardEntryButton';
 import {PostImage} from '../PostImage';
 import {PostLayout} from './PostLayout';
@@ -15,11 +15,11 @@ import {PostLayout} from './PostLayout';
 export function UnsentPostCard({entry}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {user} = useAccount();
+  const {user, isExpired} = useAccount();
   const {title, body, image} = entry.payload;
   const isFailed = entry.state === 'failed';
-  // Online, the request for a queued entry may already be in flight.
-  const canDiscard = !useIsOnline() || isFailed;
+  // Online and signed in, the request for a queued entry may already be in flight.
+  const canDiscard = !useIsOnline() || isExpired || isFailed;
   if (!user) {
     return null;
   }
@@ -28,13 +28,7 @@ export function UnsentPostCard({entry}) {
       author={user}
       name={t('community.post.you')}
       details={[formatRelativeTime(entry.createdAt)]}
-      badge={
-        <Badge
-          tone={isFailed ? 'error' : 'warning'}
-          icon={isFailed ? 'alert-circle-outline' : 'clock-outline'}
-          label={t(`account.outbox.states.${entry.state}`)}
-        />
-      }
+      badge={<EntryStateBadge state={entry.state} />}
       action={canDiscard && <DiscardEntryButton entryId={entry.id} />}
     >
       {Boolean(title) && <Text weight="semibold">{title}</Text>}
