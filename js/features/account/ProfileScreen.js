@@ -26,7 +26,8 @@ import {saveUser} from './session';
 import {SignInRequired} from './SignInRequired';
 import {useApi} from './useApi';
 
-function ProfileForm() {
+/** onLeaveAttempt receives the navigation action that unsaved changes have prevented. */
+function ProfileForm({onLeaveAttempt}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
@@ -38,18 +39,12 @@ function ProfileForm() {
     onSuccess: () => showSnackbar(t('account.profile.saved')),
     onError: (error) => setFieldErrors(form, error),
   });
-  const [preventedAction, setPreventedAction] = useState(null);
-  usePreventRemove(form.formState.isDirty && !update.isSuccess, ({data}) => setPreventedAction(data.action));
+  usePreventRemove(form.formState.isDirty && !update.isSuccess, ({data}) => onLeaveAttempt(data.action));
   useEffect(() => {
     if (update.isSuccess) {
       navigation.goBack();
     }
   }, [update.isSuccess, navigation]);
-
-  function discardChanges() {
-    setPreventedAction(null);
-    navigation.dispatch(preventedAction);
-  }
 
   return (
     <>
@@ -71,6 +66,26 @@ function ProfileForm() {
           onPress={form.handleSubmit((profile) => update.mutate(profile))}
         />
       </BottomBar>
+    </>
+  );
+}
+
+export function ProfileScreen({navigation}) {
+  const {t} = useTranslation();
+  const [preventedAction, setPreventedAction] = useState(null);
+
+  function discardChanges() {
+    setPreventedAction(null);
+    navigation.dispatch(preventedAction);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('account.profile.title')} />
+      <SignInRequired message={t('account.profile.signInReason')}>
+        <ProfileForm onLeaveAttempt={setPreventedAction} />
+      </SignInRequired>
+      {/* A phone presents no Modal inside the view that SignInRequired hides while the session is expired. */}
       <ConfirmDialog
         isDestructive
         isVisible={preventedAction !== null}
@@ -81,18 +96,6 @@ function ProfileForm() {
         onConfirm={discardChanges}
         onCancel={() => setPreventedAction(null)}
       />
-    </>
-  );
-}
-
-export function ProfileScreen() {
-  const {t} = useTranslation();
-  return (
-    <Screen>
-      <ScreenHeader title={t('account.profile.title')} />
-      <SignInRequired message={t('account.profile.signInReason')}>
-        <ProfileForm />
-      </SignInRequired>
     </Screen>
   );
 }
