@@ -10,30 +10,28 @@ import {
   updatePost,
 } from '../../api/forums';
 import {showSnackbar} from '../../state/snackbarStore';
+import {useFormMutation} from '../account/useFormMutation';
 import {requestAndCache} from './cache/forumCache';
 import {redactMember, writePosts, writeThreads} from './cache/forumRepository';
 import {SERVER_QUERY_KEY} from './cache/queryKeys';
 import {deleteAttachment, uploadAttachment} from './compose/attachments';
 import {useForumContext} from './useForumQueries';
 
-const SHOWS_OWN_ERROR = {meta: {showsOwnError: true}};
-
-/** A mutation that runs change(context, variables), shows the message that it resolves to, and refetches the forums. */
-function useForumMutation(change, options) {
+/** Returns mutation options that run change(context, variables), show its message and refetch the forums. */
+function useMutationOptions(change) {
   const context = useForumContext();
-  return useMutation({
+  return {
     mutationFn: (variables) => change(context, variables),
     onSuccess(message) {
       showSnackbar(message);
       context.queryClient.invalidateQueries({queryKey: SERVER_QUERY_KEY});
     },
-    ...options,
-  });
+  };
 }
 
 export function useToggleFollow() {
   const {t} = useTranslation();
-  return useForumMutation(async (context, thread) => {
+  const options = useMutationOptions(async (context, thread) => {
     const isFollowed = !thread.isFollowed;
     await requestAndCache(
       context,
@@ -42,59 +40,66 @@ export function useToggleFollow() {
     );
     return t(isFollowed ? 'community.following.followed' : 'community.following.unfollowed');
   });
+  return useMutation(options);
 }
 
-/** Its variables are the values of a post form. */
-export function useUpdatePost(postId) {
+/** Its variables are the values of a post form. onSaved is called even if that form has closed. */
+export function useUpdatePost(postId, onSaved) {
   const {t} = useTranslation();
-  return useForumMutation(async (context, {title, body, image}) => {
+  const options = useMutationOptions(async (context, {title, body, image}) => {
     const imageKey = image?.path ? await uploadAttachment(context, image) : (image?.key ?? null);
     await requestAndCache(
       context,
       () => updatePost(context.api, postId, {title, body, imageKey}),
       (database, post) => writePosts(database, [post]),
     );
+    onSaved();
     await deleteAttachment(context.services, image);
     return t('community.post.saved');
-  }, SHOWS_OWN_ERROR);
+  });
+  return useFormMutation(options);
 }
 
 export function useDeletePost() {
   const {t} = useTranslation();
-  return useForumMutation(async (context, post) => {
+  const options = useMutationOptions(async (context, post) => {
     await requestAndCache(
       context,
       () => deletePost(context.api, post.id),
       (database) => writePosts(database, [{...post, state: 'deleted', body: '', image: null}]),
     );
     return t('community.deletion.done');
-  }, SHOWS_OWN_ERROR);
+  });
+  return useFormMutation(options);
 }
 
 export function useReportPost(postId) {
   const {t} = useTranslation();
-  return useForumMutation(async ({api}, reason) => {
+  const options = useMutationOptions(async ({api}, reason) => {
     await reportPost(api, postId, reason);
     return t('community.report.done');
-  }, SHOWS_OWN_ERROR);
+  });
+  return useFormMutation(options);
 }
 
 export function useBlockMember() {
   const {t} = useTranslation();
-  return useForumMutation(async (context, member) => {
+  const options = useMutationOptions(async (context, member) => {
     await requestAndCache(
       context,
       () => blockMember(context.api, member.id),
       (database) => redactMember(database, member.id),
     );
     return t('community.blocks.done', {name: member.displayName});
-  }, SHOWS_OWN_ERROR);
+  });
+  return useFormMutation(options);
 }
 
 export function useUnblockMember() {
   const {t} = useTranslation();
-  return useForumMutation(async ({api}, member) => {
+  const options = useMutationOptions(async ({api}, member) => {
     await unblockMember(api, member.id);
     return t('community.blocks.unblocked', {name: member.displayName});
   });
+  return useMutation(options);
 }

@@ -73,18 +73,18 @@ function EntryForm({entry}) {
   const draft = useDraftForm('directoryEntry', {schema: entrySchema, defaultValues: getFormValues(entry)});
   const {control, handleSubmit} = draft.form;
   const specialty = useController({control, name: 'specialty'});
-  const save = useSaveEntry();
-  const withdrawal = useWithdrawEntry();
+  const save = useSaveEntry(({state}) => confirmChange(state === 'pending' ? 'submitted' : 'unchanged'));
+  const withdrawal = useWithdrawEntry(() => confirmChange('withdrawn'));
+  const closeForm = () => navigation.goBack();
 
-  function closeForm(outcome) {
+  function confirmChange(outcome) {
     draft.clearDraft();
-    navigation.goBack();
     showSnackbar(t(`community.directory.entry.${outcome}`));
   }
 
   const submitEntry = handleSubmit((values) =>
     save.mutate(values, {
-      onSuccess: ({state}) => closeForm(state === 'pending' ? 'submitted' : 'unchanged'),
+      onSuccess: closeForm,
       onError: (error) => setFieldErrors(draft.form, error),
     }),
   );
@@ -126,7 +126,7 @@ function EntryForm({entry}) {
           value={specialty.field.value}
           onChange={specialty.field.onChange}
         />
-        {entry && <WithdrawButton withdrawal={withdrawal} onWithdrawn={() => closeForm('withdrawn')} />}
+        {entry && <WithdrawButton withdrawal={withdrawal} onWithdrawn={closeForm} />}
       </ScrollContent>
       <BottomBar>
         {specialty.fieldState.error && <FieldError message={specialty.fieldState.error.message} />}

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {useInfiniteQuery, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   findOwnDirectoryEntry,
   listDirectoryEntries,
@@ -8,6 +8,7 @@ import {
 } from '../../api/directory';
 import {CURSOR_PAGING_OPTIONS, useServerQueryOptions} from '../../state/useServerQueryOptions';
 import {useApi} from '../account/useApi';
+import {useFormMutation} from '../account/useFormMutation';
 
 const OWN_ENTRY_QUERY_KEY = ['directory', 'ownEntry'];
 const REGION_DEBOUNCE_MS = 300;
@@ -39,16 +40,19 @@ export function useOwnEntry() {
   });
 }
 
-function useOwnEntryMutation(sendRequest) {
+/** onChanged is called even if the form has closed. */
+function useOwnEntryMutation(sendRequest, onChanged) {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useFormMutation({
     mutationFn: (values) => sendRequest(api, values),
-    onSuccess: (entry) => queryClient.setQueryData(OWN_ENTRY_QUERY_KEY, {entry}),
-    meta: {showsOwnError: true},
+    onSuccess(entry) {
+      queryClient.setQueryData(OWN_ENTRY_QUERY_KEY, {entry});
+      onChanged(entry);
+    },
   });
 }
 
-export const useSaveEntry = () => useOwnEntryMutation(saveDirectoryEntry);
+export const useSaveEntry = (onSaved) => useOwnEntryMutation(saveDirectoryEntry, onSaved);
 
-export const useWithdrawEntry = () => useOwnEntryMutation(withdrawDirectoryEntry);
+export const useWithdrawEntry = (onWithdrawn) => useOwnEntryMutation(withdrawDirectoryEntry, onWithdrawn);

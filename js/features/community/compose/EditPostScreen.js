@@ -8,7 +8,7 @@ import {usePostDraft} from './usePostDraft';
 function EditPostForm({postId, values}) {
   const {t} = useTranslation();
   const draft = usePostDraft(`edit:${postId}`, values);
-  const update = useUpdatePost(postId);
+  const update = useUpdatePost(postId, draft.clearDraft);
   const savePost = (newValues) =>
     update.mutate(newValues, {onSuccess: draft.closeForm, onError: (error) => setFieldErrors(draft.form, error)});
   return (
