@@ -19,15 +19,16 @@ const feedbackSchema = z.object({text: createTextSchema({min: 10, max: 2000})});
 export function FeedbackScreen({navigation}) {
   const {t} = useTranslation();
   const {appVersion} = useServices();
-  const {user} = useAccount();
+  const {user, isExpired} = useAccount();
   const isOnline = useIsOnline();
   const {form, clearDraft} = useDraftForm('feedback', {schema: feedbackSchema, defaultValues: {text: ''}});
   const enqueue = useEnqueue();
 
   function closeForm() {
+    const outcome = isOnline ? 'thanks' : 'queued';
     clearDraft();
     navigation.goBack();
-    showSnackbar(t(isOnline ? 'me.feedback.thanks' : 'me.feedback.queued'));
+    showSnackbar(t(`me.feedback.${isExpired ? 'awaitsSignIn' : outcome}`));
   }
 
   const submitFeedback = form.handleSubmit(({text}) =>

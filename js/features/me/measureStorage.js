@@ -14,9 +14,9 @@ const measureDirectory = async ({files}, directory) => sumBy(await files.listFil
 /** `route` is the screen where the user can delete a category's files. */
 const CATEGORIES = [
   {key: 'database', icon: 'book-open-page-variant-outline', tone: 'primary'},
-  {key: 'images', icon: 'image-multiple-outline', tone: 'violet', directory: SYNCED_IMAGE_DIRECTORY},
-  {key: 'photos', icon: 'camera-outline', tone: 'warning', directory: PHOTO_DIRECTORY, route: 'Photos'},
-  {key: 'downloads', icon: 'tray-arrow-down', tone: 'info', directory: DOWNLOAD_DIRECTORY, route: 'Downloads'},
+  {key: 'images', icon: 'image-multiple-outline', tone: 'warning', directory: SYNCED_IMAGE_DIRECTORY},
+  {key: 'photos', icon: 'camera-outline', tone: 'info', directory: PHOTO_DIRECTORY, route: 'Photos'},
+  {key: 'downloads', icon: 'tray-arrow-down', tone: 'violet', directory: DOWNLOAD_DIRECTORY, route: 'Downloads'},
 ];
 
 /** Resolves to {categories, usedBytes, freeBytes}. Each category has its byteCount. */
