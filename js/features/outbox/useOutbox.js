@@ -1,3 +1,5 @@
+import {useState} from 'react';
+import uuid from 'react-native-uuid';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import omit from 'lodash/omit';
 import {useServices} from '../../services/ServicesContext';
@@ -33,11 +35,14 @@ function useOutboxMutation(changeOutbox) {
   });
 }
 
-/** A mutation that queues {kind, payload, id?} for the current account, and resolves to the stored entry. */
+/** A mutation that queues {kind, payload} for the current account, and resolves to the stored entry. */
 export function useEnqueue() {
+  // Two taps can both arrive before isPending disables their button. With one identifier they write one entry.
+  const [entryId, setEntryId] = useState(() => uuid.v4());
   return useOutboxMutation(async (database, change) => {
-    const entry = createOutboxEntry(getOwnerId(), change);
+    const entry = createOutboxEntry(getOwnerId(), {id: entryId, ...change});
     await database.executeBatch(createEnqueueStatements(entry.ownerId, [entry]));
+    setEntryId(uuid.v4());
     return entry;
   });
 }
