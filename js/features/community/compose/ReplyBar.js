@@ -9,7 +9,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
 import {ContentColumn, useBottomInset} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {useDraftForm} from '../../../state/useDraftForm';
+import {useDraftForm, useDrafts} from '../../../state/useDraftForm';
 import {createThemedStyles, getBarShadow, fontFamilies, MIN_TOUCH_SIZE, spacing, useTheme} from '../../../theme';
 import {useAccount} from '../../account/accountStore';
 import {AttachmentField} from './AttachmentField';
@@ -18,12 +18,14 @@ import {useQueuePost} from './useQueuePost';
 
 const MAX_INPUT_HEIGHT = 132;
 
-function ReplyForm({threadId, onQueued}) {
+const getReplyDraftId = (threadId) => `reply:${threadId}`;
+
+function ReplyForm({threadId, canSend, onQueued}) {
   const {t} = useTranslation();
   const {colors, dark} = useTheme();
   const styles = useStyles();
   const [isChoosingImage, setIsChoosingImage] = useState(false);
-  const {form, clearDraft} = useDraftForm(`reply:${threadId}`, {
+  const {form, clearDraft} = useDraftForm(getReplyDraftId(threadId), {
     schema: replySchema,
     defaultValues: {body: '', image: null},
   });
@@ -66,7 +68,7 @@ function ReplyForm({threadId, onQueued}) {
           size={20}
           color="onPrimary"
           label={t('community.compose.sendReply')}
-          disabled={isPending}
+          disabled={isPending || !canSend}
           onPress={form.handleSubmit((values) => queuePost({kind: 'post', payload: {threadId, ...values}}))}
           style={styles.send}
         />
@@ -87,21 +89,22 @@ function ReplyBarContent({thread, onQueued}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {user, isSignedIn} = useAccount();
-  if (thread.locked) {
-    return <Notice icon="lock-outline" message={t('community.thread.lockedNotice')} />;
-  }
+  const [drafts] = useDrafts();
+  const lockedNotice = <Notice icon="lock-outline" message={t('community.thread.lockedNotice')} />;
   if (!isSignedIn) {
-    return (
-      <Button
-        label={t('community.compose.signInToReply')}
-        onPress={() => navigation.navigate('SignIn', {reason: t('community.compose.signInReason')})}
-      />
-    );
+    const openSignIn = () => navigation.navigate('SignIn', {reason: t('community.compose.signInReason')});
+    return thread.locked ? lockedNotice : <Button label={t('community.compose.signInToReply')} onPress={openSignIn} />;
   }
-  if (user.isSuspended) {
-    return <Notice tone="warning" message={t('community.compose.suspended')} />;
-  }
-  return <ReplyForm key={user.id} threadId={thread.id} onQueued={onQueued} />;
+  const canSend = !thread.locked && !user.isSuspended;
+  // A draft that can no longer be sent stays in the form, where it can be copied or cleared.
+  const hasForm = canSend || getReplyDraftId(thread.id) in drafts;
+  return (
+    <>
+      {thread.locked && lockedNotice}
+      {user.isSuspended && !thread.locked && <Notice tone="warning" message={t('community.compose.suspended')} />}
+      {hasForm && <ReplyForm key={user.id} threadId={thread.id} canSend={canSend} onQueued={onQueued} />}
+    </>
+  );
 }
 
 /** The reply form at the bottom of a thread, or the reason why the user cannot reply. */
