@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
+import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ServerDataView} from '../../../components/ServerDataView';
 import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
+import {useOpenTab} from '../../../components/useOpenTab';
 import {useAccount} from '../../account/accountStore';
 import {ThreadLockButton} from '../../editor/moderation/ThreadLockButton';
 import {ReplyBar} from '../compose/ReplyBar';
@@ -41,6 +43,21 @@ function ThreadSkeleton() {
   );
 }
 
+function MissingThread() {
+  const {t} = useTranslation();
+  const openTab = useOpenTab();
+  return (
+    <EmptyState
+      icon="comment-question-outline"
+      tone="neutral"
+      title={t('community.thread.missingTitle')}
+      message={t('community.thread.missingMessage')}
+      actionLabel={t('community.following.browse')}
+      onAction={() => openTab('Community')}
+    />
+  );
+}
+
 function Conversation({thread, ...props}) {
   const [lastReplyId, setLastReplyId] = useState(null);
   return (
@@ -61,9 +78,13 @@ export function ThreadScreen({route}) {
         {data && <ThreadLockButton thread={data.thread} onChange={serverQuery.refetch} />}
         {data && <FollowButton thread={data.thread} />}
       </ScreenHeader>
-      <ServerDataView data={data} serverQuery={serverQuery} skeleton={<ThreadSkeleton />}>
-        {() => <Conversation key={threadId} {...data} serverQuery={serverQuery} unreadCount={unreadCount} />}
-      </ServerDataView>
+      {!data && serverQuery.error?.code === 'not_found' ? (
+        <MissingThread />
+      ) : (
+        <ServerDataView data={data} serverQuery={serverQuery} skeleton={<ThreadSkeleton />}>
+          {() => <Conversation key={threadId} {...data} serverQuery={serverQuery} unreadCount={unreadCount} />}
+        </ServerDataView>
+      )}
     </Screen>
   );
 }
