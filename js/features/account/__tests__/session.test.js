@@ -139,6 +139,15 @@ describe('when signed in', () => {
     expect([...device.services.files.paths]).toEqual([attachmentPath]);
   });
 
+  test('a deletion erases the session and the bookmarks', async () => {
+    device.server.routes['DELETE /me'] = [RESPONSES.noContent];
+
+    await deleteCurrentAccount(device.services);
+
+    expect(await restartApp()).toMatchObject({user: null, token: null});
+    expect(await listBookmarks(device.database)).toEqual([]);
+  });
+
   test('a deletion that fails on the server erases nothing', async () => {
     device.server.routes['DELETE /me'] = [RESPONSES.unavailable];
 

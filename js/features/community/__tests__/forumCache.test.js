@@ -14,6 +14,7 @@ import {
   writeThreads,
 } from '../cache/forumRepository';
 import {getPostImagePath} from '../cache/postImageFiles';
+import {getThreadQueryKey} from '../cache/queryKeys';
 import {startLiveUpdates} from '../cache/startLiveUpdates';
 import {
   buildHiddenPost,
@@ -69,6 +70,26 @@ test('gets the change cursor once, before the first thread', () => {
     `GET /threads/${THREAD_ID}`,
     POSTS_ROUTE,
   ]);
+});
+
+test('stores every page of the posts of a thread', async () => {
+  device.server.routes[POSTS_ROUTE] = [
+    buildPageResponse([buildOpeningPost(), REPLY], '2', true),
+    buildPageResponse([buildReply({id: 'reply-2', position: 3})], '3'),
+  ];
+
+  await fetchPosts(context, THREAD_ID);
+
+  expect((await readCachedThread()).posts.map(({id}) => id)).toEqual([THREAD_ID, 'reply-1', 'reply-2']);
+});
+
+test('invalidates a thread that is locked or unlocked', async () => {
+  const queryKey = getThreadQueryKey(THREAD_ID);
+  device.queryClient.setQueryData(queryKey, null);
+
+  await receiveEvent({type: 'threadChanged', threadId: THREAD_ID});
+
+  expect(device.queryClient.getQueryState(queryKey).isInvalidated).toBe(true);
 });
 
 test('appends a post that arrives on the socket, and keeps the stored images', async () => {

@@ -1,0 +1,180 @@
+const noop = require('lodash/noop');
+const {seedThreads} = require('../dev/demo/seedThreads');
+const {
+  callApi,
+  captureScreen,
+  createAccount,
+  createEditor,
+  expect,
+  getButton,
+  getField,
+  getHeading,
+  openApp,
+  openAppSignedIn,
+  runSql,
+  setDeviceState,
+  test,
+} = require('./support');
+const {
+  choosePostAction,
+  composeThreadWithIdentifier,
+  createMember,
+  createReply,
+  createThread,
+  getPost,
+  sendReply,
+} = require('./support/forums');
+
+const LONG_NAME = 'Test Member With A Very Long Family Name';
+const LONG_TITLE =
+  'Which blepharoptosis repair would you choose for poor levator function after two failed frontalis suspensions?';
+
+const getSkeleton = (page) => page.getByRole('progressbar', {name: 'Loading'});
+
+test.describe('forum states', {tag: '@screenshots'}, () => {
+  test('sample threads, and a reply that is queued in one', async ({page}) => {
+    const clinician = await createAccount();
+    await seedThreads({callApi, createAccount, runSql, clinician, editor: await createEditor()});
+    await openAppSignedIn(page, clinician, '/following');
+    await expect(getButton(page, /pterygium.*2 new/)).toBeVisible();
+    await captureScreen(page, 'community-following');
+    await getButton(page, 'Back').click();
+    await expect(getButton(page, /^Cornea/)).toBeVisible();
+    await captureScreen(page, 'community');
+    await getButton(page, /^Cornea/).click();
+    await expect(getButton(page, /pseudodendrite/)).toBeVisible();
+    await captureScreen(page, 'community-forum');
+    await getButton(page, /pterygium/).click();
+    await expect(page.getByAltText('Attached image')).toBeVisible();
+    await captureScreen(page, 'community-thread');
+
+    await setDeviceState(page, {connection: 'airplane'});
+    await sendReply(page, 'Topography would settle it.');
+    await captureScreen(page, 'community-rules');
+    await getButton(page, 'Accept and post').click();
+    await expect(getPost(page, 'Topography')).toContainText('Queued');
+    await captureScreen(page, 'community-thread-queued');
+    await getButton(page, 'Open the attached image').click();
+    await captureScreen(page, 'community-image');
+  });
+
+  test('a new thread from its draft to its refusal', async ({page}) => {
+    await openAppSignedIn(page, await createMember(), '/forum/neuro');
+    await expect(page.getByText('No threads yet')).toBeVisible();
+    await captureScreen(page, 'community-forum-empty');
+    await composeThreadWithIdentifier(page);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'New thread').click();
+    await expect(page.getByText('Your draft was kept.')).toBeVisible();
+    await captureScreen(page, 'community-new-thread');
+
+    await getButton(page, /^Post in/).click();
+    await expect(getPost(page, 'MRN')).toContainText('Not sent');
+    await captureScreen(page, 'community-post-failed');
+    await getButton(page, 'Back').click();
+    await expect(page.getByText('A post was not sent.')).toBeVisible();
+    await captureScreen(page, 'community-failed-notice');
+    await getButton(page, 'Review').click();
+    await captureScreen(page, 'community-edit-unsent');
+    await getButton(page, 'Discard this post').click();
+    await expect(page.getByText('Discard this post?')).toBeVisible();
+    await captureScreen(page, 'community-discard');
+  });
+
+  test('a new thread with invalid fields, offline', async ({page}) => {
+    await openAppSignedIn(page, await createMember(), '/forum/neuro');
+    await getButton(page, 'New thread').click();
+    await setDeviceState(page, {connection: 'airplane'});
+    await getButton(page, /^Post in/).click();
+    await expect(page.getByText('Use at least 5 characters.')).toBeVisible();
+    await captureScreen(page, 'community-new-thread-invalid');
+    await getButton(page, 'Attach an image').click();
+    await expect(page.getByText('Photos you take with the Canthus camera')).toBeVisible();
+    await captureScreen(page, 'community-attach-empty');
+  });
+
+  test('a locked thread with a long title and name, and its post actions', async ({page}) => {
+    const [reader, editor] = await Promise.all([createAccount(), createEditor()]);
+    const author = await createMember({displayName: LONG_NAME, profession: 'ophthalmologist'});
+    const thread = await createThread(author, {forumId: 'cataract', title: LONG_TITLE});
+    await createReply(author, thread.id, `https://example.com/${'a-long-address'.repeat(6)}`);
+    await callApi('PUT', `/editor/threads/${thread.id}/lock`, {account: editor});
+    await openAppSignedIn(page, reader, '/forum/cataract');
+    await expect(getButton(page, /blepharoptosis/)).toContainText('Locked');
+    await captureScreen(page, 'community-forum-long-text');
+    await getButton(page, /blepharoptosis/).click();
+    await expect(page.getByText('This thread is locked')).toBeVisible();
+    await captureScreen(page, 'community-thread-locked');
+
+    await getButton(getPost(page, 'levator function'), /^Options/).click();
+    await captureScreen(page, 'community-post-options');
+    await getButton(page, /^Block Test/).click();
+    await setDeviceState(page, {connection: 'airplane'});
+    await getButton(page, 'Block').click();
+    await expect(page.getByRole('alert')).toContainText('could not be reached');
+    await captureScreen(page, 'community-block-failed');
+  });
+
+  test('an edit that the server refuses', async ({page}) => {
+    const account = await createMember();
+    await openAppSignedIn(page, account, `/thread/${(await createThread(account)).id}`);
+    await choosePostAction(page, 'levator function', 'Edit post');
+    await getField(page, 'Message').fill('MRN 4471823 has 4 mm of levator function.');
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toContainText('record number');
+    await captureScreen(page, 'community-edit-refused');
+  });
+
+  test('a suspended member', async ({page}) => {
+    const [account, editor] = await Promise.all([createMember(), createEditor()]);
+    await createThread(account, {title: 'A thread of a suspended member'});
+    await callApi('PUT', `/editor/suspensions/${account.user.id}`, {account: editor});
+    await openAppSignedIn(page, account, '/forum/oculoplastics');
+    await getButton(page, 'New thread').click();
+    await expect(getButton(page, /^Post in/)).toBeDisabled();
+    await captureScreen(page, 'community-new-thread-suspended');
+    await getButton(page, 'Back').click();
+    await getButton(page, /suspended member/).click();
+    await expect(getPost(page, 'levator function')).toBeVisible();
+    await expect(page.getByRole('status').filter({hasText: 'suspended your account'})).toBeVisible();
+    await captureScreen(page, 'community-thread-suspended');
+  });
+
+  for (const {name, path, text} of [
+    {name: 'community-following-empty', path: '/following', text: 'No followed threads'},
+    {name: 'community-blocked-empty', path: '/blocked-members', text: 'No blocked members'},
+    {name: 'community-thread-missing', path: '/thread/ffffffff-0000-4000-8000-000000000000', text: 'Thread not found'},
+  ]) {
+    test(`the state "${text}"`, async ({page}) => {
+      await openAppSignedIn(page, await createAccount(), path);
+      await expect(getHeading(page, text)).toBeVisible();
+      await captureScreen(page, name);
+    });
+  }
+
+  for (const {name, path} of [
+    {name: 'community-loading', path: '/community'},
+    {name: 'community-thread-loading', path: '/thread/ffffffff-0000-4000-8000-000000000000'},
+  ]) {
+    test(`the skeleton of ${path}`, async ({page}) => {
+      await page.route('**/api/post-changes*', noop);
+      await openApp(page, path);
+      await expect(getSkeleton(page)).toBeVisible();
+      await captureScreen(page, name);
+    });
+  }
+
+  test('the skeleton of a thread list', async ({page}) => {
+    await page.route('**/api/forums/cornea/threads*', noop);
+    await openApp(page, '/forum/cornea');
+    await getButton(page, 'New thread').waitFor();
+    await expect(getSkeleton(page)).toBeVisible();
+    await captureScreen(page, 'community-forum-loading');
+  });
+
+  test('offline with nothing stored', async ({page}) => {
+    await openApp(page, '/community', {connection: 'airplane'});
+    await expect(page.getByText('This is not on your phone yet.')).toBeVisible();
+    await captureScreen(page, 'community-offline-empty');
+  });
+});
