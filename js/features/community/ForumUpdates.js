@@ -3,6 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useServices} from '../../services/ServicesContext';
 import {useIsOnline} from '../../state/connectivityStore';
 import {useSettingsStore} from '../../state/settingsStore';
+import {listDrafts} from '../../state/useDraftForm';
 import {useIsForeground} from '../../state/useIsForeground';
 import {useAccountStore} from '../account/accountStore';
 import {CHANGE_CURSOR_KEY, createCacheWriter} from './cache/forumCache';
@@ -23,7 +24,7 @@ export function ForumUpdates() {
     // A failed cleanup is repeated at the next launch.
     Promise.allSettled([
       createCacheWriter({services, queryClient})(deleteOldThreads),
-      deleteUnusedAttachments(services),
+      deleteUnusedAttachments(services, listDrafts()),
     ]);
   }, [services, queryClient]);
 

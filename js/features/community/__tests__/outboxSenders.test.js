@@ -2,7 +2,6 @@ import {RESPONSES} from '../../../../dev/servers/fakeServer';
 import {buildUser} from '../../../../dev/testing/builders';
 import {setUpDevice} from '../../../../dev/testing/setUpDevice';
 import {uploadPostImage} from '../../../api/forums';
-import {saveSetting} from '../../../state/settingsStore';
 import {startSession} from '../../account/session';
 import {createOutboxWorker} from '../../outbox/createOutboxWorker';
 import {createEnqueueStatements, listOutboxEntries} from '../../outbox/outboxRepository';
@@ -118,10 +117,9 @@ test('deletes only the attachments that no draft or outbox entry uses', async ()
   const {paths} = device.services.files;
   const draftPath = 'account/post-attachment-2.jpg';
   [draftPath, 'account/post-attachment-3.jpg', 'account/other.jpg'].forEach((path) => paths.add(path));
-  await saveSetting(device.database, 'account.drafts', {reply: {body: '', image: {path: draftPath}}});
   await enqueueReply();
 
-  await deleteUnusedAttachments(device.services);
+  await deleteUnusedAttachments(device.services, [{body: '', image: {path: draftPath}}]);
 
   expect([...paths]).toEqual([ATTACHMENT.path, draftPath, 'account/other.jpg']);
 });
@@ -130,7 +128,7 @@ test("keeps the attachment of another account's queued post", async () => {
   await enqueueReply();
   await startSession(device.services, {token: 'token-2', user: buildUser({id: 'other'})});
 
-  await deleteUnusedAttachments(device.services);
+  await deleteUnusedAttachments(device.services, []);
 
   expect([...device.services.files.paths]).toEqual([ATTACHMENT.path]);
 });

@@ -1,7 +1,6 @@
 import uuid from 'react-native-uuid';
 import {t} from 'i18next';
 import {uploadPostImage} from '../../../api/forums';
-import {listDrafts} from '../../../state/useDraftForm';
 import {ACCOUNT_DIRECTORY, deleteUnusedFiles} from '../../account/accountFiles';
 import {listAttachmentPaths} from '../../outbox/outboxRepository';
 
@@ -41,9 +40,9 @@ export async function deleteAttachment({files}, image) {
   }
 }
 
-/** Deletes the attachments that are in no draft and no outbox entry. */
-export async function deleteUnusedAttachments({database, files}) {
+/** Deletes the attachments that are in none of drafts and in no outbox entry. */
+export async function deleteUnusedAttachments({database, files}, drafts) {
   const outboxPaths = await listAttachmentPaths(database);
-  const draftPaths = listDrafts().flatMap(({image}) => image?.path ?? []);
+  const draftPaths = drafts.flatMap(({image}) => image?.path ?? []);
   await deleteUnusedFiles(files, PATH_PREFIX, [...outboxPaths, ...draftPaths]);
 }
