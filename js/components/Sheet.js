@@ -85,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   sheetHeader: {flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg},
-  sheetTitle: {flex: 1},
+  sheetTitle: {flex: 1, paddingVertical: spacing.sm},
   sheetContent: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   sheetFooter: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
   dialogOverlay: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl},
