@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {ConfirmDialog, Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useOpenTarget} from '../../components/useOpenTarget';
 import {FieldFrame} from '../editor/fields/FieldFrame';
-import {ButtonRow} from '../editor/Rows';
 import {useDiscardEntry, useResendEntry} from '../outbox/useOutbox';
 import {requestSync} from '../sync/syncStore';
 import {ContributionStatus} from './ContributionStatus';

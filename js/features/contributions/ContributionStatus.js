@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Notice} from '../../components/Notice';
 import {spacing} from '../../theme';
-import {BadgeRow} from '../editor/Rows';
+import {BadgeRow} from '../editor/BadgeRow';
 
 const STATE_BADGES = {
   queued: {tone: 'warning', icon: 'clock-outline'},

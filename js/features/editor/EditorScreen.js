@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {EmptyState} from '../../components/EmptyState';
-import {ContentColumn, Screen} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {ConnectionBanner, ServerDataView} from '../../components/ServerDataView';
-import {spacing} from '../../theme';
 import {useAccount} from '../account/accountStore';
 import {SignInRequired} from '../account/SignInRequired';
 
@@ -44,23 +41,3 @@ export function createEditorScreen(titleKey, Content) {
     );
   };
 }
-
-/** Renders children(data) once the server has answered query, under a banner if the data may be out of date. */
-export function EditorQueryView({query, skeleton, children}) {
-  return (
-    <View style={styles.content}>
-      <ServerDataView data={query.data ?? null} serverQuery={query} skeleton={skeleton}>
-        {(data) => (
-          <>
-            <ContentColumn>
-              <ConnectionBanner serverQuery={query} style={styles.banner} />
-            </ContentColumn>
-            {children(data)}
-          </>
-        )}
-      </ServerDataView>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({content: {flex: 1}, banner: {marginBottom: spacing.sm}});

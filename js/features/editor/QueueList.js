@@ -6,7 +6,7 @@ import {PagedList} from '../../components/PagedList';
 import {useBottomInset} from '../../components/Screen';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {contentColumn, spacing} from '../../theme';
-import {EditorQueryView} from './EditorScreen';
+import {EditorQueryView} from './EditorQueryView';
 
 const getId = ({id}) => id;
 const createSingleSection = (items) => [{items}];

@@ -16,7 +16,7 @@ import {useDraftForm} from '../../../state/useDraftForm';
 import {RequestError} from '../../account/RequestError';
 import {createEditorScreen} from '../EditorScreen';
 import {ChoiceField} from '../fields/ChoiceField';
-import {FormContent} from '../fields/FormLayout';
+import {FormContent} from '../fields/FormContent';
 import {URL_INPUT_PROPS} from '../fields/PlainTextField';
 import {createUrlSchema} from '../items/itemSchema';
 import {useEditorMutation} from '../useEditorRequests';

@@ -9,9 +9,9 @@ import {EntryRow} from '../../../components/EntryRow';
 import {IconButton} from '../../../components/IconButton';
 import {useListEntries} from '../../../state/useListEntries';
 import {listTargetIds} from '../items/fieldValues';
+import {AddButton} from './AddButton';
 import {EntryPickerSheet} from './EntryPickerSheet';
 import {FieldFrame} from './FieldFrame';
-import {AddButton} from './RecordListField';
 
 /** Shows the items, calculators or codes that a field refers to by name, and chooses them from the reference. */
 export function EntryField({name, definition: {kind, targetPrefix, isList}, value, onChange, ...frame}) {

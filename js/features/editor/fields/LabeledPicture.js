@@ -9,7 +9,7 @@ const FRACTION_DECIMAL_COUNT = 4;
 const CENTER = 0.5;
 
 // A press from a keyboard or a screen reader has no position.
-const toFraction = (offset, length) =>
+const convertToFraction = (offset, length) =>
   Number.isFinite(offset) ? round(clamp(offset / length, 0, 1), FRACTION_DECIMAL_COUNT) : CENTER;
 
 /** A picture with the pins of the atlas viewer. onPressPoint receives {x, y}, as fractions of its width and height. */
@@ -20,7 +20,7 @@ export function LabeledPicture({picture, labels, description, pressLabel, onPres
 
   function reportPoint({nativeEvent: {pageX, pageY}}) {
     frameRef.current.measure((x, y, width, height, left, top) =>
-      onPressPoint({x: toFraction(pageX - left, width), y: toFraction(pageY - top, height)}),
+      onPressPoint({x: convertToFraction(pageX - left, width), y: convertToFraction(pageY - top, height)}),
     );
   }
 

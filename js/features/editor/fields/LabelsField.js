@@ -9,7 +9,8 @@ import {Notice} from '../../../components/Notice';
 import {LabelNumber} from '../../atlas/LabelPin';
 import {FieldFrame} from './FieldFrame';
 import {LabeledPicture} from './LabeledPicture';
-import {RecordCard, removeAt, replaceAt} from './RecordListField';
+import {RecordCard} from './RecordCard';
+import {removeAt, replaceAt} from './RecordListField';
 
 function LabelRow({label: {text, description}, number, error, isSelected, onPress}) {
   const {t} = useTranslation();
@@ -37,7 +38,7 @@ export function LabelsField({control, name, definition: {columns}, value: labels
   const selectedLabel = labels[selectedIndex];
   const selectLabel = (index) => setSelection({index});
 
-  function placeLabel(point) {
+  function positionLabel(point) {
     onChange(
       isMoving ? replaceAt(labels, selectedIndex, {...selectedLabel, ...point}) : [...labels, {text: '', ...point}],
     );
@@ -86,7 +87,7 @@ export function LabelsField({control, name, definition: {columns}, value: labels
         pressLabel={instruction}
         selectedIndex={selectedIndex}
         onSelect={selectLabel}
-        onPressPoint={placeLabel}
+        onPressPoint={positionLabel}
       />
       {!isInList && labelCard}
       {labels.map((label, index) => (

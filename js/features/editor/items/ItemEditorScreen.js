@@ -1,15 +1,11 @@
 import {useState} from 'react';
-import {getEditableItem} from '../../../api/editing';
 import {ArticleSkeleton} from '../../../components/Skeleton';
-import {createEditorScreen, EditorQueryView} from '../EditorScreen';
+import {EditorQueryView} from '../EditorQueryView';
+import {createEditorScreen} from '../EditorScreen';
 import {useContributionReview} from '../review/useContributionReview';
-import {useEditorQuery} from '../useEditorRequests';
-import {createFormValues, createSuggestedValues} from './formValues';
+import {createFormValues, createSuggestedValues, ITEM_DRAFT_PREFIX} from './formValues';
 import {ItemForm} from './ItemForm';
-
-export const ITEM_DRAFT_PREFIX = 'item:';
-
-export const useEditableItem = (itemId) => useEditorQuery(['item', itemId], (api) => getEditableItem(api, itemId));
+import {useEditableItem} from './useEditableItem';
 
 // A draft holds the route's params, so that the list of drafts can open it again.
 function createDraftProps(params, values) {

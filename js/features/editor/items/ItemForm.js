@@ -10,7 +10,7 @@ import {ScrollContent} from '../../../components/Screen';
 import {useDraftForm} from '../../../state/useDraftForm';
 import {KIND_APPEARANCES} from '../../../theme';
 import {ItemChanges} from '../diff/ItemChanges';
-import {FormContent} from '../fields/FormLayout';
+import {FormContent} from '../fields/FormContent';
 import {ItemField} from '../fields/ItemField';
 import {KindField} from '../fields/KindField';
 import {MarkdownField} from '../fields/MarkdownField';

@@ -11,12 +11,13 @@ import {GroupLabel} from '../../../components/SectionTitle';
 import {Text} from '../../../components/Text';
 import {formatDate} from '../../../format/dates';
 import {requestSync} from '../../sync/syncStore';
+import {BadgeRow} from '../BadgeRow';
 import {ConfirmedAction} from '../ConfirmedAction';
-import {createEditorScreen, EditorQueryView} from '../EditorScreen';
-import {BadgeRow} from '../Rows';
+import {EditorQueryView} from '../EditorQueryView';
+import {createEditorScreen} from '../EditorScreen';
 import {ClinicalReviewDialog} from './ClinicalReviewDialog';
-import {useEditableItem} from './ItemEditorScreen';
 import {ItemStatusBadge} from './ItemStatusBadge';
+import {useEditableItem} from './useEditableItem';
 import {VersionHistory} from './VersionHistory';
 
 function StatusActions({item}) {

@@ -15,10 +15,10 @@ import {ConnectionBanner} from '../../../components/ServerDataView';
 import {spacing} from '../../../theme';
 import {DraftRow} from '../DraftRow';
 import {createEditorScreen} from '../EditorScreen';
-import {EntryResults} from '../fields/EntryPickerSheet';
+import {EntryResults} from '../fields/EntryResults';
 import {useEditorQuery} from '../useEditorRequests';
 import {useStoredDrafts} from '../useStoredDrafts';
-import {ITEM_DRAFT_PREFIX} from './ItemEditorScreen';
+import {ITEM_DRAFT_PREFIX} from './formValues';
 import {ITEM_KINDS} from './itemFields';
 
 function RowSection({title, children}) {

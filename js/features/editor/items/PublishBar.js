@@ -8,7 +8,7 @@ import {Button} from '../../../components/Button';
 import {BottomBar} from '../../../components/Screen';
 import {ConfirmDialog} from '../../../components/Sheet';
 import {showSnackbar} from '../../../state/snackbarStore';
-import {ErrorSummary} from '../fields/FormLayout';
+import {ErrorSummary} from '../fields/ErrorSummary';
 import {NoteDialog} from '../NoteDialog';
 import {usePublication} from '../useEditorRequests';
 import {listFieldNames} from './itemFields';

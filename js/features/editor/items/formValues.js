@@ -2,6 +2,8 @@ import pick from 'lodash/pick';
 import {TEXT_FIELD_NAMES} from './itemFields';
 import {createItemValues} from './itemValues';
 
+export const ITEM_DRAFT_PREFIX = 'item:';
+
 const UNKNOWN_TEXT = {title: null, summary: null, bodyMd: null};
 
 /** Returns the values that a form starts with: the ItemValues of item, and under `base` a copy to compare them to. */

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {listDirectoryEntries} from '../../../api/directory';
 import {decideDirectoryEntry, listPendingDirectoryEntries} from '../../../api/moderation';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {CardList} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
@@ -15,7 +16,6 @@ import {ConfirmedAction} from '../ConfirmedAction';
 import {createEditorScreen} from '../EditorScreen';
 import {NoteDialog} from '../NoteDialog';
 import {QueueCards} from '../QueueList';
-import {ButtonRow} from '../Rows';
 import {useEditorMutation, useEditorPages, useEditorQuery} from '../useEditorRequests';
 import {ViewSwitch} from '../ViewSwitch';
 

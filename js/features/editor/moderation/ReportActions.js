@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ruleOnReports, setMemberSuspended} from '../../../api/moderation';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {ConfirmedAction} from '../ConfirmedAction';
-import {ButtonRow} from '../Rows';
 import {ReinstateButton} from './ReinstateButton';
 import {useThreadLock} from './useThreadLock';
 

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {acceptContribution, rejectContribution} from '../../../api/contributions';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Notice} from '../../../components/Notice';
 import {BottomBar} from '../../../components/Screen';
 import {requestSync} from '../../sync/syncStore';
@@ -10,7 +11,6 @@ import {itemSchema} from '../items/itemSchema';
 import {createItemId} from '../items/itemValues';
 import {getPublishMessageKey} from '../items/PublishBar';
 import {NoteDialog} from '../NoteDialog';
-import {ButtonRow} from '../Rows';
 
 /** Returns why the suggestion cannot be published as it is, as a key of editor.review.blockers, or null. */
 function findBlocker({current, isWithdrawn, isOutdated}, values) {

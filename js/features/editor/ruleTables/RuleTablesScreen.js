@@ -1,20 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
-import isEmpty from 'lodash/isEmpty';
 import {GroupedList} from '../../../components/GroupedList';
 import {ListRow} from '../../../components/ListRow';
 import {QueryView} from '../../../components/QueryView';
-import {calculatorDefinitionTable} from '../../../database/referenceTables';
 import {useReferenceQuery} from '../../../state/useReferenceQuery';
 import {getEntryAppearance} from '../../../theme';
 import {createEditorScreen} from '../EditorScreen';
+import {listDefinitionsWithRules} from './ruleTableRepository';
 
 const getDefinitionId = ({id}) => id;
-
-async function listDefinitionsWithRules(database) {
-  const rows = await database.queryRows('SELECT * FROM calculator_definition ORDER BY name COLLATE NOCASE');
-  return rows.map((row) => calculatorDefinitionTable.decodeRow(row)).filter(({ruleTable}) => !isEmpty(ruleTable));
-}
 
 function RuleTables() {
   const {t} = useTranslation();

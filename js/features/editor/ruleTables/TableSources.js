@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useMutation} from '@tanstack/react-query';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {useServices} from '../../../services/ServicesContext';
 import {showSnackbar} from '../../../state/snackbarStore';
 import {FileError, pickTextFile} from '../pickFiles';
-import {ButtonRow} from '../Rows';
 
 /** Replaces the table's text with a file or the clipboard, and offers to undo that. */
 export function TableSources({maxBytes, getText, onChange}) {

@@ -1,12 +1,6 @@
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {FieldError} from '../../../components/FieldError';
-import {ScrollContent} from '../../../components/Screen';
-
-export function FormContent({children}) {
-  return <ScrollContent contentStyle={styles.content}>{children}</ScrollContent>;
-}
 
 /** Names the invalid ones of the fields `names`, since their own errors may be scrolled out of view. */
 export function ErrorSummary({control, names}) {
@@ -15,5 +9,3 @@ export function ErrorSummary({control, names}) {
   const labels = names.filter((name) => errors[name]).map((name) => t(`editor.fields.${name}`));
   return labels.length > 0 && <FieldError message={t('editor.validation.summary', {fields: labels.join(', ')})} />;
 }
-
-const styles = StyleSheet.create({content: {gap: 18}});
