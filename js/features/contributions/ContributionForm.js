@@ -68,9 +68,9 @@ export function ContributionForm({item}) {
           {!isOnline && <OfflineBanner message={t('editor.contributions.offline')} />}
           <DraftNotice draft={draft} />
           {!item && <KindField control={control} kinds={SUGGESTED_KINDS} />}
-          <ItemField control={control} name="title" />
-          <ItemField control={control} name="summary" />
-          <MarkdownField control={control} />
+          <ItemField form={draft.form} name="title" />
+          <ItemField form={draft.form} name="summary" />
+          <MarkdownField form={draft.form} />
           <FormTextField
             multiline
             control={control}

@@ -1,4 +1,3 @@
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -54,13 +53,11 @@ export function ImageField({definition: {isRequired, isThumbnail}, value, onChan
 }
 
 /** A field whose value is the {imageKey, thumbnailKey, width, height} of a plate or diagram. */
-export function PictureField({control, value, onChange, ...props}) {
-  const {field: credit} = useController({control, name: 'credit'});
-
+export function PictureField({form, value, onChange, ...props}) {
   function changePicture({key, thumbnailKey, width, height}) {
-    if (value) {
-      // The credit belongs to the picture that is replaced.
-      credit.onChange('');
+    // The published credit belongs to the picture that is replaced. A credit typed in this draft stays.
+    if (form.getValues('credit') === form.getValues('base.credit')) {
+      form.setValue('credit', '');
     }
     onChange({imageKey: key, thumbnailKey, width, height});
   }

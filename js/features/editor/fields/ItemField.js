@@ -21,15 +21,15 @@ const CONTROLS_BY_TYPE = {
   texts: TextListField,
 };
 
-/** The control of the field `name` of ITEM_FIELDS, bound to a react-hook-form `control`. */
-export const ItemField = memo(function BoundField({control, name}) {
-  const {field, fieldState} = useController({control, name});
+/** The control of the field `name` of ITEM_FIELDS, bound to a react-hook-form `form`. */
+export const ItemField = memo(function BoundField({form, name}) {
+  const {field, fieldState} = useController({control: form.control, name});
   const definition = ITEM_FIELDS[name];
   const Control = CONTROLS_BY_TYPE[definition.type];
   return (
     <Control
       {...useFieldCaptions(name)}
-      control={control}
+      form={form}
       name={name}
       definition={definition}
       value={field.value}

@@ -29,9 +29,9 @@ function LabelRow({label: {text, description}, number, error, isSelected, onPres
 }
 
 /** A tap on the form's picture adds a label there, or moves the selected one. */
-export function LabelsField({control, name, definition: {columns}, value: labels, onChange, ...frame}) {
+export function LabelsField({form, name, definition: {columns}, value: labels, onChange, ...frame}) {
   const {t} = useTranslation();
-  const picture = useWatch({control, name: 'picture'});
+  const picture = useWatch({control: form.control, name: 'picture'});
   const [selection, setSelection] = useState({index: null});
   // The selected label is edited where it was tapped: below the picture, or in the list.
   const {index: selectedIndex, isMoving, isInList} = selection;

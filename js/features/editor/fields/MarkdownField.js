@@ -15,19 +15,20 @@ const LINKED_KINDS = [...ITEM_KINDS, 'calculator'];
 // The text scrolls inside the input, which leaves the toolbar visible above the keyboard.
 const HEIGHT_FRACTION = 0.32;
 
-/** The bodyMd field of a form, with a formatting toolbar. Only an editor may upload images. */
-export function MarkdownField({control, canUploadImages}) {
+/** The bodyMd field of a react-hook-form `form`, with a formatting toolbar. Only an editor may upload images. */
+export function MarkdownField({form, canUploadImages}) {
   const {t} = useTranslation();
   const {colors, dark} = useTheme();
   const styles = useStyles();
   const height = HEIGHT_FRACTION * useWindowDimensions().height;
   const captions = useFieldCaptions('bodyMd');
-  const {field, fieldState} = useController({control, name: 'bodyMd'});
+  const {field, fieldState} = useController({control: form.control, name: 'bodyMd'});
   const selectionRef = useRef({start: field.value.length, end: field.value.length});
   const [linkQuery, setLinkQuery] = useState(null);
   const [isFocused, setIsFocused] = useState(false);
 
-  const applyEdit = (edit, argument) => field.onChange(edit(field.value, selectionRef.current, argument));
+  // An upload may end after this field has unmounted, when field.value is out of date.
+  const applyEdit = (edit, argument) => field.onChange(edit(form.getValues('bodyMd'), selectionRef.current, argument));
   const upload = useImageUpload(({key}) =>
     applyEdit(insertImage, {caption: t('editor.markdown.caption'), mediaKey: key}),
   );

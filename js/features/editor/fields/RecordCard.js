@@ -1,7 +1,9 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
+import {ConfirmDialog} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
 import {PlainTextField} from './PlainTextField';
@@ -10,6 +12,14 @@ import {PlainTextField} from './PlainTextField';
 export function RecordCard({name, columns, index, record, error, onChange, onRemove, children}) {
   const {t} = useTranslation();
   const title = t(`editor.records.${name}.heading`, {number: index + 1});
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasText = Object.keys(columns).some((column) => record[column]?.trim());
+
+  function removeRecord() {
+    setIsConfirming(false);
+    onRemove();
+  }
+
   return (
     <Card role="group" aria-label={title}>
       <View style={styles.header}>
@@ -20,7 +30,7 @@ export function RecordCard({name, columns, index, record, error, onChange, onRem
           icon="trash-can-outline"
           color="muted"
           label={t('editor.removeNamed', {title})}
-          onPress={onRemove}
+          onPress={() => (hasText ? setIsConfirming(true) : onRemove())}
         />
       </View>
       {Object.entries(columns).map(([column, definition]) => (
@@ -34,6 +44,15 @@ export function RecordCard({name, columns, index, record, error, onChange, onRem
         />
       ))}
       {children}
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirming}
+        title={t('editor.records.removeTitle', {title: title.toLowerCase()})}
+        message={t(`editor.records.${name}.removeMessage`)}
+        confirmLabel={t('editor.records.remove')}
+        onConfirm={removeRecord}
+        onCancel={() => setIsConfirming(false)}
+      />
     </Card>
   );
 }

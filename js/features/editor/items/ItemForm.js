@@ -82,15 +82,15 @@ export function ItemForm({draftId, defaultValues, item, isWithdrawn, contributio
           ) : (
             <KindField control={control} kinds={ITEM_KINDS} />
           )}
-          <ItemField control={control} name="title" />
-          <ItemField control={control} name="summary" />
-          <MarkdownField control={control} canUploadImages />
+          <ItemField form={draft.form} name="title" />
+          <ItemField form={draft.form} name="summary" />
+          <MarkdownField form={draft.form} canUploadImages />
         </FormContent>
       )}
       {view === 'details' && (
         <FormContent>
           {listDetailFieldNames(values.kind).map((name) => (
-            <ItemField key={name} control={control} name={name} />
+            <ItemField key={name} form={draft.form} name={name} />
           ))}
         </FormContent>
       )}

@@ -46,7 +46,7 @@ function MediaForm() {
         <DraftNotice draft={draft} />
         <RecordingField value={recording} isMissing={formState.isSubmitted && !recording} onChange={setRecording} />
         {FIELD_NAMES.map((name) => (
-          <ItemField key={name} control={control} name={name} />
+          <ItemField key={name} form={draft.form} name={name} />
         ))}
         <FileField
           label={t('editor.media.transcript')}
