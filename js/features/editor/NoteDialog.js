@@ -1,29 +1,32 @@
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {zodResolver} from '@hookform/resolvers/zod';
+import noop from 'lodash/noop';
 import {z} from 'zod';
 import {createTextSchema} from '../../api/validation';
 import {FormTextField} from '../../components/FormTextField';
-import {ConfirmDialog} from '../../components/Sheet';
+import {useDraftForm} from '../../state/useDraftForm';
+import {RequestDialog} from './RequestDialog';
 
 const MAX_NOTE_LENGTH = 1000;
 
-/** A ConfirmDialog whose onConfirm receives a note for the author. The note is kept while the dialog is closed. */
-export function NoteDialog({isNoteRequired, onConfirm, ...props}) {
+/** A RequestDialog whose mutation receives a note for the author. Until it is sent, the note is a draft under noteId. */
+export function NoteDialog({noteId, isNoteRequired, mutation, ...props}) {
   const {t} = useTranslation();
   const schema = z.object({note: createTextSchema({min: isNoteRequired ? 1 : 0, max: MAX_NOTE_LENGTH})});
-  const form = useForm({resolver: zodResolver(schema), defaultValues: {note: ''}});
+  const {form, clearDraft} = useDraftForm(`note:${noteId}`, {schema, defaultValues: {note: ''}});
+  // A success may unmount the dialog, which cancels the callbacks of `mutate`. The mutation reports its own failure.
+  const submitNote = form.handleSubmit(({note}) => mutation.mutateAsync(note).then(clearDraft, noop));
   return (
-    <ConfirmDialog onConfirm={form.handleSubmit(({note}) => onConfirm(note))} {...props}>
+    <RequestDialog mutation={mutation} onConfirm={submitNote} {...props}>
       <FormTextField
         multiline
         control={form.control}
         name="note"
         label={t(isNoteRequired ? 'editor.note.required' : 'editor.note.optional')}
+        readOnly={mutation.isPending}
         inputStyle={styles.note}
       />
-    </ConfirmDialog>
+    </RequestDialog>
   );
 }
 

@@ -9,12 +9,11 @@ import {reviewItem} from '../../../api/editing';
 import {setFieldErrors} from '../../../api/validation';
 import {FieldError} from '../../../components/FieldError';
 import {FormTextField} from '../../../components/FormTextField';
-import {ConfirmDialog} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
 import {showSnackbar} from '../../../state/snackbarStore';
 import {spacing} from '../../../theme';
 import {useAccount} from '../../account/accountStore';
-import {RequestError} from '../../account/RequestError';
+import {RequestDialog} from '../RequestDialog';
 import {usePublication} from '../useEditorRequests';
 import {reviewSchema} from './reviewSchema';
 
@@ -62,19 +61,18 @@ export function ClinicalReviewDialog({item, onClose}) {
     onError: (error) => setFieldErrors(form, error),
   });
   return (
-    <ConfirmDialog
+    <RequestDialog
       isVisible
       title={t('editor.clinicalReview.title')}
       message={t('editor.clinicalReview.message', {version: baseVersion})}
       confirmLabel={t('editor.clinicalReview.confirm')}
-      isLoading={review.isPending}
+      mutation={review}
       onConfirm={form.handleSubmit((fields) => review.mutate(fields))}
-      onCancel={onClose}
+      onClose={onClose}
     >
       <FormTextField control={form.control} name="reviewedBy" label={t('editor.clinicalReview.reviewer')} />
       <DateFields control={form.control} />
-      <RequestError error={review.error} />
-    </ConfirmDialog>
+    </RequestDialog>
   );
 }
 

@@ -6,13 +6,14 @@ import {publishItem} from '../../../api/editing';
 import {setFieldErrors} from '../../../api/validation';
 import {Button} from '../../../components/Button';
 import {BottomBar} from '../../../components/Screen';
-import {ConfirmDialog} from '../../../components/Sheet';
 import {showSnackbar} from '../../../state/snackbarStore';
 import {ErrorSummary} from '../fields/ErrorSummary';
 import {NoteDialog} from '../NoteDialog';
+import {RequestDialog} from '../RequestDialog';
 import {usePublication} from '../useEditorRequests';
 import {listFieldNames} from './itemFields';
 import {createItemDraft, createItemId} from './itemValues';
+import {getAcceptanceNoteId, getPublishMessageKey} from './publication';
 
 const REQUEST_PATH_PREFIX_PATTERN = /^(draft\.)?(details\.)?/;
 
@@ -22,16 +23,23 @@ function listFormErrors({code, userMessage, details = []}) {
     : details.map(({field, message}) => ({field: field.replace(REQUEST_PATH_PREFIX_PATTERN, ''), message}));
 }
 
-/** Returns the key of the sentence that says what publishing over publishedItem does. */
-export const getPublishMessageKey = (publishedItem) =>
-  publishedItem?.reviewStatus === 'reviewed' ? 'editor.publish.clearsReview' : 'editor.publish.message';
-
 /** Publishes `draft`, as the acceptance of contributionId if given. onInvalid receives the names of invalid fields. */
 export function PublishBar({draft: {form, clearDraft}, publishedItem, contributionId, disabled, onInvalid}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [validValues, setValidValues] = useState(null);
   const closeDialog = () => setValidValues(null);
+
+  function reportRefusal(error) {
+    closeDialog();
+    const details = listFormErrors(error);
+    if (setFieldErrors(form, {details})) {
+      onInvalid(details.map(({field}) => field));
+    } else if (error.code !== 'version_conflict') {
+      // After a conflict the item is fetched again, and the MergeBar explains it.
+      showSnackbar(error.userMessage);
+    }
+  }
 
   const publication = usePublication(
     (api, note) => {
@@ -48,20 +56,23 @@ export function PublishBar({draft: {form, clearDraft}, publishedItem, contributi
         showSnackbar(t('editor.publish.done', {version}));
         navigation.goBack();
       },
-      onError(error) {
-        closeDialog();
-        const details = listFormErrors(error);
-        if (setFieldErrors(form, {details})) {
-          onInvalid(details.map(({field}) => field));
-        } else if (error.code !== 'version_conflict') {
-          // After a conflict the item is fetched again, and the MergeBar explains it.
-          showSnackbar(error.userMessage);
-        }
-      },
+      onError: (error) => !error.isRetryable && reportRefusal(error),
     },
   );
 
-  const Dialog = contributionId ? NoteDialog : ConfirmDialog;
+  function openDialog(values) {
+    publication.reset();
+    setValidValues(values);
+  }
+
+  const dialogProps = {
+    isVisible: validValues !== null,
+    title: t('editor.publish.title', {version: form.getValues('version') + 1}),
+    message: t(getPublishMessageKey(publishedItem)),
+    confirmLabel: t('editor.publish.confirm'),
+    mutation: publication,
+    onClose: closeDialog,
+  };
   return (
     <BottomBar>
       <ErrorSummary control={form.control} names={listFieldNames(form.getValues('kind'))} />
@@ -69,20 +80,13 @@ export function PublishBar({draft: {form, clearDraft}, publishedItem, contributi
         icon="publish"
         label={t(contributionId ? 'editor.publish.accept' : 'editor.publish.confirm')}
         disabled={disabled}
-        onPress={form.handleSubmit(
-          (values) => setValidValues(values),
-          (errors) => onInvalid(Object.keys(errors)),
-        )}
+        onPress={form.handleSubmit(openDialog, (errors) => onInvalid(Object.keys(errors)))}
       />
-      <Dialog
-        isVisible={validValues !== null}
-        title={t('editor.publish.title', {version: form.getValues('version') + 1})}
-        message={t(getPublishMessageKey(publishedItem))}
-        confirmLabel={t('editor.publish.confirm')}
-        isLoading={publication.isPending}
-        onConfirm={publication.mutate}
-        onCancel={() => !publication.isPending && closeDialog()}
-      />
+      {contributionId ? (
+        <NoteDialog noteId={getAcceptanceNoteId(contributionId)} {...dialogProps} />
+      ) : (
+        <RequestDialog {...dialogProps} />
+      )}
     </BottomBar>
   );
 }

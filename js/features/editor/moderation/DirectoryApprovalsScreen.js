@@ -32,6 +32,7 @@ function EntryActions({entry: {id, name, state, version}}) {
       <ButtonRow>
         <ConfirmedAction
           Dialog={NoteDialog}
+          noteId={`directory:${id}`}
           isNoteRequired
           textKey={textKey}
           textValues={{name}}

@@ -9,7 +9,7 @@ import {requestSync} from '../../sync/syncStore';
 import {ConfirmedAction} from '../ConfirmedAction';
 import {itemSchema} from '../items/itemSchema';
 import {createItemId} from '../items/itemValues';
-import {getPublishMessageKey} from '../items/PublishBar';
+import {getAcceptanceNoteId, getPublishMessageKey} from '../items/publication';
 import {NoteDialog} from '../NoteDialog';
 
 /** Returns why the suggestion cannot be published as it is, as a key of editor.review.blockers, or null. */
@@ -39,6 +39,7 @@ export function DecisionBar({review, values}) {
       <ButtonRow>
         <ConfirmedAction
           Dialog={NoteDialog}
+          noteId={`reject:${contribution.id}`}
           isNoteRequired
           textKey="editor.review.reject"
           request={(api, note) => rejectContribution(api, contribution.id, note)}
@@ -62,6 +63,7 @@ export function DecisionBar({review, values}) {
         {!blocker && (
           <ConfirmedAction
             Dialog={NoteDialog}
+            noteId={getAcceptanceNoteId(contribution.id)}
             isDestructive={false}
             textKey="editor.publish"
             textValues={{version: values.version + 1}}

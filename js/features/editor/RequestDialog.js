@@ -1,0 +1,17 @@
+import {ConfirmDialog} from '../../components/Sheet';
+import {RequestError} from '../account/RequestError';
+
+/** A ConfirmDialog that runs `mutation`, cannot be closed while that is pending, and shows its error. */
+export function RequestDialog({mutation, onClose, children, ...props}) {
+  return (
+    <ConfirmDialog
+      isLoading={mutation.isPending}
+      onConfirm={mutation.mutate}
+      onCancel={() => !mutation.isPending && onClose()}
+      {...props}
+    >
+      {children}
+      <RequestError error={mutation.error} />
+    </ConfirmDialog>
+  );
+}
