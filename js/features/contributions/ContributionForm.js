@@ -24,10 +24,10 @@ import {listChangedFields} from '../editor/items/itemValues';
 import {ViewSwitch} from '../editor/ViewSwitch';
 import {useEnqueue} from '../outbox/useOutbox';
 import {
-  CONTRIBUTION_DRAFT_PREFIX,
   CONTRIBUTION_FIELD_NAMES,
   contributionSchema,
   createContributionPayload,
+  getContributionDraftId,
 } from './contribution';
 
 // Only editors can upload the pictures that the other kinds need.
@@ -40,7 +40,7 @@ export function ContributionForm({item}) {
   const isOnline = useIsOnline();
   const enqueue = useEnqueue();
   const [view, setView] = useState('text');
-  const draft = useDraftForm(CONTRIBUTION_DRAFT_PREFIX + (item?.id ?? ''), {
+  const draft = useDraftForm(getContributionDraftId(item?.id), {
     schema: contributionSchema,
     defaultValues: {...createFormValues(item ?? {kind: 'wiki'}), comment: '', params: item ? {itemId: item.id} : {}},
   });
@@ -53,12 +53,10 @@ export function ContributionForm({item}) {
     showSnackbar(t(isOnline ? 'editor.contributions.sent' : 'editor.contributions.queued'));
   }
 
-  const submitContribution = handleSubmit((validValues) =>
-    enqueue.mutate(
-      {kind: 'contribution', payload: createContributionPayload(item?.id, validValues)},
-      {onSuccess: closeForm},
-    ),
-  );
+  function enqueueContribution(validValues) {
+    const payload = createContributionPayload(item?.id, validValues);
+    enqueue.mutate({kind: 'contribution', payload}, {onSuccess: closeForm});
+  }
 
   return (
     <>
@@ -94,7 +92,7 @@ export function ContributionForm({item}) {
           label={t('editor.contributions.send')}
           disabled={Boolean(item) && listChangedFields(values.base, values).length === 0}
           isLoading={enqueue.isPending}
-          onPress={submitContribution}
+          onPress={handleSubmit(enqueueContribution, () => setView('text'))}
         />
       </BottomBar>
     </>

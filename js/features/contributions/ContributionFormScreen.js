@@ -1,28 +1,42 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
+import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
-import {Screen} from '../../components/Screen';
+import {Screen, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ArticleSkeleton} from '../../components/Skeleton';
+import {useDrafts} from '../../state/useDraftForm';
 import {SignInRequired} from '../account/SignInRequired';
 import {useContentItem} from '../reference/useContentItems';
+import {getContributionDraftId} from './contribution';
 import {ContributionForm} from './ContributionForm';
+import {ContributionText} from './ContributionText';
+
+function MissingItem({itemId}) {
+  const {t} = useTranslation();
+  const [drafts] = useDrafts();
+  const draftValues = drafts[getContributionDraftId(itemId)];
+  if (!draftValues) {
+    return (
+      <EmptyState
+        icon="file-search-outline"
+        title={t('article.missing.title')}
+        message={t('article.missing.message')}
+      />
+    );
+  }
+  return (
+    <ScrollContent tabIndex={0}>
+      <Notice tone="warning" message={t('editor.contributions.missingItem')} />
+      <ContributionText values={draftValues} />
+    </ScrollContent>
+  );
+}
 
 function EditForm({itemId}) {
-  const {t} = useTranslation();
   return (
     <QueryView query={useContentItem(itemId)} skeleton={<ArticleSkeleton />}>
-      {(item) =>
-        item ? (
-          <ContributionForm key={item.id} item={item} />
-        ) : (
-          <EmptyState
-            icon="file-search-outline"
-            title={t('article.missing.title')}
-            message={t('article.missing.message')}
-          />
-        )
-      }
+      {(item) => (item ? <ContributionForm key={item.id} item={item} /> : <MissingItem itemId={itemId} />)}
     </QueryView>
   );
 }

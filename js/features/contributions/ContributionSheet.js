@@ -3,14 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {ConfirmDialog, Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
 import {useOpenTarget} from '../../components/useOpenTarget';
-import {FieldFrame} from '../editor/fields/FieldFrame';
 import {useDiscardEntry, useResendEntry} from '../outbox/useOutbox';
 import {requestSync} from '../sync/syncStore';
 import {ContributionStatus} from './ContributionStatus';
-
-const SHOWN_FIELD_NAMES = ['comment', 'summary', 'bodyMd'];
+import {ContributionText} from './ContributionText';
 
 function FailureActions({id}) {
   const {t} = useTranslation();
@@ -60,11 +57,7 @@ export function ContributionSheet({contribution, onClose}) {
       footer={state === 'failed' ? <FailureActions id={id} /> : openButton}
     >
       <ContributionStatus contribution={contribution} />
-      {SHOWN_FIELD_NAMES.filter((name) => contribution[name]).map((name) => (
-        <FieldFrame key={name} label={t(`editor.fields.${name}`)}>
-          <Text selectable>{contribution[name]}</Text>
-        </FieldFrame>
-      ))}
+      <ContributionText values={contribution} />
     </Sheet>
   );
 }

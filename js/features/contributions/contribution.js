@@ -7,6 +7,9 @@ import {createFieldShape} from '../editor/items/itemSchema';
 export const CONTRIBUTION_DRAFT_PREFIX = 'contribution:';
 export const CONTRIBUTION_FIELD_NAMES = [...TEXT_FIELD_NAMES, 'comment'];
 
+/** Returns the draft identifier of an edit of itemId or, without one, of a new item. */
+export const getContributionDraftId = (itemId = '') => CONTRIBUTION_DRAFT_PREFIX + itemId;
+
 export const contributionSchema = z.looseObject({
   ...createFieldShape(TEXT_FIELD_NAMES),
   comment: createTextSchema({max: 1000}),

@@ -18,9 +18,12 @@ import {ReviewQueueScreen} from './review/ReviewQueueScreen';
 import {RuleTableScreen} from './ruleTables/RuleTableScreen';
 import {RuleTablesScreen} from './ruleTables/RuleTablesScreen';
 
+// Two forms of one item would overwrite each other's draft, so navigating returns to the one that is open.
+const getItemId = ({params}) => params?.itemId;
+
 export const editorRoutes = [
   {name: 'Contributions', component: ContributionsScreen, path: 'contributions', tab: 'Me'},
-  {name: 'ContributionForm', component: ContributionFormScreen, path: 'suggest/:itemId?'},
+  {name: 'ContributionForm', component: ContributionFormScreen, path: 'suggest/:itemId?', getId: getItemId},
   {name: 'EditorConsole', component: ConsoleScreen, path: 'editor', tab: 'Me'},
   {name: 'ReviewQueue', component: ReviewQueueScreen},
   {name: 'ContributionReview', component: ContributionReviewScreen},
@@ -29,7 +32,7 @@ export const editorRoutes = [
   {name: 'Suspensions', component: SuspensionsScreen},
   {name: 'DirectoryApprovals', component: DirectoryApprovalsScreen},
   {name: 'EditorItems', component: ItemsScreen},
-  {name: 'ItemEditor', component: ItemEditorScreen, path: 'edit/:itemId'},
+  {name: 'ItemEditor', component: ItemEditorScreen, path: 'edit/:itemId', getId: getItemId},
   {name: 'ItemStatus', component: ItemStatusScreen},
   {name: 'RuleTables', component: RuleTablesScreen},
   {name: 'RuleTable', component: RuleTableScreen},

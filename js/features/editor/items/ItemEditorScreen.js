@@ -37,7 +37,7 @@ function ContributionEditor({contributionId}) {
           {...createDraftProps({contributionId}, createSuggestedValues(review))}
           item={review.current}
           isWithdrawn={review.isWithdrawn}
-          contributionId={contributionId}
+          contribution={review.contribution}
         />
       )}
     </EditorQueryView>

@@ -41,14 +41,16 @@ function StatusRow({item, isWithdrawn}) {
 }
 
 /**
- * Edits an item of any kind. `item` is its latest version on the server, or null for a new one. onOutdated(version) asks
- * the parent to mount the form again, when it has no changes and a newer version exists.
+ * Edits an item of any kind. `item` is its latest version on the server, or null for a new one. Publishing accepts
+ * `contribution` if that is undecided. onOutdated(version) asks the parent to mount the form again, when it has no changes
+ * and a newer version exists.
  */
-export function ItemForm({draftId, defaultValues, item, isWithdrawn, contributionId, onOutdated}) {
+export function ItemForm({draftId, defaultValues, item, isWithdrawn, contribution, onOutdated}) {
   const {t} = useTranslation();
   const draft = useDraftForm(draftId, {schema: itemSchema, defaultValues});
   const {control, reset, watch} = draft.form;
   const [view, setView] = useState('text');
+  const contributionId = contribution?.state === 'submitted' ? contribution.id : null;
   const values = watch();
   const published = item && createItemValues(item);
   const hasChanges = listChangedFields(values.base, values).length > 0;
@@ -77,6 +79,7 @@ export function ItemForm({draftId, defaultValues, item, isWithdrawn, contributio
         <FormContent>
           <DraftNotice draft={draft} />
           {isWithdrawn && <Notice tone="warning" message={t('editor.status.withdrawnNotice')} />}
+          {contribution && !contributionId && <Notice tone="warning" message={t('editor.review.decidedDraft')} />}
           {item ? (
             <StatusRow item={item} isWithdrawn={isWithdrawn} />
           ) : (

@@ -5,15 +5,20 @@ import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Notice} from '../../../components/Notice';
 import {BottomBar} from '../../../components/Screen';
+import {useDrafts} from '../../../state/useDraftForm';
 import {requestSync} from '../../sync/syncStore';
 import {ConfirmedAction} from '../ConfirmedAction';
+import {ITEM_DRAFT_PREFIX} from '../items/formValues';
 import {itemSchema} from '../items/itemSchema';
 import {createItemId} from '../items/itemValues';
 import {getAcceptanceNoteId, getPublishMessageKey} from '../items/publication';
 import {NoteDialog} from '../NoteDialog';
 
 /** Returns why the suggestion cannot be published as it is, as a key of editor.review.blockers, or null. */
-function findBlocker({current, isWithdrawn, isOutdated}, values) {
+function findBlocker({current, isWithdrawn, isOutdated}, values, hasDraft) {
+  if (hasDraft) {
+    return 'edited';
+  }
   if (isOutdated) {
     return isWithdrawn ? 'withdrawn' : 'outdated';
   }
@@ -25,7 +30,8 @@ export function DecisionBar({review, values}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {contribution, current} = review;
-  const blocker = findBlocker(review, values);
+  const [drafts] = useDrafts();
+  const blocker = findBlocker(review, values, ITEM_DRAFT_PREFIX + contribution.id in drafts);
   const openEditor = () => navigation.replace('ItemEditor', {contributionId: contribution.id});
 
   function finishAcceptance() {
