@@ -50,7 +50,7 @@ function FeedForm({feed = NEW_FEED}) {
   );
   return (
     <>
-      <FormContent>
+      <FormContent isLocked={save.isPending}>
         <DraftNotice draft={draft} />
         <FormTextField control={control} name="title" label={t('editor.fields.title')} />
         <FormTextField

@@ -1,10 +1,10 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {z} from 'zod';
 import {Button} from '../../../components/Button';
 import {DraftNotice} from '../../../components/DraftNotice';
-import {ProgressBar} from '../../../components/ProgressBar';
+import {FieldError} from '../../../components/FieldError';
 import {BottomBar} from '../../../components/Screen';
 import {showSnackbar} from '../../../state/snackbarStore';
 import {useDraftForm} from '../../../state/useDraftForm';
@@ -16,6 +16,7 @@ import {createFieldShape} from '../items/itemSchema';
 import {FileField} from './FileField';
 import {RecordingField} from './RecordingField';
 import {pickTranscript} from './recordings';
+import {UploadProgress} from './UploadProgress';
 import {useMediaPublication} from './useMediaPublication';
 
 const DEFAULT_VALUES = {title: '', summary: '', thumbnailKey: null};
@@ -26,6 +27,7 @@ const mediaSchema = z.object(createFieldShape(FIELD_NAMES));
 function MediaForm() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const draft = useDraftForm('media', {schema: mediaSchema, defaultValues: DEFAULT_VALUES});
   const {control, formState, handleSubmit} = draft.form;
   // A picked file is a temporary copy, so the draft does not hold it.
@@ -35,14 +37,19 @@ function MediaForm() {
     onSuccess({title}) {
       draft.clearDraft();
       showSnackbar(t('editor.media.added', {title}));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
     },
+    meta: {showsOwnError: true},
   });
+  // UploadProgress prevents leaving until the mutation has settled.
+  useEffect(() => {
+    if (publication.isSuccess && isFocused) {
+      navigation.goBack();
+    }
+  }, [publication.isSuccess, isFocused, navigation]);
+
   return (
     <>
-      <FormContent>
+      <FormContent isLocked={publication.isPending}>
         <DraftNotice draft={draft} />
         <RecordingField value={recording} isMissing={formState.isSubmitted && !recording} onChange={setRecording} />
         {FIELD_NAMES.map((name) => (
@@ -61,9 +68,8 @@ function MediaForm() {
       </FormContent>
       <BottomBar>
         <ErrorSummary control={control} names={FIELD_NAMES} />
-        {publication.isPending && (
-          <ProgressBar label={t('editor.image.uploading')} fraction={publication.uploadedFraction} />
-        )}
+        {publication.isError && <FieldError message={publication.error.userMessage ?? t('common.saveFailed')} />}
+        {publication.isPending && <UploadProgress fraction={publication.uploadedFraction} />}
         <Button
           icon="publish"
           label={t('editor.media.publish')}
