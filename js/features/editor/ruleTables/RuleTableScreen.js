@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {z} from 'zod';
-import {checkRuleTable, publishRuleTable} from '../../../api/editing';
 import {createTextSchema} from '../../../api/validation';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
@@ -14,15 +13,15 @@ import {QueryView} from '../../../components/QueryView';
 import {BottomBar} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useSystemActions} from '../../../components/useSystemActions';
-import {showSnackbar} from '../../../state/snackbarStore';
 import {useDraftForm} from '../../../state/useDraftForm';
 import {useCalculatorDefinition} from '../../calculators/useCalculatorDefinition';
 import {createEditorScreen} from '../EditorScreen';
 import {FormContent} from '../fields/FormContent';
-import {useEditorMutation, usePublication} from '../useEditorRequests';
-import {TableChangesSheet, TableErrorSheet} from './CheckSheets';
 import {formatJson} from './ruleTableText';
+import {TableChangesSheet} from './TableChangesSheet';
+import {TableErrorSheet} from './TableErrorSheet';
 import {TableSources} from './TableSources';
+import {isTableError, useTableCheck} from './useTableCheck';
 
 const MAX_TEXT_LENGTH = 200_000;
 
@@ -31,69 +30,29 @@ const ruleTableSchema = z.object({
   sourceNote: createTextSchema({max: 2000}),
 });
 
-const isTableError = (error) => error?.code === 'invalid_rule_table';
-
-function CheckBar({calculatorId, draft: {form, clearDraft}}) {
+function RuleTableForm({definition}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {copyText} = useSystemActions();
-  const check = useEditorMutation((api, {text}) => checkRuleTable(api, calculatorId, text), {
-    onMutate: () => Keyboard.dismiss(),
-    onSuccess: ({changes}) => changes.length === 0 && showSnackbar(t('editor.ruleTables.unchanged')),
-    onError: (error) => !isTableError(error) && showSnackbar(error.userMessage),
-  });
-  const publication = usePublication((api, table) => publishRuleTable(api, calculatorId, table), {
-    onSuccess({version}) {
-      check.reset();
-      clearDraft();
-      navigation.goBack();
-      showSnackbar(t('editor.publish.done', {version}));
-    },
-    onError(error) {
-      check.reset();
-      showSnackbar(error.userMessage);
-    },
-  });
-  return (
-    <BottomBar>
-      <ButtonRow>
-        <Button
-          variant="tonal"
-          icon="content-copy"
-          label={t('editor.ruleTables.copy')}
-          onPress={() => copyText(form.getValues('text'))}
-        />
-        <Button
-          label={t('editor.ruleTables.check')}
-          isLoading={check.isPending}
-          onPress={form.handleSubmit((values) => check.mutate(values))}
-        />
-      </ButtonRow>
-      {isTableError(check.error) && <TableErrorSheet error={check.error} onClose={check.reset} />}
-      {check.data?.changes.length > 0 && (
-        <TableChangesSheet
-          check={check.data}
-          draftVersion={form.getValues('version')}
-          isPublishing={publication.isPending}
-          onPublish={() => publication.mutate({...check.variables, baseVersion: check.data.baseVersion})}
-          onClose={() => !publication.isPending && check.reset()}
-        />
-      )}
-    </BottomBar>
-  );
-}
-
-function RuleTableForm({definition: {id, name, version, sourceNote, ruleTable}}) {
-  const {t} = useTranslation();
+  const {id, name, version, sourceNote, ruleTable} = definition;
   const defaultValues = {text: formatJson(ruleTable), sourceNote: '', version};
   const draft = useDraftForm(`ruleTable:${id}`, {schema: ruleTableSchema, defaultValues});
-  const {control, getValues, setValue} = draft.form;
+  const {control, getValues, handleSubmit, setValue, watch} = draft.form;
+  const draftVersion = watch('version');
+  const check = useTableCheck(definition);
+
+  function closeForm() {
+    check.reset();
+    draft.clearDraft();
+    navigation.goBack();
+  }
+
   return (
     <>
-      <FormContent>
+      <FormContent isLocked={check.isPending}>
         <HeroCard>
           <Text variant="secondary" color="onBrandMuted">
-            {t('editor.version', {version})}
+            {t('editor.version', {version: draftVersion})}
           </Text>
           <Text variant="title" color="onBrand">
             {name}
@@ -101,7 +60,7 @@ function RuleTableForm({definition: {id, name, version, sourceNote, ruleTable}})
         </HeroCard>
         <DraftNotice draft={draft} />
         <TableSources
-          maxBytes={MAX_TEXT_LENGTH}
+          maxLength={MAX_TEXT_LENGTH}
           getText={() => getValues('text')}
           onChange={(text) => setValue('text', text, {shouldValidate: true})}
         />
@@ -124,7 +83,31 @@ function RuleTableForm({definition: {id, name, version, sourceNote, ruleTable}})
           inputStyle={styles.sourceNote}
         />
       </FormContent>
-      <CheckBar calculatorId={id} draft={draft} />
+      <BottomBar>
+        <ButtonRow>
+          <Button
+            variant="tonal"
+            icon="content-copy"
+            label={t('editor.ruleTables.copy')}
+            onPress={() => copyText(getValues('text'))}
+          />
+          <Button
+            label={t('editor.ruleTables.check')}
+            isLoading={check.isPending}
+            onPress={handleSubmit((values) => check.mutate(values))}
+          />
+        </ButtonRow>
+      </BottomBar>
+      {isTableError(check.error) && <TableErrorSheet error={check.error} onClose={check.reset} />}
+      {check.data && (
+        <TableChangesSheet
+          {...check.data}
+          calculatorId={id}
+          draftVersion={draftVersion}
+          onPublished={closeForm}
+          onClose={check.reset}
+        />
+      )}
     </>
   );
 }
@@ -142,4 +125,7 @@ function RuleTable({calculatorId}) {
 
 export const RuleTableScreen = createEditorScreen('editor.ruleTables.table', RuleTable);
 
-const styles = StyleSheet.create({table: {height: 240, fontSize: 14, lineHeight: 20}, sourceNote: {minHeight: 72}});
+const styles = StyleSheet.create({
+  table: {height: 240, fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}), fontSize: 14, lineHeight: 20},
+  sourceNote: {minHeight: 72},
+});

@@ -7,15 +7,19 @@ import {showSnackbar} from '../../../state/snackbarStore';
 import {FileError, pickTextFile} from '../pickFiles';
 
 /** Replaces the table's text with a file or the clipboard, and offers to undo that. */
-export function TableSources({maxBytes, getText, onChange}) {
+export function TableSources({maxLength, getText, onChange}) {
   const {t} = useTranslation();
   const services = useServices();
 
   async function readClipboard() {
     const text = await services.clipboard.readText();
-    return text.trim()
-      ? {name: t('editor.ruleTables.clipboard'), text}
-      : Promise.reject(new FileError('emptyClipboard'));
+    if (text.trim() === '') {
+      throw new FileError('emptyClipboard');
+    }
+    if (text.length > maxLength) {
+      throw new FileError('longClipboard');
+    }
+    return {name: t('editor.ruleTables.clipboard'), text};
   }
 
   function replaceText({name, text}) {
@@ -39,7 +43,7 @@ export function TableSources({maxBytes, getText, onChange}) {
         isCompact
         icon="upload"
         label={t('editor.chooseFile')}
-        onPress={() => loadText(() => pickTextFile(services, maxBytes))}
+        onPress={() => loadText(() => pickTextFile(services, maxLength))}
       />
       <Button
         variant="tonal"
