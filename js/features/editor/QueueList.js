@@ -1,21 +1,41 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
+import times from 'lodash/times';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {useBottomInset} from '../../components/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {useRefreshControl} from '../../components/useRefreshControl';
-import {contentColumn, spacing} from '../../theme';
+import {contentColumn, MIN_TOUCH_SIZE, spacing} from '../../theme';
 import {EditorQueryView} from './EditorQueryView';
+
+const SKELETON_CARD_COUNT = 3;
 
 const getId = ({id}) => id;
 const createSingleSection = (items) => [{items}];
 
-function QueueView({query, name, icon, children}) {
+function CardsSkeleton() {
+  return (
+    <Skeleton>
+      {times(SKELETON_CARD_COUNT, (index) => (
+        <Card key={index}>
+          <SkeletonBlock width="55%" height={38} />
+          <SkeletonBlock />
+          <SkeletonBlock width="80%" />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+function QueueView({query, name, icon, skeleton, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <EditorQueryView query={query}>
+    <EditorQueryView query={query} skeleton={skeleton}>
       {({items}) =>
         items.length > 0 ? (
           children(items)
@@ -50,7 +70,7 @@ export function QueueCards({renderItem, getItemKey = getId, ...props}) {
   const refreshControl = useRefreshControl(refetch);
   const paddingBottom = useBottomInset() + spacing.xl;
   return (
-    <QueueView {...props}>
+    <QueueView skeleton={<CardsSkeleton />} {...props}>
       {(items) => (
         <FlatList
           data={items}

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import xor from 'lodash/xor';
-import {Chip} from '../../../components/Chip';
+import {Chip, ChipGroup} from '../../../components/Chip';
 import {OptionGrid} from '../../../components/OptionGrid';
-import {ChipGroup} from '../../ddx/ChipGroup';
 import {CapSwatch} from '../../library/CapSwatch';
 import {listElements} from '../items/fieldValues';
 import {FieldFrame} from './FieldFrame';
