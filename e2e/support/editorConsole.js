@@ -1,9 +1,9 @@
 const {randomUUID} = require('node:crypto');
-const {callApi} = require('./server');
+const {openAppSignedIn} = require('./app');
+const {getButton} = require('./locators');
+const {callApi, createEditor} = require('./server');
 
-const getField = (scope, name) => scope.getByRole('textbox', {name, exact: true});
-
-const pressButton = (scope, name) => scope.getByRole('button', {name, exact: true}).click();
+const pressButton = (scope, name) => getButton(scope, name).click();
 
 const selectOption = (scope, name) => scope.getByRole('radio', {name, exact: true}).click();
 
@@ -28,4 +28,27 @@ async function createTerm(editor, title, firstBodyMd) {
   return {itemId, publishBody};
 }
 
-module.exports = {chooseFile, confirmDialog, createTerm, getField, pressButton, selectOption};
+/** Launches the app as a new editor, opens the console's link titled `title`, and resolves to the editor's account. */
+async function openConsoleLink(page, title) {
+  const editor = await createEditor();
+  await openAppSignedIn(page, editor, '/editor');
+  await pressButton(page, new RegExp(`^${title}`));
+  return editor;
+}
+
+/** Leaves the requests that match the API path pattern unanswered. */
+const stallRequests = (page, pathPattern) => page.route(`**/api${pathPattern}`, () => {});
+
+/** Fails the requests that match the API path pattern with a network error. */
+const abortRequests = (page, pathPattern) => page.route(`**/api${pathPattern}`, (route) => route.abort());
+
+module.exports = {
+  abortRequests,
+  chooseFile,
+  confirmDialog,
+  createTerm,
+  openConsoleLink,
+  pressButton,
+  selectOption,
+  stallRequests,
+};
