@@ -4,10 +4,13 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useIsLargeText} from './useIsLargeText';
 
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 /** A choice of two to four short options: {value, label}[]. */
 export function SegmentedControl({label, options, value, onChange, style}) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const widthStyle = isLargeText || options.length > MAX_EQUAL_SEGMENT_COUNT ? styles.labelWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrapping, style]}>
       {options.map((option) => {
@@ -18,7 +21,7 @@ export function SegmentedControl({label, options, value, onChange, style}) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.touchArea, isLargeText ? styles.labelWidth : styles.equalWidth]}
+            style={[styles.touchArea, widthStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
