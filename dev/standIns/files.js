@@ -34,8 +34,8 @@ export async function writeBlob(path, data) {
   await stream.close();
 }
 
-export async function fetchBlob(url) {
-  const response = await fetch(url);
+export async function fetchBlob(url, headers) {
+  const response = await fetch(url, {headers});
   if (!response.ok) {
     throw new Error(`GET ${url} returned status ${response.status}`);
   }
@@ -51,7 +51,7 @@ export function encodeBase64(blob) {
   });
 }
 
-const downloadFile = async (url, path) => writeBlob(path, await fetchBlob(url));
+const downloadFile = async (url, path, headers) => writeBlob(path, await fetchBlob(url, headers));
 
 export const files = {
   downloadFile,

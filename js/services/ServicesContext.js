@@ -46,7 +46,8 @@ import {createContext, useContext} from 'react';
  * @property {(path: string) => Promise<number | null>} getSize Resolves to null when the file does not exist.
  * @property {(path: string) => Promise<string>} readBase64
  * @property {(sourceUri: string, path: string) => Promise<void>} importFile Moves a temporary file to path.
- * @property {(url: string, path: string) => Promise<void>} downloadFile Writes path only after a complete response.
+ * @property {(url: string, path: string, headers?: object) => Promise<void>} downloadFile Writes path only after a
+ *   complete response.
  * @property {(path: string) => Promise<void>} deleteFile Does nothing when the file does not exist.
  * @property {(directory: string) => Promise<{name: string, size: number}[]>} listFiles
  * @property {() => Promise<number>} getFreeBytes
