@@ -1,3 +1,4 @@
+import {Validator} from '@cfworker/json-schema';
 import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
@@ -37,6 +38,10 @@ export function createRuleTableArbitrary(value, schema) {
   if (schema.enum) {
     return fc.constantFrom(...schema.enum);
   }
+  // A random list almost never has the items that `contains` requires.
+  if (schema.allOf?.some(({contains}) => contains)) {
+    return fc.constant(value);
+  }
   const bounds = {min: schema.minimum, max: schema.maximum};
   switch (schema.type) {
     case 'integer':
@@ -48,11 +53,13 @@ export function createRuleTableArbitrary(value, schema) {
         ...value.map((item, index) => createRuleTableArbitrary(item, schema.prefixItems?.[index] ?? schema.items)),
       );
     case 'object':
-      return fc.record(
-        mapValues(value, (item, key) =>
-          createRuleTableArbitrary(item, schema.properties?.[key] ?? schema.additionalProperties),
-        ),
-      );
+      return fc
+        .record(
+          mapValues(value, (item, key) =>
+            createRuleTableArbitrary(item, schema.properties?.[key] ?? schema.additionalProperties),
+          ),
+        )
+        .filter((object) => !schema.allOf || new Validator(schema).validate(object).valid);
     default:
       return fc.constant(value);
   }

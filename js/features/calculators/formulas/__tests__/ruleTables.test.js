@@ -57,6 +57,22 @@ describe.each(FORM_CALCULATOR_IDS)('%s rule table schema', (calculatorId) => {
   });
 });
 
+test.each([
+  ['a wrong metric equivalent', 'visualAcuity', 'chartLines.18.meters', 6],
+  ['the right eye’s code for the left', 'diabeticRetinopathy', 'icd10.eyeDigits.left', '1'],
+  ['no referral for proliferative disease', 'diabeticRetinopathy', 'referralSeverities', ['mildNpdr']],
+  ['two years to review high-risk disease', 'diabeticRetinopathy', 'followUpMonths.highRiskPdr', [24, 36]],
+  ['acuity points out of order', 'ocularTraumaScore', 'acuityPoints.from20Over40', 10],
+  ['acuity points out of order', 'rdOgi', 'acuityPoints.cf', 5],
+  ['an orbital mass below cT4', 'retinoblastoma', 'ajcc.features.orbitalMass', null],
+  ['the intercept of another regression', 'iolSelector', 'wangKoch.intercept', 2.8701],
+  ['a positive correction for a thick cornea', 'iopCct', 'bands.14.correctionMmHg', 7],
+])('rejects %s in the %s table', (description, calculatorId, path, value) => {
+  const {ruleTable, ruleTableSchema} = readDefinition(calculatorId);
+
+  expect(new Validator(ruleTableSchema).validate(set(ruleTable, path, value)).valid).toBe(false);
+});
+
 test('a new rule table changes the result', () => {
   const definition = set(readDefinition('altitudeGat'), 'ruleTable.mmHgPer1000M', 1.5);
 

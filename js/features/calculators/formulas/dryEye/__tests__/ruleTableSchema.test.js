@@ -13,6 +13,10 @@ test('accepts a corrected cut-off', () => {
 
 test.each([
   ['a cut-off outside the range of its test', 'cutoffs.osmolarity.value', 3080],
+  ['a cut-off that every patient meets', 'cutoffs.osdi6.value', 0],
+  ['a misplaced decimal point', 'cutoffs.tearMeniscusHeightMm.value', 2],
+  ['severity levels out of order', 'severity.schirmerLevels.2.value', 20],
+  ['too few urgent findings to raise the flag', 'flags.urgentFindings', ['severePain']],
   ['a reversed comparison', 'cutoffs.schirmerMm.operator', '>='],
   ['a misspelled test', 'cutoffs.osmolarty', {operator: '>=', value: 308}],
   ['bands out of order', 'scoreBands.osdi12.2.from', 10],
