@@ -22,7 +22,7 @@ export function useHistoryEntry(entryId) {
 }
 
 /** A mutation that stores {kind, toolId, version, inputs, result} as a new entry, and resolves to that entry. */
-export function useSaveHistoryEntry() {
+export function useSaveHistoryEntry(options) {
   const {database} = useServices();
   const queryClient = useQueryClient();
   return useMutation({
@@ -32,6 +32,7 @@ export function useSaveHistoryEntry() {
       return entry;
     },
     onSettled: () => queryClient.invalidateQueries({queryKey: HISTORY_QUERY_KEY}),
+    ...options,
   });
 }
 
