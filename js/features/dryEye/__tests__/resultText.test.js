@@ -56,6 +56,18 @@ describe('chart note', () => {
     expect(formatNote(run)).toContain('Plan: Surgical opinion (lid or conjunctival repair)\n');
   });
 
+  test('names the step 4 operations for a surgical opinion that is deferred', () => {
+    const run = calculateRun({...DRY_EYE_INPUTS, os: {schirmerMm: 3}}, ['surgicalOpinion']);
+
+    expect(formatNote(run)).toContain('permanent punctal occlusion');
+  });
+
+  test('names a partly answered questionnaire that confirms the symptoms', () => {
+    const run = calculateRun({...DRY_EYE_INPUTS, osdi6: {items: [4, 0, null, null, null, null]}});
+
+    expect(formatNote(run)).toContain('Symptoms: OSDI-6 not scored (2 of 6 items answered)');
+  });
+
   test('does not claim absent signs under the Asia Dry Eye Society criteria', () => {
     const eye = {fbutSeconds: [8], oxfordCornea: 3};
 

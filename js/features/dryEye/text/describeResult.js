@@ -76,8 +76,9 @@ export function formatByEye(valuesByEye) {
     .join(', ');
 }
 
-/** Returns the {title, detail?} of a plan option. Below the last step, a surgical opinion is for repair only. */
+/** Returns the {title, detail?} of a plan option. A surgical opinion that is due early is for repair only. */
 export function describePlanOption(option, plan) {
-  const textKey = option === 'surgicalOpinion' && plan.step < LAST_STEP ? 'surgicalRepair' : option;
+  const isDueEarly = plan.step < LAST_STEP && plan.currentOptions.includes(option);
+  const textKey = option === 'surgicalOpinion' && isDueEarly ? 'surgicalRepair' : option;
   return t(`dryEye.plan.options.${textKey}`, {returnObjects: true});
 }

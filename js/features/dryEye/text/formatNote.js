@@ -1,9 +1,11 @@
 import {t} from 'i18next';
 import compact from 'lodash/compact';
+import {hasEntry} from '../../calculators/formulas/activeFields';
 import {collectMeasurements, listEyeValues} from '../../calculators/formulas/dryEye/measurements';
+import {INSTRUMENTS} from '../../calculators/formulas/dryEye/questionnaires';
 import {EYES} from '../../calculators/formulas/validateInputs';
 import {RATING_KEYS} from '../state/sections';
-import {findField, formatValue, getEyeLabel} from './describeFields';
+import {findField, formatValue, getEyeLabel, getInstrumentLabel} from './describeFields';
 import {
   describePlanOption,
   formatByEye,
@@ -26,6 +28,24 @@ function formatScore({instrument, label, total, max, band}, {inputs: {previous},
   }
   const {delta} = scoreChange;
   return t('dryEye.note.scoreWithChange', {score, previous: previous.total, delta: delta > 0 ? `+${delta}` : delta});
+}
+
+function formatPartialScore(instrument, {definition, inputs}) {
+  const {items} = inputs[instrument];
+  return t('dryEye.note.partialScore', {
+    label: getInstrumentLabel(definition, instrument),
+    answerCount: items.filter(hasEntry).length,
+    itemCount: items.length,
+  });
+}
+
+// A partly answered questionnaire has no score, but can still make the symptoms positive.
+function formatSymptoms(run) {
+  const partialInstruments = INSTRUMENTS.filter((key) => hasEntry(run.inputs[key]?.items) && !run.result.scores[key]);
+  return [
+    ...listScores(run).map((score) => formatScore(score, run)),
+    ...partialInstruments.map((instrument) => formatPartialScore(instrument, run)),
+  ].join('. ');
 }
 
 function formatTestLine({label, noteLabel = label, unit, min, max}, text) {
@@ -81,12 +101,7 @@ export function formatNote(run) {
   return compact([
     t('dryEye.note.title', {criteria: getCriteriaLabel(run), version}),
     formatLine('history', formatTriage(run)),
-    formatLine(
-      'symptoms',
-      listScores(run)
-        .map((score) => formatScore(score, run))
-        .join('. '),
-    ),
+    formatLine('symptoms', formatSymptoms(run)),
     ...listTestLines(run),
     formatLine('assessment', formatAssessment(run)),
     formatLine('missing', result.missingTests.map(formatMissingTest).join('; ')),
