@@ -28,7 +28,8 @@ import {useHeaderFit} from './useHeaderFit';
 
 function LiveResult({definition, inputs, result, onOpenInfo}) {
   const presentation = presentResult(definition.id, {inputs, result});
-  const saveAction = useSaveAction({
+  const createSaveAction = useSaveAction();
+  const saveAction = createSaveAction({
     definition,
     inputs,
     result,

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {Screen} from '../../components/Screen';
 import {createCalculatorTargetId} from '../../database/targetIds';
 import {useRecordRecent} from '../recents/useRecents';
-import {ResumePrompt} from './ResumePrompt';
+import {DraftGate} from './DraftGate';
 import {createDraft} from './state/draft';
-import {useStoredDraft} from './state/useStoredDraft';
+import {getStoredDraft} from './state/useStoredDraft';
 import {WorkupProvider} from './state/WorkupContext';
 import {Workup} from './Workup';
 
@@ -13,33 +13,28 @@ import {Workup} from './Workup';
  * with `params.shouldResume` or from the prompt.
  */
 export function DryEyeScreen({definition, params: {initialInputs, shouldResume}}) {
-  const [storedDraft] = useStoredDraft();
-  const [isPromptVisible, setIsPromptVisible] = useState(storedDraft !== null && !shouldResume);
-  const [initialDraft, setInitialDraft] = useState(() => storedDraft ?? createDraft(initialInputs));
+  const [initialDraft, setInitialDraft] = useState(
+    () => (shouldResume && getStoredDraft()) || createDraft(initialInputs),
+  );
   const [startCount, setStartCount] = useState(0);
   useRecordRecent(createCalculatorTargetId(definition.id));
 
   function startWorkup(draft) {
     setInitialDraft(draft);
     setStartCount(startCount + 1);
-    setIsPromptVisible(false);
   }
 
   return (
     <Screen>
-      {isPromptVisible ? (
-        <ResumePrompt
-          definition={definition}
-          draft={initialDraft}
+      <WorkupProvider key={startCount} definition={definition} initialDraft={initialDraft}>
+        <DraftGate
           isOpeningCopy={Boolean(initialInputs)}
-          onResume={() => startWorkup(initialDraft)}
+          onResume={startWorkup}
           onDiscard={() => startWorkup(createDraft(initialInputs))}
-        />
-      ) : (
-        <WorkupProvider key={startCount} definition={definition} initialDraft={initialDraft}>
+        >
           <Workup onNewPatient={() => startWorkup(createDraft())} />
-        </WorkupProvider>
-      )}
+        </DraftGate>
+      </WorkupProvider>
     </Screen>
   );
 }

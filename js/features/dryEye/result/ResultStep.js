@@ -4,13 +4,11 @@ import {CardList} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {BottomBar, ScrollContent} from '../../../components/Screen';
-import {classifyErrors} from '../../calculators/form/fieldErrors';
-import {expandFields} from '../../calculators/formulas/dryEye/fields';
 import {ResultActions} from '../../calculators/result/ResultActions';
-import {useSaveAction} from '../../calculators/result/useSaveAction';
 import {createRun} from '../state/createRun';
 import {getInputTarget, getMissingTestTarget} from '../state/fieldTargets';
 import {RATING_KEYS} from '../state/sections';
+import {useFieldErrors} from '../state/useFieldErrors';
 import {useWorkup} from '../state/WorkupContext';
 import {formatFieldLabel} from '../text/describeFields';
 import {formatHeadline, listScores} from '../text/describeResult';
@@ -19,12 +17,8 @@ import {ResultView} from './ResultView';
 
 function InvalidFields() {
   const {t} = useTranslation();
-  const {definition, inputs, result, openField} = useWorkup();
-  const {fieldErrors} = classifyErrors({
-    fields: expandFields(definition.inputsSchema, inputs),
-    inputs,
-    errors: result.errors,
-  });
+  const {openField} = useWorkup();
+  const {fieldErrors} = useFieldErrors();
   return (
     <ScrollContent>
       <Notice tone="error" title={t('dryEye.live.invalid')} message={t('dryEye.result.blocked')} />
@@ -45,9 +39,10 @@ function InvalidFields() {
 }
 
 function LiveResult() {
-  const {definition, draft, values, result, changeInput, editDraft, markSaved, openField, openStep} = useWorkup();
+  const {definition, draft, values, result, changeInput, editDraft, createSaveAction, markSaved, openField, openStep} =
+    useWorkup();
   const run = createRun({definition, values, result, selectedOptions: draft.selectedOptions});
-  const saveAction = useSaveAction({...run, headline: formatHeadline(run), onSaved: markSaved});
+  const saveAction = createSaveAction({...run, headline: formatHeadline(run), onSaved: markSaved});
   const actions = {
     selectCriteria: (criteria) => changeInput('criteria', criteria),
     toggleOption: (option) => editDraft({selectedOptions: xor(draft.selectedOptions, [option])}),

@@ -1,18 +1,17 @@
-import {createContext, useContext, useEffect, useState} from 'react';
+import {createContext, useContext, useState} from 'react';
 import {evaluateInputs} from '../../calculators/formulas';
 import {collectMeasurements} from '../../calculators/formulas/dryEye/measurements';
 import {selectCutoffs} from '../../calculators/formulas/dryEye/status';
+import {useSaveAction} from '../../calculators/result/useSaveAction';
 import {revealTests, selectVisibleInputs, setInput} from './draft';
-import {useStoredDraft} from './useStoredDraft';
 
 const WorkupContext = createContext(null);
 
-/** Holds the Draft of one patient, stores it while it has unsaved changes, and derives the live result. */
+/** Holds the Draft of one patient and derives the live result. */
 export function WorkupProvider({definition, initialDraft, children}) {
   const [draft, setDraft] = useState(initialDraft);
   const [fieldTarget, setFieldTarget] = useState(null);
-  const [, setStoredDraft] = useStoredDraft();
-  useEffect(() => setStoredDraft(draft.editedAt === null ? null : draft), [draft, setStoredDraft]);
+  const createSaveAction = useSaveAction();
 
   const inputs = selectVisibleInputs(draft);
   const {values, result} = evaluateInputs(definition, inputs);
@@ -30,7 +29,10 @@ export function WorkupProvider({definition, initialDraft, children}) {
     cutoffs: selectCutoffs(definition.ruleTable, values.criteria),
     result,
     editDraft: (changes) => updateDraft({...changes, editedAt: Date.now()}),
-    markSaved: () => updateDraft({editedAt: null}),
+    createSaveAction,
+    // An edit made while the run was being saved is still unsaved.
+    markSaved: () =>
+      setDraft((current) => (current.editedAt === draft.editedAt ? {...current, editedAt: null} : current)),
     changeInput(path, value) {
       const editedAt = Date.now();
       setDraft((current) => ({...current, inputs: setInput(current.inputs, path, value), editedAt}));

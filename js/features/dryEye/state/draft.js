@@ -21,6 +21,7 @@ const GENERAL_INPUT_KEYS = ['criteria', 'triageFindings', 'excludedEye'];
  * @property {string} step
  * @property {number | null} schirmerStartedAt Epoch milliseconds.
  * @property {number | null} editedAt Epoch milliseconds, or null when the draft has no unsaved change.
+ * @property {string} [routeKey] The screen that stored the draft.
  */
 
 function listInputPaths(testKey) {

@@ -5,10 +5,10 @@ import {useWorkup} from './WorkupContext';
 
 const NO_ERRORS = {fieldErrors: [], pendingFields: []};
 
-/** Returns `classifyErrors` of the live result. */
+/** Returns `classifyErrors` of the live result. The Result step has no keypad. */
 export function useFieldErrors() {
   const {definition, inputs, result} = useWorkup();
-  const {activeId} = useKeypad();
+  const activeId = useKeypad()?.activeId;
   if (!result.errors) {
     return NO_ERRORS;
   }
