@@ -62,6 +62,13 @@ describe('inputs', () => {
     expect(switchVariant({dailyDoseMg: '400'}, dailyDose, weeklyDoses)).toEqual({weeklyDosesMg: Array(7).fill('400')});
   });
 
+  test.each([
+    ['keeps a dose that is the same every day', Array(7).fill('400'), '400'],
+    ['does not take one day’s dose for all', ['400', ...Array(6).fill('200')], ''],
+  ])('switching to a daily dose %s', (description, weeklyDosesMg, expected) => {
+    expect(switchVariant({weeklyDosesMg}, weeklyDoses, dailyDose)).toEqual({dailyDoseMg: expected});
+  });
+
   test('copying to OS does not overwrite a value with a blank', () => {
     const inputs = {iopMmHg: {od: '24', os: '20'}, cctUm: {od: '', os: '550'}};
 

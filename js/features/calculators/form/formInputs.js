@@ -1,5 +1,7 @@
+import castArray from 'lodash/castArray';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
+import uniq from 'lodash/uniq';
 import {hasEntry, isBlank, listActiveFields} from '../formulas/activeFields';
 import {parseNumber} from '../formulas/numbers';
 import {EYES, validateField} from '../formulas/validateInputs';
@@ -26,12 +28,18 @@ export function changeInput(fields, inputs, key, value) {
   return {...omit(inputs, inputs[key] === value ? [] : sharedKeys), [key]: value};
 }
 
+/** Returns the text of a number, or of a list whose items are all the same; otherwise ''. */
+function getUniformText(input) {
+  const texts = uniq(castArray(input ?? ''));
+  return texts.length === 1 ? texts[0] : '';
+}
+
 /** Replaces `field` with `variant`. A typed number carries over unconverted, to every item if `variant` is a list. */
 export function switchVariant(inputs, field, variant) {
   if (field === variant) {
     return inputs;
   }
-  const text = field.type === 'list' ? '' : (inputs[field.key] ?? '');
+  const text = getUniformText(inputs[field.key]);
   const value = variant.type === 'list' ? variant.itemLabels.map(() => text) : text;
   return {...omit(inputs, field.key), [variant.key]: value};
 }
