@@ -12,7 +12,7 @@ import {formatDateTime} from '../../format/dates';
 import {useDeleteHistoryEntry} from '../history/useHistory';
 import {CalculatorInfoSheet} from './CalculatorInfoSheet';
 import {ResultActions} from './result/ResultActions';
-import {SourceBadge} from './result/ResultParts';
+import {SourceBadge} from './result/SourceBadge';
 
 /** The screen around a saved result: its date and version, the updated-rules notice, and its actions. */
 export function SavedRunLayout({definition, entry, note, children}) {
@@ -57,6 +57,6 @@ export function SavedRunLayout({definition, entry, note, children}) {
 }
 
 const styles = StyleSheet.create({
-  metadata: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: 6},
-  date: {flex: 1},
+  metadata: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, paddingTop: 6},
+  date: {flexGrow: 1, flexShrink: 1},
 });

@@ -9,7 +9,7 @@ import {createInputsArbitrary} from '../formulas/__tests__/arbitraries';
 import {FORM_CALCULATOR_IDS, readDefinition} from '../formulas/__tests__/definitions';
 import {presentResult} from '../presenters';
 import {formatNote} from '../result/formatNote';
-import {ResultFigure} from '../result/ResultParts';
+import {ResultFigure} from '../result/ResultFigure';
 
 function createValidInputs(definition) {
   return createInputsArbitrary(definition).filter((inputs) => !calculateResult(definition, inputs).errors);

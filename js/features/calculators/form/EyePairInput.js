@@ -6,7 +6,8 @@ import {Touchable} from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, spacing} from '../../../theme';
 import {EYES} from '../formulas/validateInputs';
 import {NumericInput} from '../keypad/NumericInput';
-import {InputRow, useStackedLayout} from './InputRow';
+import {InputRow} from './InputRow';
+import {useStackedLayout} from './useStackedLayout';
 
 export const EYE_COLUMN_WIDTH = 72;
 

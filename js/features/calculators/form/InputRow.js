@@ -1,15 +1,8 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {FieldError} from '../../../components/FieldError';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
-
-const MIN_INLINE_WIDTH = 300;
-
-/** Returns whether large text leaves too little width for a label beside its inputs. */
-export function useStackedLayout() {
-  const {width, fontScale} = useWindowDimensions();
-  return width / fontScale < MIN_INLINE_WIDTH;
-}
+import {useStackedLayout} from './useStackedLayout';
 
 /** A CardList row with a label, its inputs beside it (or below it, with `isStacked`) and their error. */
 export function InputRow({label, hint, error, isStacked, children}) {

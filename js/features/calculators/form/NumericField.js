@@ -2,7 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
 import {NumericInput} from '../keypad/NumericInput';
-import {InputRow, useStackedLayout} from './InputRow';
+import {InputRow} from './InputRow';
+import {useStackedLayout} from './useStackedLayout';
 
 /** A CardList row for one number and its unit. Other props go to the NumericInput. */
 export function NumericField({label, hint, unit, error, ...props}) {

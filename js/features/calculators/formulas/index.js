@@ -38,8 +38,6 @@ const FORMULAS_BY_ID = {
 
 const VALIDATORS_BY_ID = {dryEye: validateDryEyeInputs};
 
-export {parseNumber} from './numbers';
-
 /**
  * Validates `inputs` (numbers or typed text) against the definition's fields, then applies its formula.
  *

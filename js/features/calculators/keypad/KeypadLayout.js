@@ -1,31 +1,11 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {ScrollContent} from '../../../components/Screen';
 import {useHardwareBack} from '../../../components/useHardwareBack';
 import {spacing} from '../../../theme';
 import {KeypadContext} from './KeypadContext';
 import {NumericKeypad} from './NumericKeypad';
-
-// The margins leave room for a label above the input and a two-line error below it.
-const TOP_MARGIN = 28;
-const BOTTOM_MARGIN = 60;
-
-function useScrollIntoView() {
-  const scrollRef = useRef(null);
-  const contentRef = useRef(null);
-  const viewportRef = useRef({offset: 0, height: 0});
-  const scrollIntoView = useCallback((input) => {
-    input?.measureLayout(contentRef.current, (left, top, width, height) => {
-      const viewport = viewportRef.current;
-      const minOffset = top + height + BOTTOM_MARGIN - viewport.height;
-      const offset = Math.min(Math.max(viewport.offset, minOffset), top - TOP_MARGIN);
-      if (offset !== viewport.offset) {
-        scrollRef.current?.scrollTo({y: Math.max(0, offset)});
-      }
-    });
-  }, []);
-  return {scrollRef, contentRef, viewportRef, scrollIntoView};
-}
+import {useScrollIntoView} from './useScrollIntoView';
 
 /**
  * A scrolling form with a pinned `footer` and, while one of its NumericInputs is active, the keypad.

@@ -1,18 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Text} from '../../../components/Text';
 import {useSystemActions} from '../../../components/useSystemActions';
 import {spacing} from '../../../theme';
-
-export function Disclaimer() {
-  const {t} = useTranslation();
-  return (
-    <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.4}>
-      {t('calculators.disclaimer')}
-    </Text>
-  );
-}
+import {Disclaimer} from './Disclaimer';
 
 /** "Copy note", a main button and the disclaimer. `mainAction` is Button props, such as useSaveAction returns. */
 export function ResultActions({note, mainAction}) {

@@ -8,8 +8,10 @@ import {Touchable} from '../../../components/Touchable';
 import {useHardwareBack} from '../../../components/useHardwareBack';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 import {useKeypad} from '../keypad/KeypadContext';
-import {Disclaimer} from './ResultActions';
-import {ResultDetails, ResultFigure, ResultHeadline} from './ResultParts';
+import {Disclaimer} from './Disclaimer';
+import {ResultDetails} from './ResultDetails';
+import {ResultFigure} from './ResultFigure';
+import {ResultHeadline} from './ResultHeadline';
 import {SheetSurface} from './SheetSurface';
 
 const MIN_HEIGHT_FOR_FIGURE = 720;

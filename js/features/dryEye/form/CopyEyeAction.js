@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {hasEntry} from '../../calculators/formulas/activeFields';
 import {useWorkup} from '../state/WorkupContext';
-import {CardAction} from './TestCard';
+import {CardAction} from './CardAction';
 
 /** "Same for both eyes". It shows only while one eye has a value and the other has none, so it never overwrites. */
 export function CopyEyeAction({field: {key, label}, isInFooter}) {

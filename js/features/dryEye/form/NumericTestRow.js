@@ -9,9 +9,9 @@ import {meetsCutoff} from '../../calculators/formulas/dryEye/status';
 import {useFieldErrors} from '../state/useFieldErrors';
 import {useWorkup} from '../state/WorkupContext';
 import {formatCutoff} from '../text/describeFields';
+import {CardAction, CardActions} from './CardAction';
 import {CopyEyeAction} from './CopyEyeAction';
 import {EyeInputCell, EyeValueCell} from './EyeCell';
-import {CardAction, CardActions} from './TestCard';
 
 function useCutoffHint({key, unit}) {
   const {t} = useTranslation();

@@ -12,7 +12,8 @@ import {useHistoryEntries} from '../../history/useHistory';
 import {useWorkup} from '../state/WorkupContext';
 import {findField} from '../text/describeFields';
 import {listScores} from '../text/describeResult';
-import {CardAction, TestCard} from './TestCard';
+import {CardAction} from './CardAction';
+import {TestCard} from './TestCard';
 import {TotalField} from './TotalField';
 
 const MIN_TILE_WIDTH = 76;

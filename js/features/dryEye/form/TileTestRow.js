@@ -6,12 +6,13 @@ import {Icon} from '../../../components/Icon';
 import {OptionGrid} from '../../../components/OptionGrid';
 import {spacing} from '../../../theme';
 import {EyeHeading} from '../../calculators/form/EyePairInput';
-import {InputRow, useStackedLayout} from '../../calculators/form/InputRow';
+import {InputRow} from '../../calculators/form/InputRow';
+import {useStackedLayout} from '../../calculators/form/useStackedLayout';
 import {assessTest, POSITIVE} from '../../calculators/formulas/dryEye/status';
 import {useWorkup} from '../state/WorkupContext';
 import {formatCutoff, formatFieldLabel, listOptions} from '../text/describeFields';
+import {CardActions} from './CardAction';
 import {CopyEyeAction} from './CopyEyeAction';
-import {CardActions} from './TestCard';
 import {useSelectValue} from './useSelectValue';
 
 // Below this window width, a single row of tiles would break their words.

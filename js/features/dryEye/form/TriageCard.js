@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../../components/Chip';
+import {StyleSheet} from 'react-native';
+import {Chip, ChipGroup} from '../../../components/Chip';
 import {useWorkup} from '../state/WorkupContext';
 import {findField} from '../text/describeFields';
 import {TestCard} from './TestCard';
@@ -26,7 +26,7 @@ export function TriageCard() {
   }
 
   const chips = (
-    <View style={styles.chips}>
+    <ChipGroup style={styles.chips}>
       <CheckboxChip
         icon={hasNoFindings ? 'check-circle' : 'circle-outline'}
         label={t('none')}
@@ -41,9 +41,9 @@ export function TriageCard() {
           onPress={() => toggleFinding(value)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
   return <TestCard title={field.label} subtitle={t('subtitle')} body={chips} />;
 }
 
-const styles = StyleSheet.create({chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -4}});
+const styles = StyleSheet.create({chips: {columnGap: 6, marginVertical: -4}});

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useKeypad} from '../../calculators/keypad/KeypadContext';
-import {CardAction} from '../form/TestCard';
+import {CardAction} from '../form/CardAction';
 import {StopwatchSheet} from './StopwatchSheet';
 
 export function StopwatchAction() {
