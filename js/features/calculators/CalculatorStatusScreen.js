@@ -4,6 +4,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {CalculatorSkeleton} from './CalculatorSkeleton';
 
 /** The loading and error states of `query`; once it has settled, says that the 'calculator' or 'run' is missing. */
 export function CalculatorStatusScreen({query, subject}) {
@@ -12,7 +13,7 @@ export function CalculatorStatusScreen({query, subject}) {
   return (
     <Screen>
       <ScreenHeader />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CalculatorSkeleton />}>
         {() => (
           <EmptyState
             icon="calculator-variant-outline"

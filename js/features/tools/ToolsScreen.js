@@ -1,15 +1,17 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {CardList} from '../../components/Card';
 import {EntryRow} from '../../components/EntryRow';
 import {Grid} from '../../components/Grid';
 import {LINK_TILE_MIN_WIDTH, LinkTile} from '../../components/LinkTile';
 import {QueryView} from '../../components/QueryView';
-import {Screen, ScrollContent} from '../../components/Screen';
+import {ContentColumn, Screen, ScrollContent} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {GroupLabel} from '../../components/SectionTitle';
+import {ListSkeleton, SkeletonBlock} from '../../components/Skeleton';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
-import {CALCULATOR_CATEGORY_TONES} from '../../theme';
+import {CALCULATOR_CATEGORY_TONES, spacing} from '../../theme';
 import {DryEyeHeroCard} from '../dryEye/DryEyeHeroCard';
 import {SearchButton} from '../search/SearchButton';
 import {listCalculatorEntries} from './toolRepository';
@@ -24,6 +26,18 @@ function groupByCategory(calculators) {
   })).filter(({entries}) => entries.length > 0);
 }
 
+function ToolsSkeleton() {
+  return (
+    <>
+      <ContentColumn style={styles.skeletonCards}>
+        <SkeletonBlock height={142} />
+        <SkeletonBlock height={62} />
+      </ContentColumn>
+      <ListSkeleton />
+    </>
+  );
+}
+
 export function ToolsScreen({navigation}) {
   const {t} = useTranslation();
   return (
@@ -31,7 +45,7 @@ export function ToolsScreen({navigation}) {
       <TabHeader title={t('common.tabs.Tools')}>
         <SearchButton />
       </TabHeader>
-      <QueryView query={useReferenceQuery(['calculatorEntries'], listCalculatorEntries)}>
+      <QueryView query={useReferenceQuery(['calculatorEntries'], listCalculatorEntries)} skeleton={<ToolsSkeleton />}>
         {(calculators) => (
           <ScrollContent>
             <DryEyeHeroCard />
@@ -67,3 +81,5 @@ export function ToolsScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({skeletonCards: {paddingVertical: spacing.xs}});
