@@ -5,6 +5,7 @@ import {Badge} from '../../../components/Badge';
 import {Icon} from '../../../components/Icon';
 import {Notice} from '../../../components/Notice';
 import {Touchable} from '../../../components/Touchable';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useHardwareBack} from '../../../components/useHardwareBack';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 import {useKeypad} from '../keypad/KeypadContext';
@@ -67,7 +68,8 @@ export function ResultSheet({presentation, sourceBadge, actions}) {
   const {isOpen: isKeypadOpen} = useKeypad();
   const {isExpanded, toggleExpansion, panHandlers} = useExpansion();
   const isCollapsed = !isExpanded && (isKeypadOpen || height / fontScale < MIN_HEIGHT_FOR_FIGURE);
-  const {warnings} = presentation;
+  const {headline, warnings} = presentation;
+  useAnnouncement(headline);
   return (
     <SheetSurface>
       <View {...panHandlers}>

@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {spacing} from '../../../theme';
 import {useStackedLayout} from '../../calculators/form/useStackedLayout';
 import {useKeypad} from '../../calculators/keypad/KeypadContext';
@@ -35,6 +36,7 @@ export function LiveOutcome({step}) {
   const isStacked = useStackedLayout();
   const {title, detail, tone} = describeProgress({definition, inputs: values, result}, useFieldErrors());
   const nextStep = STEPS[STEPS.indexOf(step) + 1];
+  useAnnouncement(title);
   return (
     <SheetSurface>
       <View style={[styles.content, isKeypadOpen && styles.compactContent]}>

@@ -63,6 +63,7 @@ export function PlanOptionRow({run, option, onToggle}) {
   return (
     <>
       <CheckboxRow
+        accessible
         title={title}
         subtitle={upperFirst(detail)}
         subtitleLineCount={0}

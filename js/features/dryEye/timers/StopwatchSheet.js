@@ -7,6 +7,7 @@ import {FieldError} from '../../../components/FieldError';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
+import {useServices} from '../../../services/ServicesContext';
 import {useSetting} from '../../../state/settingsStore';
 import {MIN_TOUCH_SIZE, spacing} from '../../../theme';
 import {formatNumber} from '../../calculators/formatNumbers';
@@ -62,6 +63,7 @@ function MedianTime({seconds, readingCount, cutoff, unit}) {
 export function StopwatchSheet({onClose}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'dryEye.stopwatch'});
   const {definition, inputs, measurements, eyes, cutoffs, changeInput} = useWorkup();
+  const {KeepAwake} = useServices();
   const [testKey, setTestKey] = useSetting('dryEyeStopwatchTest', 'fbutSeconds');
   const [eye, setEye] = useState(eyes[0]);
   const [startedAt, setStartedAt] = useState(null);
@@ -114,6 +116,7 @@ export function StopwatchSheet({onClose}) {
       onClose={onClose}
       footer={<Button {...getMainAction()} style={styles.mainAction} />}
     >
+      <KeepAwake />
       <SegmentedControl
         label={t('method')}
         options={BREAKUP_TEST_KEYS.map((value) => ({value, label: t(`methods.${value}`)}))}
