@@ -5,15 +5,11 @@ import {listNativeRenderFaults} from '../../../../dev/testing/listNativeRenderFa
 import '../../../locales';
 import {lightTheme} from '../../../theme';
 import {calculateResult} from '../formulas';
-import {createInputsArbitrary} from '../formulas/__tests__/arbitraries';
+import {createValidInputsArbitrary} from '../formulas/__tests__/arbitraries';
 import {FORM_CALCULATOR_IDS, readDefinition} from '../formulas/__tests__/definitions';
 import {presentResult} from '../presenters';
 import {formatNote} from '../result/formatNote';
 import {ResultFigure} from '../result/ResultFigure';
-
-function createValidInputs(definition) {
-  return createInputsArbitrary(definition).filter((inputs) => !calculateResult(definition, inputs).errors);
-}
 
 function createNote(definition, inputs) {
   const presentation = presentResult(definition.id, {inputs, result: calculateResult(definition, inputs)});
@@ -24,7 +20,7 @@ test.each(FORM_CALCULATOR_IDS)('every %s note is fully worded', (calculatorId) =
   const definition = readDefinition(calculatorId);
 
   fc.assert(
-    fc.property(createValidInputs(definition), (inputs) => {
+    fc.property(createValidInputsArbitrary(definition), (inputs) => {
       expect(createNote(definition, inputs)).not.toMatch(/calculators\.|\{\{|undefined|null|NaN|\[object/);
     }),
     {seed: 1, numRuns: 300},
@@ -34,7 +30,7 @@ test.each(FORM_CALCULATOR_IDS)('every %s note is fully worded', (calculatorId) =
 test.each(FORM_CALCULATOR_IDS)('the %s figure renders without a native fault', (calculatorId) => {
   const definition = readDefinition(calculatorId);
 
-  const faults = fc.sample(createValidInputs(definition), {seed: 1, numRuns: 10}).flatMap((inputs) => {
+  const faults = fc.sample(createValidInputsArbitrary(definition), {seed: 1, numRuns: 10}).flatMap((inputs) => {
     const presentation = presentResult(calculatorId, {inputs, result: calculateResult(definition, inputs)});
     const {toJSON} = render(
       <ThemeProvider theme={lightTheme}>

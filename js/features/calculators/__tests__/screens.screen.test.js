@@ -1,11 +1,14 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import fc from 'fast-check';
 import {BackHandler, Platform} from 'react-native';
 import {createTestDatabase} from '../../../../dev/testing/createTestDatabase';
 import {renderWithServices} from '../../../../dev/testing/renderWithServices';
 import {addHistoryEntry, listHistoryEntries} from '../../history/historyRepository';
 import {CalculatorScreen} from '../CalculatorScreen';
 import {calculateResult} from '../formulas';
-import {readDefinition} from '../formulas/__tests__/definitions';
+import {createValidInputsArbitrary} from '../formulas/__tests__/arbitraries';
+import {FORM_CALCULATOR_IDS, readDefinition} from '../formulas/__tests__/definitions';
+import {presentResult} from '../presenters';
 import {calculatorsRoutes} from '../routes';
 import {SavedRunScreen} from '../SavedRunScreen';
 
@@ -14,12 +17,69 @@ const inputs = {iopMmHg: 16, altitudeM: 1000};
 
 function renderCalculator(params) {
   return renderWithServices(CalculatorScreen, {
-    snapshot: {calculatorDefs: [definition]},
+    snapshot: {calculatorDefs: FORM_CALCULATOR_IDS.map(readDefinition)},
     params: {calculatorId: definition.id, ...params},
   });
 }
 
+async function pressKeys(inputLabel, keyNames) {
+  fireEvent(await screen.findByLabelText(inputLabel), 'focus');
+  keyNames.forEach((name) => fireEvent.press(screen.getByRole('button', {name})));
+}
+
 afterEach(() => jest.restoreAllMocks());
+
+test.each(FORM_CALCULATOR_IDS)('the %s form shows the result of its inputs', async (calculatorId) => {
+  const [initialInputs] = fc.sample(createValidInputsArbitrary(readDefinition(calculatorId)), {seed: 1, numRuns: 1});
+  const result = calculateResult(readDefinition(calculatorId), initialInputs);
+
+  await renderCalculator({calculatorId, initialInputs});
+
+  const {summary} = presentResult(calculatorId, {inputs: initialInputs, result});
+  expect(await screen.findByText(summary)).toBeOnTheScreen();
+});
+
+test('the keypad enters and corrects a negative decimal', async () => {
+  await renderCalculator({calculatorId: 'transposition'});
+
+  await pressKeys('Sphere, D', ['Change sign', 'Decimal point', ...'26', 'Backspace', '5']);
+
+  expect(screen.getByLabelText('Sphere, D')).toHaveDisplayValue('-0.25');
+});
+
+test('typing in a filled input replaces its value', async () => {
+  await renderCalculator({initialInputs: inputs});
+
+  await pressKeys('Altitude, m', [...'500']);
+
+  expect(screen.getByLabelText('Altitude, m')).toHaveDisplayValue('500');
+});
+
+test('Monday’s dose is copied to the whole week', async () => {
+  await renderCalculator({calculatorId: 'hydroxychloroquine', initialInputs: {weightKg: 80}});
+  await userEvent.press(await screen.findByRole('radio', {name: 'By day'}));
+  fireEvent.changeText(screen.getByLabelText('Mon, mg'), '400');
+
+  await userEvent.press(screen.getByRole('button', {name: 'Copy Mon to all'}));
+
+  expect(screen.getByText('Maximum 400 mg/day · Taking 5.00 mg/kg/day')).toBeOnTheScreen();
+});
+
+test('"Copy note" copies the result and its inputs', async () => {
+  const {clipboard} = await renderCalculator({initialInputs: inputs});
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Copy note'}));
+
+  expect(clipboard.writeText).toHaveBeenCalledWith(expect.stringMatching(/^IOP at altitude: 16–17.*Altitude: 1000 m/s));
+});
+
+test('the source of a result says what is unconfirmed', async () => {
+  await renderCalculator({initialInputs: inputs});
+
+  await userEvent.press(await screen.findByRole('button', {name: 'About this calculator'}));
+
+  expect(await screen.findByText(/^No published coefficient could be confirmed/)).toBeOnTheScreen();
+});
 
 test("Android's back button closes the keypad", async () => {
   await renderCalculator();

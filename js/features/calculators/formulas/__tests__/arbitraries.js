@@ -2,6 +2,7 @@ import {Validator} from '@cfworker/json-schema';
 import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
+import {calculateResult} from '..';
 
 function createFieldArbitrary(field) {
   const optionValues = field.options?.map((option) => option.value);
@@ -31,6 +32,11 @@ export function createInputsArbitrary({inputsSchema}) {
       return fields[0].optional ? fc.option(arbitrary, {nil: undefined}) : arbitrary;
     }),
   );
+}
+
+/** Generates inputs that give a result. */
+export function createValidInputsArbitrary(definition) {
+  return createInputsArbitrary(definition).filter((inputs) => !calculateResult(definition, inputs).errors);
 }
 
 /** Generates variations of a rule table in which every number ranges over all that its schema allows. */
