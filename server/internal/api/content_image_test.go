@@ -135,11 +135,11 @@ func TestGetContentImage_ServesANewUploadForItsPreview(t *testing.T) {
 	library.get("/images/" + library.uploadImage()).requireSuccess()
 }
 
-func TestGetContentImage_ServesAnUnusedUploadOnlyToEditorsAfterADay(t *testing.T) {
+func TestGetContentImage_ServesAnUnusedUploadOnlyToEditorsAfterSevenDays(t *testing.T) {
 	library := newTestLibrary(t)
 	key := library.uploadImage()
 
-	uploadTime := time.Now().Add(-24 * time.Hour)
+	uploadTime := time.Now().Add(-7 * 24 * time.Hour)
 	require.NoError(t, os.Chtimes(filepath.Join(library.mediaDirectory, "images", key), uploadTime, uploadTime))
 
 	library.get("/images/"+key).requireError(http.StatusNotFound, "not_found")

@@ -43,6 +43,15 @@ func TestUploadRecording_RefusesAFileThatIsNotAudioOrVideo(t *testing.T) {
 	editor.upload("/editor/recordings", photoWithGPS).requireError(http.StatusUnprocessableEntity, "invalid_recording")
 }
 
+func TestUploadRecording_RefusesAPartWithAnInvalidTransferEncoding(t *testing.T) {
+	editor := newTestServer(t).createEditor()
+	request := editor.newRequest(http.MethodPost, "/editor/recordings", []byte(
+		"--b\r\nContent-Disposition: form-data; name=file\r\nContent-Transfer-Encoding: quoted-printable\r\n\r\n\x00\r\n--b--\r\n"))
+	request.Header.Set("Content-Type", "multipart/form-data; boundary=b")
+
+	editor.sendRequest(request).requireError(http.StatusUnprocessableEntity, "invalid_recording")
+}
+
 func TestRemoveMediaItem_IsNotUndoneByAnImport(t *testing.T) {
 	server := newTestServer(t)
 	server.importLecture()

@@ -137,6 +137,16 @@ func TestDeletePost_UnlistsTheThreadButKeepsItsReplies(t *testing.T) {
 	assert.Empty(t, forum.listThreads(threadsPath).Items)
 }
 
+func TestDeletePost_AnnouncesNothingWhenRepeated(t *testing.T) {
+	forum := newTestForum(t)
+	forum.author.delete(getPostPath(forum.thread.ID)).requireSuccess()
+	cursor := forum.listPostChanges("").Cursor
+
+	forum.author.delete(getPostPath(forum.thread.ID)).requireSuccess()
+
+	assert.Empty(t, forum.listPostChanges(cursor).Items)
+}
+
 func TestListPostChanges_ReturnsEachKindOfChangeInOrder(t *testing.T) {
 	forum := newTestForum(t)
 	edited, hidden, deleted := forum.createReply(forum.author), forum.createReply(forum.author), forum.createReply(forum.author)

@@ -43,10 +43,10 @@ func (s *server) GetPostImage(ctx context.Context, request openapi.GetPostImageR
 	return newFileResponse(ctx, s.Storage.PostImages, request.Key, "private, no-cache"), nil
 }
 
-// findFilePart returns the content of the form field named "file".
+// findFilePart returns the content of the form field named "file", without applying a transfer encoding.
 func findFilePart(form *multipart.Reader) (io.Reader, error) {
 	for {
-		part, err := form.NextPart()
+		part, err := form.NextRawPart()
 		if errors.Is(err, io.EOF) {
 			return nil, model.NewFieldError("file", model.RequiredMessage)
 		}

@@ -96,6 +96,12 @@ func TestUploadPostImage_RefusesTooManyPixels(t *testing.T) {
 	member.upload("/uploads", encodePNG(t, 5001, 5000)).requireError(http.StatusUnprocessableEntity, "image_too_large")
 }
 
+func TestUploadPostImage_RefusesASideThatIsTooLong(t *testing.T) {
+	member := newTestServer(t).createMember("member")
+
+	member.upload("/uploads", encodePNG(t, 20_001, 1)).requireError(http.StatusUnprocessableEntity, "image_too_large")
+}
+
 func TestUploadPostImage_RefusesTooManyBytesOfUndeclaredLength(t *testing.T) {
 	member := newTestServer(t).createMember("member")
 	request := member.newUploadRequest("/uploads", make([]byte, 10<<20))

@@ -3,7 +3,6 @@ package api
 import (
 	"encoding/json"
 	"errors"
-	"fmt"
 	"io"
 	"net/http"
 	"strconv"
@@ -20,6 +19,9 @@ import (
 )
 
 const unstorableTextMessage = "Remove the character that cannot be saved (NUL or invalid Unicode)."
+
+// maxNestingDepth bounds the work on a body, which grows with its depth times its number of values.
+const maxNestingDepth = 32
 
 var schemaOptions = []openapi3.SchemaValidationOption{
 	openapi3.MultiErrors(),
@@ -111,6 +113,9 @@ func isStorable(text string) bool {
 
 // normalizeStrings trims every string in the decoded JSON value at path, and refuses those that are not storable.
 func normalizeStrings(value any, path []string) (any, error) {
+	if len(path) > maxNestingDepth {
+		return nil, model.NewFieldError(path[0], "This is nested too deeply.")
+	}
 	var err error
 	switch typedValue := value.(type) {
 	case string:
@@ -135,42 +140,4 @@ func normalizeStrings(value any, path []string) (any, error) {
 		}
 	}
 	return value, nil
-}
-
-// describeSchemaErrors returns at least one FieldError for an error of kin-openapi.
-func describeSchemaErrors(err error) []model.FieldError {
-	if causes, isMultiple := errors.AsType[openapi3.MultiError](err); isMultiple {
-		var details []model.FieldError
-		for _, cause := range causes {
-			details = append(details, describeSchemaErrors(cause)...)
-		}
-		return details
-	}
-	violation, isViolation := errors.AsType[*openapi3.SchemaError](err)
-	if !isViolation {
-		violation = &openapi3.SchemaError{}
-	}
-	return []model.FieldError{{Field: strings.Join(violation.JSONPointer(), "."), Message: describeViolation(violation)}}
-}
-
-func describeViolation(violation *openapi3.SchemaError) string {
-	schema := violation.Schema
-	switch keyword := violation.SchemaField; {
-	case keyword == "required", keyword == "nullable", keyword == "minLength" && schema.MinLength == 1:
-		return model.RequiredMessage
-	case keyword == "minLength":
-		return fmt.Sprintf("Use at least %d characters.", schema.MinLength)
-	case keyword == "maxLength":
-		return fmt.Sprintf("Use at most %d characters.", *schema.MaxLength)
-	case keyword == "maxItems":
-		return fmt.Sprintf("Use at most %d entries.", *schema.MaxItems)
-	case keyword == "minimum":
-		return fmt.Sprintf("Enter %.0f or more.", *schema.Min)
-	case keyword == "maximum":
-		return fmt.Sprintf("Enter %.0f or less.", *schema.Max)
-	case keyword == "enum":
-		return "Choose one of the options."
-	default:
-		return model.WrongFormatMessage
-	}
 }

@@ -169,3 +169,12 @@ func TestRequest_PastTheBodyLimitIsRefused(t *testing.T) {
 
 	newTestServer(t).post("/feedback", body).requireError(http.StatusRequestEntityTooLarge, "request_too_large")
 }
+
+func TestRequest_PastTheNestingLimitIsRefused(t *testing.T) {
+	run := newRun()
+	for range maxNestingDepth {
+		run.Inputs = object{"nested": run.Inputs}
+	}
+
+	newTestServer(t).createUser("member").post("/runs", run).requireInvalidField("inputs")
+}

@@ -52,9 +52,6 @@ func parseLenientJSON(text string) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	if err := checkUniqueKeys(syntaxTree); err != nil {
-		return nil, err
-	}
 	syntaxTree.Standardize()
 	standardJSON := syntaxTree.Pack()
 	var value any
@@ -65,7 +62,8 @@ func parseLenientJSON(text string) (any, error) {
 	if strings.Contains(strings.ReplaceAll(string(standardJSON), `\\`, ""), `\u0000`) {
 		return nil, errors.New(`a string contains \u0000`)
 	}
-	return value, nil
+	// This comes after Unmarshal, which limits the nesting depth.
+	return value, checkUniqueKeys(syntaxTree)
 }
 
 // checkUniqueKeys refuses an object that repeats a key, of which json.Unmarshal would silently keep the last value.

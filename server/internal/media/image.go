@@ -21,6 +21,8 @@ const (
 
 const (
 	maxPixelCount = 25_000_000
+	// maxSideLength bounds the resampling filter, whose memory grows with the length of a side.
+	maxSideLength = 20_000
 	jpegQuality   = 88
 )
 
@@ -34,7 +36,7 @@ func (b Bucket) WriteImage(ctx context.Context, data []byte, maxSide int) (model
 	if err != nil || (format != "jpeg" && format != "png") || header.Width == 0 || header.Height == 0 {
 		return model.Image{}, model.ErrInvalidImage
 	}
-	if header.Width*header.Height > maxPixelCount {
+	if header.Width*header.Height > maxPixelCount || max(header.Width, header.Height) > maxSideLength {
 		return model.Image{}, model.ErrImageTooLarge
 	}
 	if err := decodeSlots.Acquire(ctx, 1); err != nil {

@@ -9,15 +9,12 @@ import (
 // UploadLifetime is how long an uploaded file waits to be used.
 const UploadLifetime = 7 * 24 * time.Hour
 
-// previewLifetime is how long the random key of an editor's upload opens it without a token, which is how version
-// 0.1.0 of the app previews a draft.
-const previewLifetime = 24 * time.Hour
-
 // Errors of images.
 var (
 	ErrImageNotFound = newError(KindInvalid, "image_not_found", "The image is no longer available. Attach it again.")
 	ErrInvalidImage  = newError(KindInvalid, "invalid_image", "This image could not be read. Use a JPEG or PNG file.")
-	ErrImageTooLarge = newError(KindInvalid, "image_too_large", "This image is too large. Use one under 25 megapixels.")
+	ErrImageTooLarge = newError(KindInvalid, "image_too_large",
+		"This image is too large. Use one under 25 megapixels and 20,000 pixels on a side.")
 )
 
 // Image is a stored picture.
@@ -40,7 +37,8 @@ type ImageUsage struct {
 	HasBeenPublished bool
 }
 
-// IsPublic reports whether the image, whose file was written fileAge ago, is served to others than editors.
+// IsPublic reports whether the image, whose file was written fileAge ago, is served without an editor's token.
+// Only editors know the random key of a new upload, and the app previews a draft by that key alone.
 func (u ImageUsage) IsPublic(fileAge time.Duration) bool {
-	return u.IsPublished || (!u.HasBeenPublished && fileAge < previewLifetime)
+	return u.IsPublished || (!u.HasBeenPublished && fileAge < UploadLifetime)
 }

@@ -96,6 +96,7 @@ func (s *Store) createPostOnce(ctx context.Context, threadID uuid.UUID, draft mo
 	})
 }
 
+// changeOwnPost saves and announces the result of change, unless that is the stored post.
 func (s *Store) changeOwnPost(ctx context.Context, authorID, id uuid.UUID, change func(tx *Store, post *model.Post) error) error {
 	return s.writeForums(ctx, func(tx *Store) error {
 		post, err := tx.findPostRow(ctx, id)
@@ -105,10 +106,11 @@ func (s *Store) changeOwnPost(ctx context.Context, authorID, id uuid.UUID, chang
 		if !post.IsWrittenBy(authorID) {
 			return model.ErrNotAuthor
 		}
-		if err := change(tx, &post); err != nil {
+		changed := post
+		if err := change(tx, &changed); err != nil || changed == post {
 			return err
 		}
-		return tx.savePost(ctx, post, model.EventPostChanged)
+		return tx.savePost(ctx, changed, model.EventPostChanged)
 	})
 }
 
