@@ -2,13 +2,13 @@ package content
 
 import (
 	"cmp"
-	"encoding/json"
-	"errors"
 	"fmt"
+	"maps"
+	"math"
 	"regexp"
+	"slices"
+	"strconv"
 	"strings"
-
-	"github.com/tailscale/hujson"
 
 	"canthus/internal/model"
 )
@@ -39,50 +39,40 @@ func ParseRuleTable(text string, definition model.CalculatorDef) (map[string]any
 	}
 
 	violations, err := findViolations(definition.RuleTableSchema, table)
+	if len(violations) == 0 {
+		violations = findUnorderedRows(table)
+	}
 	if len(violations) > 0 {
 		return nil, newRuleTableError(fmt.Sprintf("Check %s. %s", cmp.Or(violations[0].Field, "the table"), violations[0].Message), violations)
 	}
 	return table, err
 }
 
-// parseLenientJSON also accepts comments and trailing commas.
-func parseLenientJSON(text string) (any, error) {
-	// The line break ends a comment on the last line.
-	syntaxTree, err := hujson.Parse([]byte(text + "\n"))
-	if err != nil {
-		return nil, err
-	}
-	syntaxTree.Standardize()
-	standardJSON := syntaxTree.Pack()
-	var value any
-	if err := json.Unmarshal(standardJSON, &value); err != nil {
-		return nil, err
-	}
-	// PostgreSQL cannot store NUL in jsonb.
-	if strings.Contains(strings.ReplaceAll(string(standardJSON), `\\`, ""), `\u0000`) {
-		return nil, errors.New(`a string contains \u0000`)
-	}
-	// This comes after Unmarshal, which limits the nesting depth.
-	return value, checkUniqueKeys(syntaxTree)
-}
-
-// checkUniqueKeys refuses an object that repeats a key, of which json.Unmarshal would silently keep the last value.
-func checkUniqueKeys(root hujson.Value) error {
-	for node := range root.All() {
-		object, isObject := node.Value.(*hujson.Object)
-		if !isObject {
-			continue
+// findUnorderedRows returns each row under value, found at path, whose "from" is not above that of the previous row.
+// The app would never select such a row, and JSON Schema cannot express an order.
+func findUnorderedRows(value any, path ...string) []model.FieldError {
+	var violations []model.FieldError
+	switch container := value.(type) {
+	case map[string]any:
+		for _, key := range slices.Sorted(maps.Keys(container)) {
+			violations = append(violations, findUnorderedRows(container[key], append(slices.Clone(path), key)...)...)
 		}
-		isSeen := map[string]bool{}
-		for _, member := range object.Members {
-			key := member.Name.Value.(hujson.Literal).String()
-			if isSeen[key] {
-				return fmt.Errorf("the field %q appears twice", key)
+	case []any:
+		previousStart := math.Inf(-1)
+		for index, element := range container {
+			rowPath := append(slices.Clone(path), strconv.Itoa(index))
+			row, _ := element.(map[string]any)
+			if start, hasStart := row["from"].(float64); hasStart {
+				if start <= previousStart {
+					message := fmt.Sprintf("Enter more than %v, where the previous row starts.", previousStart)
+					violations = append(violations, model.FieldError{Field: strings.Join(rowPath, ".") + ".from", Message: message})
+				}
+				previousStart = start
 			}
-			isSeen[key] = true
+			violations = append(violations, findUnorderedRows(element, rowPath...)...)
 		}
 	}
-	return nil
+	return violations
 }
 
 func newRuleTableError(message string, violations []model.FieldError) error {

@@ -10,6 +10,8 @@ import (
 	"canthus/internal/storetest"
 )
 
+var unconstrainedDefinition = model.CalculatorDef{RuleTableSchema: map[string]any{}}
+
 func TestParseRuleTable_ReadsAFileAsEditorsSaveIt(t *testing.T) {
 	for name, text := range map[string]string{
 		"byte order mark and CRLF":    "\ufeff{\r\n\t\"maxDose\": 6\r\n}\r\n",
@@ -26,7 +28,7 @@ func TestParseRuleTable_ReadsAFileAsEditorsSaveIt(t *testing.T) {
 }
 
 func TestParseRuleTable_KeepsTypographicQuotesInsideAString(t *testing.T) {
-	table, err := ParseRuleTable(`{"label": "“high”"}`, model.CalculatorDef{RuleTableSchema: map[string]any{}})
+	table, err := ParseRuleTable(`{"label": "“high”"}`, unconstrainedDefinition)
 
 	require.NoError(t, err)
 	assert.Equal(t, "“high”", table["label"])
@@ -45,6 +47,24 @@ func TestParseRuleTable_NamesTheCause(t *testing.T) {
 		`{"maxDose": "\u0000"}`:        `contains \u0000`,
 	} {
 		_, err := ParseRuleTable(text, storetest.NewCalculatorDef("dose"))
+
+		assert.ErrorContains(t, err, expectedMessage)
+	}
+}
+
+func TestParseRuleTable_AcceptsRowsInAscendingOrder(t *testing.T) {
+	_, err := ParseRuleTable(`{"bands": [{"from": -1}, {"from": 0}, {"from": 0.5}]}`, unconstrainedDefinition)
+
+	assert.NoError(t, err)
+}
+
+func TestParseRuleTable_RefusesARowThatDoesNotStartAfterThePrevious(t *testing.T) {
+	for text, expectedMessage := range map[string]string{
+		`{"bands": [{"from": 520}, {"from": 450}]}`:            "Check bands.1.from. Enter more than 520, where the previous row starts.",
+		`{"bands": [{"from": 520}, {"from": 520}]}`:            "Check bands.1.from. Enter more than 520,",
+		`{"signs": [{"bands": [{"from": 0.5}, {"from": 0}]}]}`: "Check signs.0.bands.1.from. Enter more than 0.5,",
+	} {
+		_, err := ParseRuleTable(text, unconstrainedDefinition)
 
 		assert.ErrorContains(t, err, expectedMessage)
 	}
