@@ -50,6 +50,14 @@ func TestUpdateProfile_RefusesAnUnassignedCountryCode(t *testing.T) {
 	member.put("/me", object{"displayName": "Name", "profession": "other", "country": "ZZ"}).requireInvalidField("country")
 }
 
+func TestUpdateProfile_RefusesANameThatLooksBlankOrDeleted(t *testing.T) {
+	member := newTestServer(t).createUser("member")
+
+	for _, name := range []string{"\u200b\u200b", "former  Member", "Former\u200b member"} {
+		member.put("/me", object{"displayName": name, "profession": "other", "country": "US"}).requireInvalidField("displayName")
+	}
+}
+
 func TestUpdateProfile_NamesEveryInvalidField(t *testing.T) {
 	member := newTestServer(t).createUser("member")
 

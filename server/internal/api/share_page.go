@@ -42,6 +42,7 @@ func (s *server) GetSharePage(ctx context.Context, request openapi.GetSharePageR
 		page.status = http.StatusNotFound
 		page.html, err = sharepage.RenderNotFound()
 	case toPublicError(err).Kind == model.KindUnavailable:
+		s.Logger.Warn("share page unavailable", "error", err)
 		page.status = http.StatusServiceUnavailable
 		page.html, err = sharepage.RenderUnavailable()
 	}

@@ -7,6 +7,8 @@ import (
 	"net/url"
 	"time"
 
+	"canthus/internal/model"
+
 	"github.com/caarlos0/env/v11"
 )
 
@@ -76,8 +78,11 @@ func LoadServer() (Server, error) {
 		return Server{}, fmt.Errorf("TOKEN_SECRET must have at least %d bytes; generate one with `openssl rand -hex 32`",
 			minTokenSecretLength)
 	}
-	if scheme := settings.PublicURL.Scheme; scheme != "http" && scheme != "https" {
-		return Server{}, fmt.Errorf("PUBLIC_URL %q must start with http:// or https://", settings.PublicURL.String())
+	if settings.TokenLifetime <= 0 {
+		return Server{}, fmt.Errorf("TOKEN_LIFETIME %s must be positive", settings.TokenLifetime)
+	}
+	if publicURL := settings.PublicURL.String(); !model.IsWebURL(publicURL) {
+		return Server{}, fmt.Errorf("PUBLIC_URL %q must be an http or https URL with a host", publicURL)
 	}
 	return settings, nil
 }

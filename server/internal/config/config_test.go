@@ -26,7 +26,9 @@ func TestLoadServer_DefaultsToEncryptedMailAndNoProxy(t *testing.T) {
 }
 
 func TestLoadServer_NamesTheInvalidVariable(t *testing.T) {
-	for _, assignment := range []string{"TOKEN_SECRET=", "TOKEN_SECRET=short", "PUBLIC_URL=example.com", "SMTP_HOST="} {
+	for _, assignment := range []string{
+		"TOKEN_SECRET=", "TOKEN_SECRET=short", "TOKEN_LIFETIME=0", "PUBLIC_URL=example.com", "PUBLIC_URL=https:example.com", "SMTP_HOST=",
+	} {
 		t.Run(assignment, func(t *testing.T) {
 			name, value, _ := strings.Cut(assignment, "=")
 			setRequiredVariables(t)

@@ -83,7 +83,8 @@ type SignInCode struct {
 // NewProfile validates the values and collapses the whitespace in displayName.
 func NewProfile(displayName, profession, country string) (Profile, error) {
 	displayName = CollapseWhitespace(displayName)
-	if strings.EqualFold(displayName, FormerMemberName) {
+	visibleName := RemoveWhitespace(displayName)
+	if visibleName == "" || strings.EqualFold(visibleName, RemoveWhitespace(FormerMemberName)) {
 		return Profile{}, NewFieldError("displayName", "Choose a different name.")
 	}
 	if region, err := language.ParseRegion(country); err != nil || !region.IsCountry() {
