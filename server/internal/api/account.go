@@ -21,6 +21,12 @@ func (s *server) UpdateProfile(ctx context.Context, request openapi.UpdateProfil
 	return openapi.UpdateProfile200JSONResponse(newUserResponse(user)), s.Store.UpdateProfile(ctx, user.ID, profile)
 }
 
+func (s *server) AcceptRules(ctx context.Context, _ openapi.AcceptRulesRequestObject) (openapi.AcceptRulesResponseObject, error) {
+	user := getUser(ctx)
+	user.HasAcceptedRules = true
+	return openapi.AcceptRules200JSONResponse(newUserResponse(user)), s.Store.AcceptRules(ctx, user.ID)
+}
+
 func (s *server) DeleteAccount(ctx context.Context, _ openapi.DeleteAccountRequestObject) (openapi.DeleteAccountResponseObject, error) {
 	return openapi.DeleteAccount204Response{}, s.Store.DeleteUser(ctx, getUser(ctx).ID)
 }

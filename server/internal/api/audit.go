@@ -29,3 +29,8 @@ func newAuditEntryResponse(entry model.AuditEntry) openapi.AuditEntry {
 		CreatedAt:  entry.CreatedAt,
 	}
 }
+
+// recordUpload adds an audit entry for a file, which has no row of its own.
+func (s *server) recordUpload(ctx context.Context, action openapi.AuditAction, key string) error {
+	return s.runAudited(ctx, action, key, func(*store.Store) error { return nil })
+}

@@ -27,7 +27,7 @@ func (s *server) CreateContribution(ctx context.Context, request openapi.CreateC
 }
 
 func (s *server) submitContribution(ctx context.Context, body openapi.ContributionRequest) (model.Contribution, error) {
-	contribution, err := s.describeSubject(ctx, body)
+	contribution, err := s.newContribution(ctx, body)
 	if err != nil {
 		return contribution, err
 	}
@@ -45,13 +45,13 @@ func (s *server) submitContribution(ctx context.Context, body openapi.Contributi
 	return s.Store.FindContribution(ctx, contribution.ID)
 }
 
-// describeSubject returns a contribution with only the fields that describe the new or edited item.
-func (s *server) describeSubject(ctx context.Context, body openapi.ContributionRequest) (model.Contribution, error) {
+// newContribution returns a contribution with only the fields that describe the new or edited item.
+func (s *server) newContribution(ctx context.Context, body openapi.ContributionRequest) (model.Contribution, error) {
 	switch {
 	case body.ItemID != nil && body.BaseVersion == nil:
 		return model.Contribution{}, model.NewFieldError("baseVersion", model.RequiredMessage)
 	case body.ItemID != nil:
-		return s.describeEditedItem(ctx, *body.ItemID, *body.BaseVersion)
+		return s.newEditContribution(ctx, *body.ItemID, *body.BaseVersion)
 	case body.Kind == nil:
 		return model.Contribution{}, model.NewFieldError("kind", model.RequiredMessage)
 	case body.Summary == nil:
@@ -61,7 +61,7 @@ func (s *server) describeSubject(ctx context.Context, body openapi.ContributionR
 	}
 }
 
-func (s *server) describeEditedItem(ctx context.Context, itemID string, baseVersion int) (model.Contribution, error) {
+func (s *server) newEditContribution(ctx context.Context, itemID string, baseVersion int) (model.Contribution, error) {
 	item, err := store.FindDocument[model.ContentItem](ctx, s.Store, itemID)
 	if err != nil {
 		return model.Contribution{}, err

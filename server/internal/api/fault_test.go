@@ -76,15 +76,15 @@ func TestDatabaseRestart_ClosesSocketsAndThenDeliversEventsAgain(t *testing.T) {
 	assert.Equal(t, &reply, readEvent(t, socket).Post)
 }
 
-// failPostInsertions makes every insertion of a post run the PL/pgSQL in statement, until repair is called.
-func failPostInsertions(t *testing.T, statement string) (repair func()) {
+// failPostInsertions makes every insertion of a post run the PL/pgSQL in statement, until removeFault is called.
+func failPostInsertions(t *testing.T, statement string) (removeFault func()) {
 	t.Helper()
-	repair = func() { require.NoError(t, storetest.Database.Execute("DROP FUNCTION IF EXISTS inject_fault CASCADE")) }
-	t.Cleanup(repair)
+	removeFault = func() { require.NoError(t, storetest.Database.Execute("DROP FUNCTION IF EXISTS inject_fault CASCADE")) }
+	t.Cleanup(removeFault)
 	require.NoError(t, storetest.Database.Execute(`
 		CREATE FUNCTION inject_fault() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN `+statement+`; RETURN NULL; END';
 		CREATE TRIGGER inject_fault AFTER INSERT ON posts EXECUTE FUNCTION inject_fault()`))
-	return repair
+	return removeFault
 }
 
 // uploadUntilError uploads a recording whose copy to the disk fails halfway with err.
@@ -106,9 +106,9 @@ func TestDatabaseFaultDuringAPost_LeavesNothingAndTheRetryPostsOnce(t *testing.T
 		t.Run(name, func(t *testing.T) {
 			forum := newTestForum(t)
 			request := forum.author.newPostRequestWithPhoto()
-			repair := failPostInsertions(t, statement)
+			removeFault := failPostInsertions(t, statement)
 			forum.sendReply(forum.author, request).requireError(http.StatusServiceUnavailable, "unavailable")
-			repair()
+			removeFault()
 
 			forum.sendReply(forum.author, request).requireSuccess()
 

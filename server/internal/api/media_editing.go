@@ -45,11 +45,6 @@ func (s *server) RemoveMediaItem(ctx context.Context, request openapi.RemoveMedi
 	return openapi.RemoveMediaItem204Response{}, err
 }
 
-// recordUpload adds an audit entry for a file, which has no row of its own.
-func (s *server) recordUpload(ctx context.Context, action openapi.AuditAction, key string) error {
-	return s.runAudited(ctx, action, key, func(*store.Store) error { return nil })
-}
-
 func parseMediaItemRequest(body openapi.MediaItemRequest) model.MediaItem {
 	return model.MediaItem{
 		ID:           body.ID.String(),

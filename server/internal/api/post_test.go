@@ -109,7 +109,7 @@ func TestUpdatePost_DoesNotLetAReplyRenameTheThread(t *testing.T) {
 	assert.Equal(t, forum.thread.Title, decodeBody[openapi.Thread](forum.get(forum.threadPath)).Title)
 }
 
-func TestUpdatePost_RefusesAnIdentifier(t *testing.T) {
+func TestUpdatePost_RefusesAPatientIdentifier(t *testing.T) {
 	forum := newTestForum(t)
 
 	response := forum.author.put(getPostPath(forum.thread.ID), openapi.PostUpdate{Body: "DOB 3/4/1951"})

@@ -3,6 +3,7 @@ package api
 import (
 	"context"
 
+	"canthus/internal/model"
 	"canthus/internal/openapi"
 )
 
@@ -15,4 +16,12 @@ func (s *server) GetQueueCounts(ctx context.Context, _ openapi.GetQueueCountsReq
 		DirectoryEntries: counts.DirectoryEntries,
 		StaleFeeds:       counts.StaleFeeds,
 	}, err
+}
+
+// checkCanSubmit guards an action that adds to an editor's queue.
+func (s *server) checkCanSubmit(ctx context.Context, action string, hourlyLimit int) error {
+	if getUser(ctx).IsSuspended {
+		return model.ErrSuspended
+	}
+	return s.limitRateByUser(ctx, action, hourlyLimit)
 }

@@ -13,7 +13,7 @@ func (c testClient) getQueueCounts() openapi.QueueCounts {
 	return decodeBody[openapi.QueueCounts](c.get("/editor/queues"))
 }
 
-func TestGetQueueCounts_CountsWhatWaits(t *testing.T) {
+func TestGetQueueCounts_CountsThePendingEntries(t *testing.T) {
 	forum := newTestForum(t)
 	forum.author.post("/contributions", newSuggestedItem("term")).requireSuccess()
 	forum.author.saveDirectoryEntry("Leeds")

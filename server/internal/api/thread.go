@@ -14,11 +14,6 @@ var placeholderTitles = map[model.PostState]string{
 	model.PostBlocked: "Thread by a blocked member",
 }
 
-func (s *server) ListForums(ctx context.Context, _ openapi.ListForumsRequestObject) (openapi.ListForumsResponseObject, error) {
-	forums, err := s.Store.ListForums(ctx)
-	return openapi.ListForums200JSONResponse{Items: convertAll(forums, newForumResponse)}, err
-}
-
 func (s *server) ListThreads(ctx context.Context, request openapi.ListThreadsRequestObject) (openapi.ListThreadsResponseObject, error) {
 	page, err := s.Store.ListThreads(ctx, getOptionalUserID(ctx), request.ForumID, request.Params.Cursor)
 	return openapi.ListThreads200JSONResponse(newThreadPageResponse(page)), err
@@ -40,16 +35,6 @@ func (s *server) CreateThread(ctx context.Context, request openapi.CreateThreadR
 	}
 	thread, err := s.Store.FindThread(ctx, &draft.AuthorID, draft.ID)
 	return openapi.CreateThread201JSONResponse(newThreadResponse(thread)), err
-}
-
-func newForumResponse(forum model.Forum) openapi.Forum {
-	return openapi.Forum{
-		ID:          forum.ID,
-		Title:       forum.Title,
-		Description: forum.Description,
-		ThreadCount: forum.ThreadCount,
-		LastPostAt:  forum.LastPostAt,
-	}
 }
 
 func newThreadPageResponse(page model.Page[model.ThreadView]) openapi.ThreadPage {

@@ -9,64 +9,18 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"canthus/internal/model"
 	"canthus/internal/openapi"
 )
 
 const threadsPath = "/forums/cornea/threads"
 
-// testForum is a server with the forum "cornea", in which author has started thread.
-type testForum struct {
-	*testServer
-	author     testClient
-	thread     openapi.Thread
-	threadPath string
-}
-
-func newTestForum(t *testing.T) *testForum {
-	t.Helper()
-	server := newTestServer(t)
-	require.NoError(t, server.Store.ImportForums(t.Context(), []model.Forum{{ID: "cornea", Title: "Cornea"}}))
-	author := server.createMember("author")
-	thread := decodeBody[openapi.Thread](author.post(threadsPath, newThreadRequest()))
-	return &testForum{testServer: server, author: author, thread: thread, threadPath: "/threads/" + thread.ID.String()}
-}
-
 func newThreadRequest() openapi.ThreadRequest {
 	return openapi.ThreadRequest{ID: uuid.New(), Title: "When to refer a pterygium", Body: "It is 3 mm onto the cornea."}
-}
-
-// createMember returns the client of a new user who has accepted the community rules.
-func (s *testServer) createMember(name string) testClient {
-	s.t.Helper()
-	member := s.createUser(name)
-	member.put("/me/rules-acceptance", nil).requireSuccess()
-	return member
-}
-
-func (s *testServer) createEditor() testClient {
-	s.t.Helper()
-	editor := s.createMember("editor")
-	s.grantEditor(editor)
-	return editor
-}
-
-func (s *testServer) grantEditor(client testClient) {
-	s.t.Helper()
-	require.NoError(s.t, s.Store.SetRole(s.t.Context(), client.user.ID, model.RoleEditor))
 }
 
 func (c testClient) listThreads(path string) openapi.ThreadPage {
 	c.t.Helper()
 	return decodeBody[openapi.ThreadPage](c.get(path))
-}
-
-func TestListForums_CountsThreads(t *testing.T) {
-	forum := newTestForum(t)
-
-	forums := decodeBody[openapi.ForumList](forum.get("/forums")).Items
-
-	assert.Equal(t, []openapi.Forum{{ID: "cornea", Title: "Cornea", ThreadCount: 1, LastPostAt: new(forum.Now())}}, forums)
 }
 
 func TestListThreads_PutsTheLatestReplyFirst(t *testing.T) {
@@ -108,12 +62,12 @@ func TestCreateThread_CreatesARepeatedIdentifierOnce(t *testing.T) {
 }
 
 func TestCreateThread_RequiresTheCommunityRules(t *testing.T) {
-	newcomer := newTestForum(t).createUser("newcomer")
+	newUser := newTestForum(t).createUser("newUser")
 
-	newcomer.post(threadsPath, newThreadRequest()).requireError(http.StatusForbidden, "rules_not_accepted")
+	newUser.post(threadsPath, newThreadRequest()).requireError(http.StatusForbidden, "rules_not_accepted")
 }
 
-func TestCreateThread_RefusesAnIdentifierInTheTitle(t *testing.T) {
+func TestCreateThread_RefusesAPatientIdentifierInTheTitle(t *testing.T) {
 	request := newThreadRequest()
 	request.Title = "Ulcer, MRN 4471902"
 

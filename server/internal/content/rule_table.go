@@ -13,8 +13,8 @@ import (
 	"canthus/internal/model"
 )
 
-// punctuationRestorer undoes what phone keyboards and word processors do to JSON syntax.
-var punctuationRestorer = strings.NewReplacer("“", `"`, "”", `"`, "\u00a0", " ")
+// punctuationReplacer undoes what phone keyboards and word processors do to JSON syntax.
+var punctuationReplacer = strings.NewReplacer("“", `"`, "”", `"`, "\u00a0", " ")
 
 // codeFencePattern matches the Markdown fences around a table that was copied from a message or a document.
 var codeFencePattern = regexp.MustCompile("^\\s*```\\w*|```\\s*$")
@@ -26,7 +26,7 @@ func ParseRuleTable(text string, definition model.CalculatorDef) (map[string]any
 	value, err := parseLenientJSON(text)
 	if err != nil {
 		// The first attempt is on the unchanged text, because typographic quotes are valid inside a string.
-		if value, err = parseLenientJSON(punctuationRestorer.Replace(text)); err != nil {
+		if value, err = parseLenientJSON(punctuationReplacer.Replace(text)); err != nil {
 			return nil, newRuleTableError("This is not valid JSON: "+strings.TrimPrefix(err.Error(), "hujson: ")+".", nil)
 		}
 	}

@@ -78,15 +78,15 @@ func (h *Hub) Broadcast(message []byte, isRecipient func(userID uuid.UUID) bool)
 	}
 }
 
-// addClient returns a client whose queue starts with greeting, or nil if the hub is closed.
-func (h *Hub) addClient(userID uuid.UUID, greeting []byte) *client {
+// addClient returns a client whose queue starts with firstMessage, or nil if the hub is closed.
+func (h *Hub) addClient(userID uuid.UUID, firstMessage []byte) *client {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	if !h.isOpen {
 		return nil
 	}
 	added := &client{userID: userID, queue: make(chan []byte, queueCapacity)}
-	added.queue <- greeting
+	added.queue <- firstMessage
 	h.clients[added] = struct{}{}
 	return added
 }

@@ -13,10 +13,10 @@ const (
 	writeTimeout = 10 * time.Second
 )
 
-// ServeSocket writes greeting and then each broadcast for userID to socket, until either side ends the connection.
+// ServeSocket writes firstMessage and then each broadcast for userID to socket, until either side ends the connection.
 // The caller closes socket.
-func (h *Hub) ServeSocket(socket *websocket.Conn, userID uuid.UUID, greeting []byte) {
-	client := h.addClient(userID, greeting)
+func (h *Hub) ServeSocket(socket *websocket.Conn, userID uuid.UUID, firstMessage []byte) {
+	client := h.addClient(userID, firstMessage)
 	if client == nil {
 		SendClose(socket, websocket.CloseTryAgainLater)
 		return

@@ -117,14 +117,6 @@ func (b Bucket) resolvePath(key string) string {
 	return filepath.Join(b.directory, filepath.Base(key))
 }
 
-// Remove deletes the file with key, if it exists.
-func (b Bucket) Remove(key string) error {
-	if err := os.Remove(b.resolvePath(key)); !errors.Is(err, fs.ErrNotExist) {
-		return err
-	}
-	return nil
-}
-
 // RemoveUnused deletes the files, partial ones included, that were written before cutoff and are not in usedKeys.
 func (b Bucket) RemoveUnused(usedKeys []string, cutoff time.Time) error {
 	entries, err := os.ReadDir(b.directory)
@@ -137,7 +129,7 @@ func (b Bucket) RemoveUnused(usedKeys []string, cutoff time.Time) error {
 			continue
 		}
 		if info, err := entry.Info(); err == nil && info.ModTime().Before(cutoff) {
-			if err := b.Remove(entry.Name()); err != nil {
+			if err := os.Remove(b.resolvePath(entry.Name())); err != nil && !errors.Is(err, fs.ErrNotExist) {
 				return err
 			}
 		}

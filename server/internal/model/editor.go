@@ -37,13 +37,3 @@ type QueueCounts struct {
 	DirectoryEntries int
 	StaleFeeds       int
 }
-
-// ItemVersion is one version of a content item. EditorID is nil for a bundled version.
-type ItemVersion struct {
-	ItemID      string      `gorm:"primaryKey"`
-	Version     int         `gorm:"primaryKey"`
-	Item        ContentItem `gorm:"serializer:json"`
-	IsWithdrawn bool
-	EditorID    *uuid.UUID
-	Editor      *User
-}

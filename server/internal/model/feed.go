@@ -1,7 +1,6 @@
 package model
 
 import (
-	"net/url"
 	"time"
 )
 
@@ -45,10 +44,4 @@ type FeedItem struct {
 	Position    int
 	PublishedAt time.Time
 	LastSeenAt  time.Time
-}
-
-// IsWebURL reports whether text is an absolute http or https URL.
-func IsWebURL(text string) bool {
-	parsed, err := url.Parse(text)
-	return err == nil && parsed.Hostname() != "" && (parsed.Scheme == "http" || parsed.Scheme == "https")
 }

@@ -77,22 +77,6 @@ type PostDraft struct {
 	ImageKey *string
 }
 
-// Member is the public part of an account. Its zero value is a deleted account.
-type Member struct {
-	UserID      *uuid.UUID
-	DisplayName string
-	Profession  string
-	Role        Role
-}
-
-// NewMember returns the public part of user, which is nil for a deleted account.
-func NewMember(user *User) Member {
-	if user == nil {
-		return Member{}
-	}
-	return Member{UserID: &user.ID, DisplayName: user.DisplayName, Profession: user.Profession, Role: user.Role}
-}
-
 // Author names the Member that a view embeds.
 type Author = Member
 

@@ -2,7 +2,6 @@ package model
 
 import (
 	"encoding/json"
-	"time"
 )
 
 // Collection names one array of the snapshot and of a sync page.
@@ -52,23 +51,6 @@ type Snapshot struct {
 	Codes          []Code          `json:"codes"`
 	CodeMaps       []CodeMap       `json:"codeMaps"`
 	CalculatorDefs []CalculatorDef `json:"calculatorDefs"`
-}
-
-// ContentItem is an article, image, definition or patient page.
-type ContentItem struct {
-	ID            string         `json:"id"`
-	Kind          string         `json:"kind"`
-	Title         string         `json:"title"`
-	Summary       string         `json:"summary"`
-	Aliases       []string       `json:"aliases"`
-	Tags          []string       `json:"tags"`
-	BodyMd        string         `json:"bodyMd"`
-	MediaKeys     []string       `json:"mediaKeys"`
-	Details       map[string]any `json:"details"`
-	PatientFacing bool           `json:"patientFacing"`
-	ReviewStatus  string         `json:"reviewStatus"`
-	Version       int            `json:"version"`
-	UpdatedAt     time.Time      `json:"updatedAt"`
 }
 
 // DdxRule gives a condition a weight when its findings are present.

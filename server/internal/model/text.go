@@ -1,6 +1,7 @@
 package model
 
 import (
+	"net/url"
 	"strings"
 	"unicode"
 
@@ -30,4 +31,10 @@ func RemoveCharacters(text string, categories ...*unicode.RangeTable) string {
 		}
 		return character
 	}, text)
+}
+
+// IsWebURL reports whether text is an absolute http or https URL.
+func IsWebURL(text string) bool {
+	parsed, err := url.Parse(text)
+	return err == nil && parsed.Hostname() != "" && (parsed.Scheme == "http" || parsed.Scheme == "https")
 }

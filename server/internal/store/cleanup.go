@@ -11,17 +11,3 @@ func (s *Store) DeleteExpiredRows(ctx context.Context) error {
 	}
 	return nil
 }
-
-// ListPostImageKeys returns the keys of the images that a post uses or can still use.
-func (s *Store) ListPostImageKeys(ctx context.Context) ([]string, error) {
-	var keys []string
-	err := s.query(ctx).
-		Raw("SELECT key FROM uploads UNION ALL SELECT image ->> 'key' FROM posts WHERE image ->> 'key' IS NOT NULL").
-		Scan(&keys).Error
-	return keys, err
-}
-
-// ListRecordingKeys returns the keys of the files that a media item uses.
-func (s *Store) ListRecordingKeys(ctx context.Context) ([]string, error) {
-	return findColumn[string](s.query(ctx).Table("media_items").Where("NOT is_deleted"), "remote_key")
-}

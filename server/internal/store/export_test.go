@@ -28,7 +28,7 @@ func (s *Store) CountQueries(action func(*Store)) int {
 	return counter.queryCount
 }
 
-// ListDocuments returns every row of T's collection, tombstones included, in order of id.
-func ListDocuments[T model.Document](ctx context.Context, w *ReferenceWriter) ([]Stored[T], error) {
-	return findRows[Stored[T]](selectDocuments[T](ctx, w.tx).Order("id"))
+// ListLiveRows returns the rows of T's collection that are not deleted, in order of id.
+func ListLiveRows[T model.Document](ctx context.Context, s *Store) ([]Stored[T], error) {
+	return findRows[Stored[T]](selectDocuments[T](ctx, s).Where("NOT is_deleted").Order("id"))
 }

@@ -45,3 +45,8 @@ func (s *Store) RemoveMediaItem(ctx context.Context, id string) error {
 	return requireAffectedRow(s.query(ctx).Model(&model.MediaItem{}).Where("id = ?", id).
 		Updates(map[string]any{"is_deleted": true, "source": model.SourceEditor}))
 }
+
+// ListRecordingKeys returns the keys of the files that a media item uses.
+func (s *Store) ListRecordingKeys(ctx context.Context) ([]string, error) {
+	return findColumn[string](s.query(ctx).Table("media_items").Where("NOT is_deleted"), "remote_key")
+}

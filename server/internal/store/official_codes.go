@@ -51,8 +51,8 @@ func replaceCodes(ctx context.Context, w *ReferenceWriter, officialCodes []model
 }
 
 func replaceCodeMaps(ctx context.Context, w *ReferenceWriter, codeMaps []model.CodeMap) (ChangeCounts, error) {
-	var storedIDs []string
-	if err := selectDocuments[model.CodeMap](ctx, w.tx).Pluck("id", &storedIDs).Error; err != nil {
+	storedIDs, err := findColumn[string](selectDocuments[model.CodeMap](ctx, w.tx), "id")
+	if err != nil {
 		return ChangeCounts{}, err
 	}
 	isOfficial := make(map[string]bool, len(codeMaps))

@@ -12,9 +12,6 @@ import (
 	"canthus/internal/model"
 )
 
-// queueLimit is the number of entries that an editor queue shows at a time.
-const queueLimit = 100
-
 // rowFinder is findRows or scanRows.
 type rowFinder[T any] func(query *gorm.DB) ([]T, error)
 

@@ -5,7 +5,6 @@ import (
 	"errors"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"canthus/internal/model"
 )
@@ -60,12 +59,6 @@ func (s *Store) DeletePost(ctx context.Context, authorID, id uuid.UUID) error {
 		}
 		return tx.selectReports(ctx, id, model.ReportOpen).Delete(&model.Report{}).Error
 	})
-}
-
-// CreateUpload lets ownerID attach image to one post.
-func (s *Store) CreateUpload(ctx context.Context, ownerID uuid.UUID, image model.Image) error {
-	upload := model.Upload{Image: image, OwnerID: ownerID, ExpiresAt: s.now().Add(model.UploadLifetime)}
-	return s.query(ctx).Create(&upload).Error
 }
 
 // createPostOnce runs prepareThread and appends draft to threadID, unless draft has been saved before.
@@ -139,24 +132,6 @@ func (s *Store) advancePostRevisions(ctx context.Context, authorID uuid.UUID) er
 	}
 	_, err := s.advanceRevision(ctx, postCounter, int(result.RowsAffected))
 	return err
-}
-
-// attachImage sets the image of post to imageKey, which is nil, its present image or an upload of its author.
-func (s *Store) attachImage(ctx context.Context, post *model.Post, imageKey *string) error {
-	if imageKey == nil {
-		post.Image = nil
-		return nil
-	}
-	if post.Image != nil && post.Image.Key == *imageKey {
-		return nil
-	}
-	var upload model.Upload
-	result := s.query(ctx).Clauses(clause.Returning{}).Delete(&upload, "key = ? AND owner_id = ?", *imageKey, post.AuthorID)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return model.ErrImageNotFound
-	}
-	post.Image = &upload.Image
-	return result.Error
 }
 
 // renameThreadOpenedBy does nothing if postID is a reply, because no thread has its id.

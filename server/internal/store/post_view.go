@@ -28,11 +28,6 @@ func (s *Store) FindPost(ctx context.Context, id uuid.UUID) (model.PostView, err
 	return takeRow[model.PostView](s.selectPostViews(ctx, nil).Where("posts.id = ?", id))
 }
 
-// FindPostByImageKey returns the post that has the image with key, or model.ErrNotFound.
-func (s *Store) FindPostByImageKey(ctx context.Context, key string) (model.Post, error) {
-	return takeRow[model.Post](s.query(ctx).Where("image ->> 'key' = ?", key))
-}
-
 // ListPosts returns a page of the posts in threadID as viewerID, who can be nil, sees them.
 func (s *Store) ListPosts(ctx context.Context, viewerID *uuid.UUID, threadID uuid.UUID, cursor string) (model.Page[model.PostView], error) {
 	position, err := parseNumericCursor(cursor)

@@ -6,6 +6,9 @@ import (
 	"canthus/internal/model"
 )
 
+// queueLimit is the number of entries that an editor queue shows at a time.
+const queueLimit = 100
+
 // CountQueues returns the number of entries in each editor queue.
 func (s *Store) CountQueues(ctx context.Context) (model.QueueCounts, error) {
 	var counts model.QueueCounts

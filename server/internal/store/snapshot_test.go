@@ -11,10 +11,6 @@ import (
 	"canthus/internal/storetest"
 )
 
-func TestMain(m *testing.M) {
-	storetest.RunTests(m)
-}
-
 func importSnapshot(t *testing.T, database *store.Store, snapshot model.Snapshot) store.SnapshotReport {
 	t.Helper()
 	report, err := database.ImportSnapshot(t.Context(), snapshot)
@@ -33,16 +29,12 @@ func putDocuments[T model.Document](t *testing.T, database *store.Store, source 
 // listLiveDocuments returns the documents of T's collection that are not deleted.
 func listLiveDocuments[T model.Document](t *testing.T, database *store.Store) []T {
 	t.Helper()
+	rows, err := store.ListLiveRows[T](t.Context(), database)
+	require.NoError(t, err)
 	var documents []T
-	require.NoError(t, database.WriteReference(t.Context(), model.SourceBundle, func(w *store.ReferenceWriter) error {
-		rows, err := store.ListDocuments[T](t.Context(), w)
-		for _, row := range rows {
-			if !row.IsDeleted {
-				documents = append(documents, row.Document)
-			}
-		}
-		return err
-	}))
+	for _, row := range rows {
+		documents = append(documents, row.Document)
+	}
 	return documents
 }
 

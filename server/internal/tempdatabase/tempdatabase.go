@@ -40,19 +40,19 @@ func (d Database) Drop() error {
 
 // Execute runs statements in the database, on a connection of their own.
 func (d Database) Execute(statements string) error {
-	return execute(d.URL, statements)
+	return executeStatements(d.URL, statements)
 }
 
 // ExecuteAsAdmin runs statements in the database that TEST_DATABASE_URL names.
 func ExecuteAsAdmin(statements string) error {
-	return execute(getAdminURL(), statements)
+	return executeStatements(getAdminURL(), statements)
 }
 
 func getAdminURL() string {
 	return cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultAdminURL)
 }
 
-func execute(databaseURL, statements string) error {
+func executeStatements(databaseURL, statements string) error {
 	ctx := context.Background()
 	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {

@@ -7,7 +7,6 @@ import (
 	"image/color"
 	"image/gif"
 	"image/png"
-	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -22,25 +21,6 @@ import (
 //
 //go:embed testdata/rotated-with-gps.jpg
 var photoWithGPS []byte
-
-func (c testClient) newUploadRequest(path string, content []byte) *http.Request {
-	c.t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "upload")
-	require.NoError(c.t, err)
-	_, err = part.Write(content)
-	require.NoError(c.t, err)
-	require.NoError(c.t, form.Close())
-	request := c.newRequest(http.MethodPost, path, body.Bytes())
-	request.Header.Set("Content-Type", form.FormDataContentType())
-	return request
-}
-
-func (c testClient) upload(path string, content []byte) testResponse {
-	c.t.Helper()
-	return c.sendRequest(c.newUploadRequest(path, content))
-}
 
 func (c testClient) newPostRequestWithPhoto() openapi.PostRequest {
 	c.t.Helper()

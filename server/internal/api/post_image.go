@@ -2,9 +2,6 @@ package api
 
 import (
 	"context"
-	"errors"
-	"io"
-	"mime/multipart"
 	"net/http"
 
 	"canthus/internal/media"
@@ -41,30 +38,6 @@ func (s *server) GetPostImage(ctx context.Context, request openapi.GetPostImageR
 		return nil, model.ErrNotFound
 	}
 	return newFileResponse(ctx, s.Storage.PostImages, request.Key, "private, no-cache"), nil
-}
-
-// findFilePart returns the content of the form field named "file", without applying a transfer encoding.
-func findFilePart(form *multipart.Reader) (io.Reader, error) {
-	for {
-		part, err := form.NextRawPart()
-		if errors.Is(err, io.EOF) {
-			return nil, model.NewFieldError("file", model.RequiredMessage)
-		}
-		if err != nil {
-			return nil, errors.Join(model.ErrMalformed, err)
-		}
-		if part.FormName() == "file" {
-			return part, nil
-		}
-	}
-}
-
-func readFilePart(form *multipart.Reader) ([]byte, error) {
-	part, err := findFilePart(form)
-	if err != nil {
-		return nil, err
-	}
-	return readBody(part)
 }
 
 func newImageResponse(image model.Image) openapi.Image {
