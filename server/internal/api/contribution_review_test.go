@@ -107,12 +107,19 @@ func TestGetContributionReview_ReportsAWithdrawnItem(t *testing.T) {
 	assert.True(t, decodeBody[openapi.ContributionReview](library.editor.get(path)).IsWithdrawn)
 }
 
-func TestRejectContribution_GivesTheAuthorTheNoteAndIsFinal(t *testing.T) {
+func TestRejectContribution_GivesTheAuthorTheNote(t *testing.T) {
 	library := newTestLibrary(t)
 	path := library.submitContribution(newSuggestedEdit())
 
 	library.editor.post(path+"/reject", object{"note": "Please add a source."}).requireSuccess()
 
 	assert.Equal(t, "Please add a source.", library.listOwnContributions("contributor")[0].EditorNote)
+}
+
+func TestAcceptContribution_RefusesARejectedContribution(t *testing.T) {
+	library := newTestLibrary(t)
+	path := library.submitContribution(newSuggestedEdit())
+	library.editor.post(path+"/reject", object{"note": "Please add a source."}).requireSuccess()
+
 	library.editor.post(path+"/accept", object{}).requireError(http.StatusConflict, "already_decided")
 }

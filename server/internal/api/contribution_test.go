@@ -40,11 +40,17 @@ func TestCreateContribution_QueuesARepeatedIdentifierOnce(t *testing.T) {
 	assert.Len(t, decodeBody[openapi.ContributionList](library.editor.get("/editor/contributions")).Items, 1)
 }
 
-func TestContribution_IsNotShownToAnotherUser(t *testing.T) {
+func TestListOwnContributions_OmitsOtherAccounts(t *testing.T) {
+	library := newTestLibrary(t)
+	library.submitContribution(newSuggestedEdit())
+
+	assert.Empty(t, library.listOwnContributions("other"))
+}
+
+func TestCreateContribution_RefusesTheIdentifierOfAnotherAuthor(t *testing.T) {
 	library := newTestLibrary(t)
 	request := newSuggestedEdit()
 	library.submitContribution(request)
 
-	assert.Empty(t, library.listOwnContributions("other"))
 	library.createUser("other").post("/contributions", request).requireError(http.StatusConflict, "duplicate_id")
 }

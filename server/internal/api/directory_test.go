@@ -42,11 +42,18 @@ func TestSaveDirectoryEntry_QueuesANewEntry(t *testing.T) {
 	assert.Equal(t, []openapi.DirectoryEntry{entry}, decodeBody[openapi.DirectoryEntryList](editor.get("/editor/directory")).Items)
 }
 
-func TestSaveDirectoryEntry_NeedsApprovalAgainOnlyAfterAChange(t *testing.T) {
+func TestSaveDirectoryEntry_KeepsAnUnchangedEntryListed(t *testing.T) {
 	owner := newTestServer(t).createListedOwner()
 
 	assert.Equal(t, openapi.DirectoryEntryStateListed, owner.saveDirectoryEntry("São Paulo, Brazil").State)
-	assert.Equal(t, openapi.DirectoryEntryStatePending, owner.saveDirectoryEntry("Leeds").State)
+}
+
+func TestSaveDirectoryEntry_NeedsApprovalAgainAfterAChange(t *testing.T) {
+	owner := newTestServer(t).createListedOwner()
+
+	entry := owner.saveDirectoryEntry("Leeds")
+
+	assert.Equal(t, openapi.DirectoryEntryStatePending, entry.State)
 	assert.Empty(t, owner.searchDirectory(""))
 }
 

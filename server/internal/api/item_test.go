@@ -144,16 +144,23 @@ func TestReviewItem_RefusesAFutureDate(t *testing.T) {
 	newTestLibrary(t).markReviewed("2027-04-01").requireInvalidField("reviewedAt")
 }
 
-func TestPublishItem_EndsTheReviewOnlyIfItChangesTheItem(t *testing.T) {
+func TestPublishItem_KeepsTheReviewOfAnUnchangedItem(t *testing.T) {
 	library := newTestLibrary(t)
 	reviewed := decodeBody[openapi.ContentItem](library.markReviewed("2027-02-01"))
 	draft := newItemDraft(reviewed.Version, reviewed.BodyMd)
 	draft.Details = reviewed.Details
 
 	assert.Equal(t, reviewed, decodeBody[openapi.ContentItem](library.editor.put(itemPath, draft)))
+}
 
-	draft.BodyMd = "Edited"
+func TestPublishItem_EndsTheReviewOfAChangedItem(t *testing.T) {
+	library := newTestLibrary(t)
+	reviewed := decodeBody[openapi.ContentItem](library.markReviewed("2027-02-01"))
+	draft := newItemDraft(reviewed.Version, "Edited")
+	draft.Details = reviewed.Details
+
 	edited := decodeBody[openapi.ContentItem](library.editor.put(itemPath, draft))
+
 	assert.Equal(t, openapi.ContentItemReviewStatusUnreviewed, edited.ReviewStatus)
 	assert.Empty(t, edited.Details)
 }
@@ -165,6 +172,13 @@ func TestWithdrawItem_SyncsADeletionThatAnImportDoesNotUndo(t *testing.T) {
 	library.importItems(storetest.NewContentItem("hyphema"))
 
 	assert.Equal(t, []openapi.Deletion{{Collection: "contentItems", ID: "hyphema"}}, library.getSyncPage("").Deletions)
+}
+
+func TestWithdrawItem_KeepsTheItemForEditors(t *testing.T) {
+	library := newTestLibrary(t)
+
+	library.withdrawItem(1)
+
 	assert.True(t, decodeBody[openapi.EditableItem](library.editor.get(itemPath)).IsWithdrawn)
 	assert.Len(t, decodeBody[openapi.ContentItemList](library.editor.get("/editor/withdrawn-items")).Items, 1)
 }

@@ -108,15 +108,30 @@ func TestCreatePost_RefusesTheUploadOfAnotherUser(t *testing.T) {
 	response.requireError(http.StatusUnprocessableEntity, "image_not_found")
 }
 
-func TestUpdatePost_KeepsOrRemovesTheImage(t *testing.T) {
+func TestUpdatePost_KeepsTheImageThatItNames(t *testing.T) {
 	forum := newTestForum(t)
 	post := forum.createReplyWithPhoto()
-	updateImage := func(imageKey *string) *openapi.Image {
-		return decodeBody[openapi.Post](forum.author.put(getPostPath(post.ID), openapi.PostUpdate{Body: "Text", ImageKey: imageKey})).Image
-	}
 
-	assert.Equal(t, post.Image, updateImage(&post.Image.Key))
-	assert.Nil(t, updateImage(nil))
+	response := forum.author.put(getPostPath(post.ID), openapi.PostUpdate{Body: "Text", ImageKey: &post.Image.Key})
+
+	assert.Equal(t, post.Image, decodeBody[openapi.Post](response).Image)
+}
+
+func TestUpdatePost_RemovesTheImageWithoutAKey(t *testing.T) {
+	forum := newTestForum(t)
+	post := forum.createReplyWithPhoto()
+
+	response := forum.author.put(getPostPath(post.ID), openapi.PostUpdate{Body: "Text"})
+
+	assert.Nil(t, decodeBody[openapi.Post](response).Image)
+}
+
+func TestListPosts_GivesEachPostItsOwnImage(t *testing.T) {
+	forum := newTestForum(t)
+
+	replies := []openapi.Post{forum.createReplyWithPhoto(), forum.createReply(forum.author), forum.createReplyWithPhoto()}
+
+	assert.Equal(t, replies, forum.listPosts(forum.author)[1:])
 }
 
 func TestGetPostImage_ServesAHiddenImageOnlyToEditors(t *testing.T) {

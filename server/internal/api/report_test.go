@@ -29,6 +29,15 @@ func (f *testForum) getOpeningPostState() openapi.PostState {
 	return f.listPosts(f.testClient)[0].State
 }
 
+// createDismissedReporter returns a user whose report of the opening post an editor has dismissed.
+func (f *testForum) createDismissedReporter() testClient {
+	f.t.Helper()
+	reporter := f.createUser("reporter")
+	reporter.reportPost(f.thread.ID, "patientData").requireSuccess()
+	f.createEditor().ruleOnPost(f.thread.ID, "dismiss").requireSuccess()
+	return reporter
+}
+
 func TestReportPost_HidesAndQueuesAPostAfterThreeSimultaneousReports(t *testing.T) {
 	forum := newTestForum(t)
 	reply := forum.createReply(forum.author)
@@ -106,20 +115,33 @@ func TestRuleOnReports_UpholdingHidesThePostAndEmptiesTheQueue(t *testing.T) {
 
 	assert.Equal(t, openapi.PostStateHidden, forum.getOpeningPostState())
 	assert.Empty(t, editor.listReportedPosts())
+}
+
+func TestRuleOnReports_RefusesASecondRuling(t *testing.T) {
+	forum := newTestForum(t)
+	editor := forum.createEditor()
+	forum.createUser("reporter").reportPost(forum.thread.ID, "spam").requireSuccess()
+	editor.ruleOnPost(forum.thread.ID, "uphold").requireSuccess()
+
 	editor.ruleOnPost(forum.thread.ID, "dismiss").requireError(http.StatusConflict, "already_decided")
 }
 
-func TestRuleOnReports_DismissalHoldsAgainstTheReporterUntilAnEdit(t *testing.T) {
+func TestReportPost_IgnoresARepetitionOfADismissedReport(t *testing.T) {
 	forum := newTestForum(t)
-	reporter := forum.createUser("reporter")
-	reporter.reportPost(forum.thread.ID, "patientData").requireSuccess()
-	forum.createEditor().ruleOnPost(forum.thread.ID, "dismiss").requireSuccess()
+	reporter := forum.createDismissedReporter()
 
 	reporter.reportPost(forum.thread.ID, "patientData").requireSuccess()
+
 	assert.Equal(t, openapi.PostStateVisible, forum.getOpeningPostState())
+}
 
+func TestReportPost_AcceptsADismissedReporterAgainAfterAnEdit(t *testing.T) {
+	forum := newTestForum(t)
+	reporter := forum.createDismissedReporter()
 	forum.author.put(getPostPath(forum.thread.ID), openapi.PostUpdate{Body: "Edited"}).requireSuccess()
+
 	reporter.reportPost(forum.thread.ID, "patientData").requireSuccess()
+
 	assert.Equal(t, openapi.PostStateHidden, forum.getOpeningPostState())
 }
 

@@ -67,16 +67,22 @@ func TestListShareLinks_OmitsExpiredLinks(t *testing.T) {
 	assert.Equal(t, []openapi.ShareLink{link}, decodeBody[openapi.ShareLinkList](creator.get("/share")).Items)
 }
 
-func TestRevokeShareLink_WorksOnlyForTheCreator(t *testing.T) {
+func TestRevokeShareLink_EndsTheLink(t *testing.T) {
 	server := newTestServer(t)
 	creator, link := server.createShareLink()
-	path := "/share/" + link.Token
 
-	server.createUser("other").delete(path)
-	server.get(path).requireSuccess()
+	creator.delete("/share/" + link.Token).requireSuccess()
 
-	creator.delete(path).requireSuccess()
-	server.get(path).requireError(http.StatusNotFound, "not_found")
+	server.get("/share/"+link.Token).requireError(http.StatusNotFound, "not_found")
+}
+
+func TestRevokeShareLink_IgnoresTheLinkOfAnotherUser(t *testing.T) {
+	server := newTestServer(t)
+	_, link := server.createShareLink()
+
+	server.createUser("other").delete("/share/" + link.Token).requireSuccess()
+
+	server.get("/share/" + link.Token).requireSuccess()
 }
 
 func TestDeleteAccount_RevokesShareLinks(t *testing.T) {

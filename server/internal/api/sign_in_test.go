@@ -41,7 +41,6 @@ func TestSignUp_ReturnsATokenForTheNewAccount(t *testing.T) {
 	server.token = decodeBody[openapi.Session](server.signUp("new@example.com", code)).Token
 
 	user := decodeBody[openapi.User](server.get("/me"))
-	assert.Regexp(t, `^\d{6}$`, code)
 	assert.Equal(t, "New member", user.DisplayName)
 	assert.Equal(t, openapi.UserRoleUser, user.Role)
 }
@@ -137,6 +136,10 @@ func TestSignIn_LeavesTheCodeForSignUpIfNoAccountExists(t *testing.T) {
 	server.signIn("new@example.com", code).requireError(http.StatusNotFound, "account_not_found")
 
 	server.signUp("new@example.com", code).requireSuccess()
+}
+
+func TestRequestSignInCode_MailsSixDigits(t *testing.T) {
+	assert.Regexp(t, `^\d{6}$`, newTestServer(t).requestCode("new@example.com"))
 }
 
 func TestRequestSignInCode_LimitsOneEmailUntilTheHourEnds(t *testing.T) {

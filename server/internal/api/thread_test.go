@@ -51,6 +51,14 @@ func TestListThreads_PagesThreadsThatShareATime(t *testing.T) {
 	assert.NotContains(t, firstPage.Items, secondPage.Items[0])
 }
 
+func TestListThreads_NamesADeletedAuthorFormerMember(t *testing.T) {
+	forum := newTestForum(t)
+
+	forum.author.delete("/me").requireSuccess()
+
+	assert.Equal(t, openapi.Member{DisplayName: "Former member"}, forum.listThreads(threadsPath).Items[0].Author)
+}
+
 func TestCreateThread_CreatesARepeatedIdentifierOnce(t *testing.T) {
 	forum := newTestForum(t)
 	request := newThreadRequest()

@@ -52,10 +52,16 @@ func TestReadCodeSet_TakesTheReleaseFromTheFileName(t *testing.T) {
 func TestReadCodeSet_NeedsTheFiscalYearOfARenamedFile(t *testing.T) {
 	files := writeValidFiles(t)
 	files.ICD10Path = writeFile(t, "order.txt", icd10Text)
-	_, err := icd.ReadCodeSet(files)
-	require.ErrorContains(t, err, "pass --fiscal-year")
 
-	files.FiscalYear = 2028
+	_, err := icd.ReadCodeSet(files)
+
+	assert.ErrorContains(t, err, "pass --fiscal-year")
+}
+
+func TestReadCodeSet_TakesTheReleaseFromTheFiscalYear(t *testing.T) {
+	files := writeValidFiles(t)
+	files.ICD10Path, files.FiscalYear = writeFile(t, "order.txt", icd10Text), 2028
+
 	codeSet, err := icd.ReadCodeSet(files)
 
 	require.NoError(t, err)
