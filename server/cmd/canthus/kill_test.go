@@ -116,20 +116,20 @@ func fetchJSON[T any](t *testing.T, request *http.Request) T {
 	return body
 }
 
-// blockWrites makes every writer of table wait until unblock is called.
-func blockWrites(t *testing.T, table string) (hasBlockedWriter func() bool, unblock func()) {
+// lockTable holds a lock of lockMode on table until unlock is called.
+func lockTable(t *testing.T, table, lockMode string) (hasBlockedQuery func() bool, unlock func()) {
 	t.Helper()
 	connection, err := pgx.Connect(t.Context(), storetest.Database.URL)
 	require.NoError(t, err)
-	unblock = func() { connection.Close(t.Context()) }
-	t.Cleanup(unblock)
-	_, err = connection.Exec(t.Context(), "BEGIN; LOCK "+table+" IN SHARE MODE")
+	unlock = func() { connection.Close(t.Context()) }
+	t.Cleanup(unlock)
+	_, err = connection.Exec(t.Context(), "BEGIN; LOCK "+table+" IN "+lockMode+" MODE")
 	require.NoError(t, err)
-	hasBlockedWriter = func() bool {
+	hasBlockedQuery = func() bool {
 		waiters, err := connection.Exec(t.Context(), "SELECT FROM pg_locks WHERE relation = $1::regclass AND NOT granted", table)
 		return assert.NoError(t, err) && waiters.RowsAffected() > 0
 	}
-	return hasBlockedWriter, unblock
+	return hasBlockedQuery, unlock
 }
 
 func TestKillDuringASync_ResumesAfterTheLastPage(t *testing.T) {
@@ -138,11 +138,14 @@ func TestKillDuringASync_ResumesAfterTheLastPage(t *testing.T) {
 	pageSizedItem.BodyMd = strings.Repeat("a", 1<<20)
 	captureOutput(t, "import-content", createContentDirectory(t, pageSizedItem, storetest.NewContentItem("second")))
 	firstPage := fetchJSON[openapi.SyncPage](t, server.newRequest(http.MethodGet, "/sync", nil))
+	secondPagePath := "/sync?since=" + firstPage.Cursor
+	hasBlockedQuery, unlock := lockTable(t, "reference_rows", "ACCESS EXCLUSIVE")
 
-	server.kill()
+	server.killDuring(server.newRequest(http.MethodGet, secondPagePath, nil), hasBlockedQuery)
+	unlock()
 	server.start()
 
-	secondPage := fetchJSON[model.Snapshot](t, server.newRequest(http.MethodGet, "/sync?since="+firstPage.Cursor, nil))
+	secondPage := fetchJSON[model.Snapshot](t, server.newRequest(http.MethodGet, secondPagePath, nil))
 	require.Len(t, secondPage.ContentItems, 1)
 	assert.Equal(t, "second", secondPage.ContentItems[0].ID)
 }
@@ -180,10 +183,10 @@ func TestKillDuringAPost_LeavesNothingAndTheRetryPostsOnce(t *testing.T) {
 		return server.newRequest(http.MethodPost, "/forums/cornea/threads", strings.NewReader(body))
 	}
 	// The transaction updates its forum after it has inserted the post.
-	hasBlockedWriter, unblock := blockWrites(t, "forums")
+	hasBlockedQuery, unlock := lockTable(t, "forums", "SHARE")
 
-	server.killDuring(newThreadRequest(), hasBlockedWriter)
-	unblock()
+	server.killDuring(newThreadRequest(), hasBlockedQuery)
+	unlock()
 	server.start()
 
 	_, err := server.store.FindPost(t.Context(), postID)

@@ -9,6 +9,8 @@ import (
 	"strings"
 	"testing"
 
+	"canthus/internal/openapi"
+
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/stretchr/testify/assert"
@@ -34,6 +36,18 @@ func (o bodyOperation) sendWith(overrides object) testResponse {
 	body := maps.Clone(o.validBody)
 	maps.Copy(body, overrides)
 	return o.client.send(o.Method, o.path, body)
+}
+
+// sendEmoji fills each field of free text with as many emoji as getLength returns for its schema.
+func (o bodyOperation) sendEmoji(getLength func(*openapi3.Schema) uint64) testResponse {
+	overrides := object{}
+	for name, schema := range o.fields {
+		isJSONText := name == "text" && strings.Contains(o.Path, "rule-table")
+		if schema.MaxLength != nil && schema.Pattern == "" && !isJSONText && !slices.Contains(structuredFields, name) {
+			overrides[name] = strings.Repeat(emoji, int(getLength(schema)))
+		}
+	}
+	return o.sendWith(overrides)
 }
 
 func listBodyRoutes(t *testing.T) []*routers.Route {
@@ -76,8 +90,11 @@ func listInvalidValues(schema *openapi3.Schema) []any {
 	if schema.MaxLength != nil {
 		values = append(values, strings.Repeat("a", int(*schema.MaxLength)+1))
 	}
+	if schema.Type.Is("integer") || schema.Type.Is("number") {
+		values = append(values, *schema.Min-1, *schema.Max+1)
+	}
 	if schema.Type.Is("integer") {
-		values = append(values, *schema.Min-1, *schema.Max+1, 1.5)
+		values = append(values, 1.5)
 	}
 	if schema.Type.Is("object") {
 		values = append(values, object{"a\x00b": 1})
@@ -86,6 +103,32 @@ func listInvalidValues(schema *openapi3.Schema) []any {
 		values = append(values, slices.Repeat([]string{"a"}, int(*schema.MaxItems)+1))
 	}
 	return values
+}
+
+// invalidMember is an array or object whose member at path is outside its limits.
+type invalidMember struct {
+	path  string
+	value any
+}
+
+// listInvalidMembers applies listInvalidValues to each member of schema, at any depth.
+func listInvalidMembers(schema *openapi3.Schema) []invalidMember {
+	var members []invalidMember
+	addMembers := func(key string, memberSchema *openapi3.Schema, wrap func(any) any) {
+		for _, value := range listInvalidValues(memberSchema) {
+			members = append(members, invalidMember{path: key, value: wrap(value)})
+		}
+		for _, nested := range listInvalidMembers(memberSchema) {
+			members = append(members, invalidMember{path: key + "." + nested.path, value: wrap(nested.value)})
+		}
+	}
+	if schema.Items != nil {
+		addMembers("0", schema.Items.Value, func(value any) any { return []any{value} })
+	}
+	for key, property := range schema.Properties {
+		addMembers(key, property.Value, func(value any) any { return object{key: value} })
+	}
+	return members
 }
 
 // raiseRateLimits lets a test send hundreds of requests.
@@ -109,19 +152,39 @@ func TestEveryField_IsRefusedByNameOutsideItsLimits(t *testing.T) {
 	}
 }
 
-func TestEveryTextField_AcceptsEmojiUpToItsLimit(t *testing.T) {
+func TestEveryNestedField_IsRefusedByPathOutsideItsLimits(t *testing.T) {
+	raiseRateLimits(t)
+	scenario := newScenario(t)
+
+	for _, route := range listBodyRoutes(t) {
+		operation := scenario.prepareOperation(route)
+		for name, schema := range operation.fields {
+			for _, invalid := range listInvalidMembers(schema) {
+				body := operation.sendWith(object{name: invalid.value}).requireError(http.StatusUnprocessableEntity, "invalid_request")
+
+				fields := convertAll(body.Details, func(detail openapi.FieldError) string { return detail.Field })
+				assert.Contains(t, fields, name+"."+invalid.path)
+			}
+		}
+	}
+}
+
+func TestEveryTextField_AcceptsEmojiAtItsMaximumLength(t *testing.T) {
 	for _, route := range listBodyRoutes(t) {
 		t.Run(route.Operation.OperationID, func(t *testing.T) {
 			operation := newScenario(t).prepareOperation(route)
-			overrides := object{}
-			for name, schema := range operation.fields {
-				isJSONText := name == "text" && strings.Contains(route.Path, "rule-table")
-				if schema.MaxLength != nil && schema.Pattern == "" && !isJSONText && !slices.Contains(structuredFields, name) {
-					overrides[name] = strings.Repeat(emoji, int(*schema.MaxLength))
-				}
-			}
 
-			operation.sendWith(overrides).requireSuccess()
+			operation.sendEmoji(func(schema *openapi3.Schema) uint64 { return *schema.MaxLength }).requireSuccess()
+		})
+	}
+}
+
+func TestEveryTextField_AcceptsEmojiAtItsMinimumLength(t *testing.T) {
+	for _, route := range listBodyRoutes(t) {
+		t.Run(route.Operation.OperationID, func(t *testing.T) {
+			operation := newScenario(t).prepareOperation(route)
+
+			operation.sendEmoji(func(schema *openapi3.Schema) uint64 { return schema.MinLength }).requireSuccess()
 		})
 	}
 }
