@@ -25,6 +25,7 @@ func (s *Store) ListReferenceChanges(ctx context.Context, cursor string) (model.
 		Select("*, sum(byte_count) OVER (ORDER BY revision) - byte_count AS preceding_byte_count").
 		Where("revision > ?", revision).Order("revision").Limit(syncPageRowLimit)
 	page.Items, err = findRows[model.ReferenceRow](s.query(ctx).Table("(?) AS candidates", candidates).
+		Select("collection", "id", "document", "is_deleted", "revision").
 		Where("preceding_byte_count < ?", syncPageByteLimit).Order("revision"))
 	if err != nil || len(page.Items) == 0 {
 		return page, err
