@@ -59,6 +59,14 @@ func TestRenderItem_ShowsBothPicturesOfASymptomCard(t *testing.T) {
 	assert.Contains(t, html, "../images/blur.webp")
 }
 
+func TestRenderItem_ShowsTheUrgencyOfASymptomCard(t *testing.T) {
+	for urgency, expectedBadge := range map[string]string{"emergency": ">Emergency</p>", "urgent": ">Urgent</p>"} {
+		html := renderPage(t, model.ContentItem{Kind: "symptomCard", Details: map[string]any{"urgency": urgency}})
+
+		assert.Contains(t, html, expectedBadge)
+	}
+}
+
 func TestRenderItem_DrawsTheGridOnlyForTheAmslerTest(t *testing.T) {
 	countGridColumns := func(visionTest string) int {
 		return strings.Count(renderPage(t, model.ContentItem{Details: map[string]any{"visionTest": visionTest}}), " 0v20")

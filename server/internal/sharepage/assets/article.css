@@ -27,6 +27,10 @@ ol {
   padding-left: 1.4em;
 }
 
+ol > li {
+  padding-left: 0.3em;
+}
+
 li + li {
   margin-top: 10px;
 }
@@ -93,6 +97,40 @@ th {
 .comparison .caption {
   color: var(--text);
   font-weight: 600;
+}
+
+.note {
+  margin-top: 12px;
+  color: var(--muted);
+  font-size: 1.0625rem;
+}
+
+.card {
+  padding: 20px;
+  border: 1px solid var(--outline);
+  border-radius: 16px;
+  background: var(--surface);
+}
+
+.card header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px 12px;
+}
+
+.card h2 {
+  font-size: 1.375rem;
+}
+
+.badge {
+  padding: 2px 12px;
+  border-radius: 999px;
+  background: var(--tone-container);
+  color: var(--tone);
+  font-size: 1rem;
+  font-weight: 700;
 }
 
 .callout,

@@ -99,6 +99,7 @@ h1 {
 
 .summary {
   margin-block: 12px 16px;
+  text-wrap: balance;
 }
 
 .actions {
@@ -158,6 +159,7 @@ footer p + p {
 .explanation {
   margin-block: 16px 40px;
   color: var(--muted);
+  text-wrap: balance;
 }
 
 .emblem {

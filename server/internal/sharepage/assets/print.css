@@ -37,6 +37,7 @@ h3 {
 }
 
 .figure,
+.card,
 .callout,
 .amsler,
 blockquote,

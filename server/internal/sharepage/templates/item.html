@@ -11,13 +11,10 @@
     <button class="button" id="print" type="button" hidden>Print</button>
   </div>
   <article>
-    {{if eq .Kind "symptomCard"}}{{template "comparison" .}}{{end}}
     {{with .Details.visionTest}}{{if ne . "amsler"}}
     <p class="callout key-points">This test runs in the Canthus app. If the app is on this phone, choose “Open in Canthus”.</p>
     {{end}}{{end}}
-    {{range .Sections}}
-    <section{{with .Callout}} class="callout {{.}}"{{end}}>{{.HTML}}</section>
-    {{end}}
+    {{if eq .Kind "symptomCard"}}{{template "symptomCard" .}}{{else}}{{template "sections" .}}{{end}}
     {{with .Details.visionTest}}{{if eq . "amsler"}}{{template "amslerGrid"}}{{end}}{{end}}
   </article>
 </main>
@@ -33,7 +30,13 @@
 <script src="../assets/print.js"></script>
 {{end}}
 
-{{define "comparison"}}
+{{define "sections"}}
+{{range .Sections}}
+<section{{with .Callout}} class="callout {{.}}"{{end}}>{{.HTML}}</section>
+{{end}}
+{{end}}
+
+{{define "symptomCard"}}
 <div class="comparison">
   <figure class="figure">
     <img src="../images/{{.Details.normalImageKey}}" alt="An everyday scene, as seen with normal sight">
@@ -44,6 +47,16 @@
     <figcaption class="caption">How it may look</figcaption>
   </figure>
 </div>
+<p class="note">The picture is a simulation. What you see may differ.</p>
+<section class="card">
+  <header>
+    <h2>When to seek care</h2>
+    {{with .Details.urgency}}
+    {{if eq . "emergency"}}<p class="badge urgent">Emergency</p>{{else if eq . "urgent"}}<p class="badge caution">Urgent</p>{{end}}
+    {{end}}
+  </header>
+  {{template "sections" .}}
+</section>
 {{end}}
 
 {{define "amslerGrid"}}
