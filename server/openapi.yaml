@@ -9,6 +9,7 @@ info:
     `Retry-After`. Each description names the operation's other error codes.
 
     Strings in a JSON request are trimmed before validation, lengths count Unicode code points, and NUL is refused.
+    So is a value nested more than 32 levels deep.
     A request whose body has a client-generated `id` is idempotent: a repetition succeeds and changes nothing.
 servers:
   - url: /
