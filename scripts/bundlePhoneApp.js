@@ -8,7 +8,9 @@ const HERMES_DIRECTORIES = {linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win
 const platform = process.argv[2];
 const outputDirectory = `build/${platform}`;
 const bundlePath = `${outputDirectory}/main.jsbundle`;
-const runCommand = execa({stdio: 'inherit', preferLocal: true, env: {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'}});
+// The bundle is a check and is never shipped, so it needs no server address.
+const env = {CANTHUS_OFFLINE_RELEASE: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
+const runCommand = execa({stdio: 'inherit', preferLocal: true, env});
 
 fs.mkdirSync(outputDirectory, {recursive: true});
 await runCommand`expo export:embed --platform ${platform} --dev false --minify false --entry-file index.js
