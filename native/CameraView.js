@@ -1,4 +1,4 @@
-import {useEffect, useImperativeHandle, useState} from 'react';
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {Camera, usePhotoOutput} from 'react-native-vision-camera';
 import clamp from 'lodash/clamp';
 
@@ -13,6 +13,21 @@ function applyTorchLevel(controller, level) {
   return controller.setTorchMode(level > 0 ? 'on' : 'off');
 }
 
+// On Android a request for a strength turns the torch on in a second step, which would undo a later request to turn it
+// off. So each request waits for the previous one, and is dropped if the level has changed again by then.
+function useTorchLevel(controller, level) {
+  const lastRequestRef = useRef(Promise.resolve());
+  useEffect(() => {
+    let isCurrent = true;
+    lastRequestRef.current = lastRequestRef.current
+      .then(() => isCurrent && controller?.device.hasTorch && applyTorchLevel(controller, level))
+      .catch(ignoreCanceledRequest);
+    return () => {
+      isCurrent = false;
+    };
+  }, [controller, level]);
+}
+
 export function CameraView({ref, isActive, zoom, torchLevel, onError, style}) {
   // The library replaces its handle whenever its controller changes.
   const [handle, setHandle] = useState(null);
@@ -20,11 +35,7 @@ export function CameraView({ref, isActive, zoom, torchLevel, onError, style}) {
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
   const controller = isRunning ? handle?.controller : undefined;
 
-  useEffect(() => {
-    if (controller?.device.hasTorch) {
-      applyTorchLevel(controller, torchLevel).catch(ignoreCanceledRequest);
-    }
-  }, [controller, torchLevel]);
+  useTorchLevel(controller, torchLevel);
 
   // The library's zoom prop would report each canceled request to onError.
   useEffect(() => {

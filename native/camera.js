@@ -1,4 +1,4 @@
-import {getDefaultCameraDevice} from 'react-native-vision-camera';
+import {VisionCamera} from 'react-native-vision-camera';
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 
@@ -6,7 +6,7 @@ const JPEG_QUALITY = 0.92;
 
 export const camera = {
   async getCapabilities() {
-    const device = await getDefaultCameraDevice('back');
+    const device = (await VisionCamera.createDeviceFactory()).getDefaultCamera('back');
     if (!device) {
       return null;
     }

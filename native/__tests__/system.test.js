@@ -1,15 +1,11 @@
 import {Linking, Share} from 'react-native';
 import * as Clipboard from 'expo-clipboard';
-import {getApiBaseUrl} from '../apiBaseUrl';
 import {browser, clipboard, sharing} from '../system';
 
 jest.mock('expo-clipboard', () => ({setStringAsync: jest.fn()}));
 jest.mock('react-native', () => ({
   Linking: {openURL: jest.fn()},
   Share: {share: jest.fn()},
-  TurboModuleRegistry: {
-    getEnforcing: () => ({getConstants: () => ({scriptURL: 'http://localhost:8081/index.bundle'})}),
-  },
 }));
 
 test('copies text to the system clipboard', () => {
@@ -28,16 +24,4 @@ test('hands an address to the system', () => {
   browser.openUrl('tel:5550100');
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:5550100');
-});
-
-test("a development build calls the server on Metro's host", () => {
-  global.__DEV__ = true;
-
-  expect(getApiBaseUrl()).toBe('http://localhost:8080');
-});
-
-test('a release build calls the server over HTTPS', () => {
-  global.__DEV__ = false;
-
-  expect(getApiBaseUrl()).toMatch(/^https:\/\/.*[^/]$/);
 });

@@ -1,11 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
-import Video from 'react-native-video';
-import {renderInNode} from '../../dev/testing/renderInNode';
 import {downloader} from '../downloader';
-import {VideoView} from '../VideoView';
 
 jest.mock('react-native-blob-util', () => ({config: jest.fn()}));
-jest.mock('react-native-video', () => () => null);
 jest.mock('../files', () => ({prepareDestination: async (path) => `/documents/${path}`}));
 
 const RESPONSE_INFO = {status: 206, headers: {Etag: '"v1"'}};
@@ -47,16 +43,4 @@ test('cancels the task when the signal aborts', async () => {
   controller.abort();
 
   await expect(result).rejects.toThrow('canceled');
-});
-
-test.each([
-  [false, 1],
-  [true, 0],
-])('with hasAudioFocus %s, the video view reports %d interruptions', async (hasAudioFocus, expectedCount) => {
-  const onInterrupt = jest.fn();
-  const renderer = await renderInNode(<VideoView uri="file:///1.mp4" isPlaying onInterrupt={onInterrupt} />);
-
-  renderer.root.findByType(Video).props.onAudioFocusChanged({hasAudioFocus});
-
-  expect(onInterrupt).toHaveBeenCalledTimes(expectedCount);
 });

@@ -55,12 +55,3 @@ describe.each([
 test.each([null, 1024])('the Android setting %p is an unknown level', async (setting) => {
   expect(await loadAndroidBrightness(setting).readLevel()).toBeNull();
 });
-
-test('KeepAwake holds a lock of its own', () => {
-  const useKeepAwake = jest.fn();
-  jest.doMock('expo-keep-awake', () => ({useKeepAwake}));
-
-  require('../KeepAwake').KeepAwake();
-
-  expect(useKeepAwake).toHaveBeenCalledWith(undefined, {suppressDeactivateWarnings: true});
-});

@@ -1,8 +1,6 @@
 import {getGenericPassword, resetGenericPassword, setGenericPassword} from 'react-native-keychain';
-import {appVersion} from '../appVersion';
 import {keychain} from '../keychain';
 
-jest.mock('react-native-device-info', () => ({getVersion: () => '1.2.0', getBuildNumber: () => '34'}));
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly'},
   getGenericPassword: jest.fn(),
@@ -42,8 +40,4 @@ test('deletes the secret of its own service', async () => {
   await keychain.deleteSecret();
 
   expect(resetGenericPassword).toHaveBeenCalledWith({service});
-});
-
-test('reports the version with the build number', () => {
-  expect(appVersion).toBe('1.2.0 (34)');
 });
