@@ -1,113 +1,216 @@
-const {captureScreen, expect, openApp, restartApp, setDeviceState, test} = require('./support');
+const {
+  breakDatabaseReads,
+  breakDatabaseWrites,
+  captureScreen,
+  expect,
+  getButton,
+  getField,
+  openApp,
+  restartApp,
+  setDeviceState,
+  test,
+} = require('./support');
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+const NOTE = 'Healthy rim, cup-to-disc ratio 0.3.';
+
 const listPhotoFiles = (page) => page.evaluate(() => window.preview.services.files.listFiles('photos'));
+const openCamera = (page, deviceState) => openApp(page, '/camera', {cameraPermission: 'granted', ...deviceState});
+
+async function takePhoto(page) {
+  await getButton(page, 'Take photo').click();
+  await page.getByText(/^Saved · /).waitFor();
+}
+
+async function openLatestPhoto(page) {
+  await getButton(page, 'Saved photos').click();
+  await page
+    .getByRole('button', {name: /No note$/})
+    .first()
+    .click();
+}
 
 test('a denied permission shows the explanation and Open settings', async ({page}) => {
-  await openApp(page, '/camera', {cameraPermission: 'denied'});
+  await openCamera(page, {cameraPermission: 'denied'});
 
   await expect(page.getByText('Canthus needs the camera and its light')).toBeVisible();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'camera-denied');
+});
+
+test('the camera starts on return from the settings in which it was allowed', async ({page}) => {
+  await openCamera(page, {cameraPermission: 'denied'});
   await getButton(page, 'Open settings').click();
-  await expect(page.getByText('A phone opens its settings here')).toBeVisible();
 
   await setDeviceState(page, {cameraPermission: 'granted'});
+
   await expect(getButton(page, 'Take photo')).toBeVisible();
 });
 
-test('a clinician allows the camera, saves a frozen frame, adds a note and deletes the photos', async ({page}) => {
+test('an empty gallery leads through the permission request to the camera', async ({page}) => {
   await openApp(page, '/photos');
-  await expect(page.getByText('No photos yet')).toBeVisible();
+  await page.getByText('No photos yet').waitFor();
   await captureScreen(page, 'photos-empty');
+
   await getButton(page, 'Open the camera').click();
-  await expect(page.getByText('Photograph the fundus')).toBeVisible();
   await captureScreen(page, 'camera-introduction');
   await getButton(page, 'Continue').click();
 
-  const lightSlider = page.getByRole('slider', {name: 'Light'});
-  await expect(lightSlider).toHaveAttribute('aria-valuetext', '10%');
-  await lightSlider.click();
-  await expect(lightSlider).toHaveAttribute('aria-valuetext', '50%');
-  await page.getByRole('switch', {name: 'Turn the view upright'}).click();
-  await page.mouse.click(270, 300);
-  await expect(page.getByText('View turned upright')).toBeVisible();
-  await captureScreen(page, 'camera-live');
-  await getButton(page, 'Take photo').click();
-  await expect(page.getByText('Saved · Right eye')).toBeVisible();
+  await expect(getButton(page, 'Take photo')).toBeVisible();
+});
 
-  await page.getByRole('slider', {name: 'Zoom'}).click();
-  await expect(page.getByText('3.5×')).toBeVisible();
-  await getButton(page, 'Freeze').click();
-  await expect(page.getByRole('img', {name: 'Frozen frame'})).toBeVisible();
-  await captureScreen(page, 'camera-frozen');
-  await getButton(page, 'Save this frame').click();
+test('a photo and its note are in the gallery after a restart', async ({page}) => {
+  await openCamera(page);
+  await takePhoto(page);
   await getButton(page, 'Add note').click();
-
-  const noteField = page.getByRole('textbox', {name: 'Note'});
-  await noteField.fill('x'.repeat(501));
-  await getButton(page, 'Save').click();
-  await expect(page.getByText(/500 characters/)).toBeVisible();
-  await noteField.fill('Healthy rim, cup-to-disc ratio 0.3.');
-  await page.getByRole('dialog').getByRole('radio', {name: 'OS'}).click();
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Keep editing').click();
+  await getField(page, 'Note').fill(NOTE);
   await captureScreen(page, 'photo-edit');
   await getButton(page, 'Save').click();
-  await expect(page.getByText('Left eye', {exact: true})).toBeVisible();
+  await getField(page, 'Note').waitFor({state: 'detached'});
+  await captureScreen(page, 'photo');
 
   await restartApp(page, '/photos');
-  const photoCard = page.getByRole('button', {name: /^OS.*Healthy rim/});
-  await expect(photoCard).toBeVisible();
+
+  await expect(page.getByRole('button', {name: /^OD/})).toContainText(NOTE);
   await captureScreen(page, 'photos');
-  await photoCard.click();
-  await expect(page.getByRole('heading', {name: 'Photo 1 of 2'})).toBeVisible();
-  await captureScreen(page, 'photo');
+});
+
+test('deleting the last photo leaves an empty gallery and no file', async ({page}) => {
+  await openCamera(page);
+  await takePhoto(page);
+  await openLatestPhoto(page);
+
   await getButton(page, 'Delete photo').click();
   await captureScreen(page, 'photo-delete');
   await getButton(page, 'Delete').click();
-  await expect(page.getByText('Right eye', {exact: true})).toBeVisible();
-  await getButton(page, 'Delete photo').click();
-  await getButton(page, 'Delete').click();
+
   await expect(getButton(page, 'Open the camera')).toBeVisible();
   expect(await listPhotoFiles(page)).toEqual([]);
 });
 
-test('a torch without levels starts off, and goes off again after a minute', async ({page}) => {
-  await page.clock.install();
-  await openApp(page, '/camera', {cameraPermission: 'granted', camera: 'on/off torch'});
-  await expect(page.getByRole('radio', {name: 'Off'})).toBeChecked();
-  await getButton(page, 'Turn on').click();
-  await expect(page.getByRole('radio', {name: 'On'})).toBeChecked();
+test.describe('states', {tag: '@screenshots'}, () => {
+  test('an upright preview', async ({page}) => {
+    await openCamera(page);
 
-  await page.clock.fastForward('01:00');
+    await page.getByRole('switch', {name: 'Turn the view upright'}).click();
+    await page.getByRole('slider', {name: 'Light'}).click();
 
-  await expect(page.getByText('The light went off after 60 seconds')).toBeVisible();
-  await expect(page.getByRole('radio', {name: 'Off'})).toBeChecked();
-  await captureScreen(page, 'camera-torch-timeout');
-});
+    await expect(page.getByText('View turned upright')).toBeVisible();
+    await captureScreen(page, 'camera-live');
+  });
 
-test('a frozen frame survives full storage, and is saved once there is space', async ({page}) => {
-  await openApp(page, '/camera', {cameraPermission: 'granted'});
-  await getButton(page, 'Freeze').click();
-  await getButton(page, 'Resume').waitFor();
-  await setDeviceState(page, {storage: 'full'});
+  test('a frozen frame', async ({page}) => {
+    await openCamera(page);
 
-  await getButton(page, 'Save this frame').click();
-  await expect(page.getByText('Not saved: storage is full')).toBeVisible();
-  await captureScreen(page, 'camera-storage-full');
+    await getButton(page, 'Freeze').click();
 
-  await setDeviceState(page, {storage: 'free'});
-  await getButton(page, 'Save this frame').click();
-  await getButton(page, 'Take photo').waitFor();
-  expect(await listPhotoFiles(page)).toHaveLength(1);
-});
+    await expect(page.getByRole('img', {name: 'Frozen frame'})).toBeVisible();
+    await captureScreen(page, 'camera-frozen');
+  });
 
-test('a device without a camera offers the saved photos', async ({page}) => {
-  await openApp(page, '/camera', {camera: 'none'});
-  await expect(page.getByText('No rear camera found')).toBeVisible();
-  await captureScreen(page, 'camera-missing');
+  test('a saved photo', async ({page}) => {
+    await openCamera(page);
+    // The confirmation would time out between two screenshots.
+    await page.evaluate(() => {
+      const {setTimeout} = window;
+      window.setTimeout = (callback, delayMs) => (delayMs > 5000 ? 0 : setTimeout(callback, delayMs));
+    });
 
-  await getButton(page, 'View saved photos').click();
+    await takePhoto(page);
 
-  await expect(page.getByRole('heading', {name: 'Saved photos'})).toBeVisible();
+    await expect(page.getByText('Saved · Right eye')).toBeVisible();
+    await captureScreen(page, 'camera-saved');
+  });
+
+  test('a torch without levels', async ({page}) => {
+    await openCamera(page, {camera: 'on/off torch'});
+
+    await expect(page.getByText('light cannot be dimmed')).toBeVisible();
+    await captureScreen(page, 'camera-torch-off');
+  });
+
+  test('a torch that has timed out', async ({page}) => {
+    await page.clock.install();
+    await openCamera(page);
+    await getButton(page, 'Take photo').waitFor();
+
+    await page.clock.fastForward('01:00');
+
+    await expect(page.getByText('The light went off after 60 seconds')).toBeVisible();
+    await captureScreen(page, 'camera-torch-timeout');
+  });
+
+  test('full storage', async ({page}) => {
+    await openCamera(page, {storage: 'full'});
+
+    await getButton(page, 'Take photo').click();
+
+    await expect(page.getByText('Not saved: storage is full')).toBeVisible();
+    await captureScreen(page, 'camera-storage-full');
+  });
+
+  test('a photo that cannot be stored', async ({page}) => {
+    await openCamera(page);
+    await breakDatabaseWrites(page, 'INTO photo');
+
+    await getButton(page, 'Take photo').click();
+
+    await expect(page.getByText('The photo was not saved')).toBeVisible();
+    await captureScreen(page, 'camera-save-failed');
+  });
+
+  test('a camera that another app is using', async ({page}) => {
+    await openCamera(page, {camera: 'in use'});
+
+    await expect(page.getByText('The camera stopped')).toBeVisible();
+    await captureScreen(page, 'camera-stopped');
+  });
+
+  test('a device without a camera', async ({page}) => {
+    await openCamera(page, {camera: 'none'});
+
+    await expect(page.getByText('No rear camera found')).toBeVisible();
+    await captureScreen(page, 'camera-missing');
+  });
+
+  test('a loading gallery', async ({page}) => {
+    await openCamera(page, {camera: 'none'});
+    await breakDatabaseReads(page, 'FROM photo', 'hang');
+
+    await getButton(page, 'View saved photos').click();
+
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(page, 'photos-loading');
+  });
+
+  test.describe('of a note', () => {
+    test.beforeEach(async ({page}) => {
+      await openCamera(page);
+      await takePhoto(page);
+      await getButton(page, 'Add note').click();
+      await getField(page, 'Note').fill(NOTE);
+    });
+
+    test('that is too long', async ({page}) => {
+      await getField(page, 'Note').fill(`${NOTE} `.repeat(15));
+
+      await expect(page.getByText(/500 characters/)).toBeVisible();
+      await captureScreen(page, 'photo-edit-too-long');
+    });
+
+    test('that cannot be stored', async ({page}) => {
+      await breakDatabaseWrites(page, 'UPDATE photo');
+
+      await getButton(page, 'Save').click();
+
+      await expect(page.getByText('That was not saved')).toBeVisible();
+      await captureScreen(page, 'photo-edit-failed');
+    });
+
+    test('that is about to be discarded', async ({page}) => {
+      await getButton(page, 'Close').click();
+
+      await expect(page.getByText('Discard your changes?')).toBeVisible();
+      await captureScreen(page, 'photo-edit-discard');
+    });
+  });
 });

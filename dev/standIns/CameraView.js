@@ -1,7 +1,8 @@
 // Shows an atlas plate as the inverted image of a condensing lens.
-import {useImperativeHandle} from 'react';
+import {useEffect, useImperativeHandle, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import plateUri from '../../content/images/atlas/plate-normal-fundus.webp';
+import {getDeviceState, subscribeToDeviceState} from '../deviceState';
 import {renderJpeg} from './camera';
 
 const FRAME = {width: 900, height: 1200};
@@ -9,7 +10,13 @@ const FRAME = {width: 900, height: 1200};
 const LENS_PERCENT = 33;
 const SCENE_STYLE = {containerType: 'size', height: '100%', overflow: 'hidden'};
 
-export function CameraView({ref, isActive, zoom, torchLevel, style}) {
+export function CameraView({ref, isActive, zoom, torchLevel, onError, style}) {
+  const isInUse = useSyncExternalStore(subscribeToDeviceState, () => getDeviceState().camera === 'in use');
+  useEffect(() => {
+    if (isInUse) {
+      onError(new Error('another app is using the camera'));
+    }
+  }, [isInUse, onError]);
   const filter = `brightness(${torchLevel > 0 ? 0.75 + 0.75 * torchLevel : 0.12})`;
   const imageWidth = Math.round((zoom * LENS_PERCENT * FRAME.width) / 100);
   useImperativeHandle(ref, () => ({

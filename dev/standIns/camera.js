@@ -1,7 +1,7 @@
 import {getDeviceState} from '../deviceState';
 import {fetchBlob} from './files';
 
-const TORCH_KINDS = {'dimmable torch': 'dimmable', 'on/off torch': 'onOff'};
+const TORCH_KINDS = {'dimmable torch': 'dimmable', 'on/off torch': 'onOff', 'in use': 'dimmable'};
 
 /** Resolves to the URI of a JPEG with the image at uri in its center. `frame` defaults to the size of the image. */
 export async function renderJpeg(uri, {frame, imageWidth, rotationDegrees, filter = 'none'}) {

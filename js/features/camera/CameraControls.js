@@ -14,14 +14,17 @@ import {usePhotos} from './usePhotos';
 
 const SIDE_BUTTON_SIZE = 50;
 
+// The controls do not scroll, so their text leaves the height to the preview.
+function ControlText(props) {
+  return <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} {...props} />;
+}
+
 function ControlRow({icon, label, children}) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <Icon name={icon} size={22} />
-      <Text variant="secondary" color="muted" style={styles.rowText}>
-        {label}
-      </Text>
+      <ControlText style={styles.rowText}>{label}</ControlText>
       {children}
     </View>
   );
@@ -32,9 +35,9 @@ function SliderRow({icon, ...props}) {
   return (
     <ControlRow icon={icon} label={props.label}>
       <Slider style={styles.fill} {...props} />
-      <Text aria-hidden variant="secondary" color="muted" align="right" style={styles.rowText}>
+      <ControlText aria-hidden align="right" style={styles.rowText}>
         {props.valueText}
-      </Text>
+      </ControlText>
     </ControlRow>
   );
 }
@@ -62,9 +65,9 @@ function TorchRow({torch: {kind, level, setLevel}}) {
           style={styles.fill}
         />
       ) : (
-        <Text variant="secondary" style={styles.fill}>
+        <ControlText color="text" style={styles.fill}>
           {t('camera.light.none')}
-        </Text>
+        </ControlText>
       )}
     </ControlRow>
   );
@@ -121,9 +124,7 @@ export function CameraControls({torch, zoom, capture: {frozenUri, isBusy, toggle
             <View style={styles.freezeIcon}>
               <Icon name={frozenUri ? 'play' : 'pause'} color="primary" />
             </View>
-            <Text variant="secondary" color="muted">
-              {t(frozenUri ? 'camera.resume' : 'camera.freeze')}
-            </Text>
+            <ControlText>{t(frozenUri ? 'camera.resume' : 'camera.freeze')}</ControlText>
           </Touchable>
         </View>
       </View>
@@ -143,7 +144,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  rowText: {minWidth: 40},
+  rowText: {minWidth: 46},
   leadingSide: {flex: 1, alignItems: 'flex-start'},
   trailingSide: {flex: 1, alignItems: 'flex-end'},
   shutter: {...circle, width: 76, height: 76, borderWidth: 4, borderColor: colors.onBrand},

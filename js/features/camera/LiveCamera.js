@@ -5,14 +5,16 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import clamp from 'lodash/clamp';
 import {EyeSelector} from '../../components/EyeSelector';
 import {IconButton} from '../../components/IconButton';
+import {ContentColumn} from '../../components/Screen';
 import {BackButton} from '../../components/ScreenHeader';
 import {StageLayout} from '../../components/StageLayout';
 import {useServices} from '../../services/ServicesContext';
 import {useSetting} from '../../state/settingsStore';
 import {useIsScreenActive} from '../../state/useIsScreenActive';
-import {createThemedStyles, radii, spacing} from '../../theme';
+import {createThemedStyles, MIN_TOUCH_SIZE, radii, spacing} from '../../theme';
 import {CameraControls} from './CameraControls';
 import {CameraStatus} from './CameraStatus';
+import {CameraUnavailable} from './CameraUnavailable';
 import {useCapture} from './useCapture';
 import {useTorch} from './useTorch';
 import {Viewfinder} from './Viewfinder';
@@ -21,19 +23,25 @@ const INITIAL_ZOOM = 2;
 // Phones report digital zoom factors of over 100, which would leave the useful range a few points of the slider.
 const MAX_ZOOM = 6;
 
-export function LiveCamera({capabilities, onError}) {
+export function LiveCamera({capabilities}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {KeepAwake} = useServices();
   const {top} = useSafeAreaInsets();
-  const isScreenActive = useIsScreenActive();
+  const [hasStopped, setHasStopped] = useState(false);
+  const isCameraActive = useIsScreenActive() && !hasStopped;
   const zoomRange = {min: capabilities.minZoom, max: Math.min(capabilities.maxZoom, MAX_ZOOM)};
   const [zoom, setZoom] = useState(clamp(INITIAL_ZOOM, zoomRange.min, zoomRange.max));
   const [eye, setEye] = useState('OD');
   const [isUpright, setIsUpright] = useSetting('camera.isUpright', false);
   const cameraRef = useRef(null);
   const capture = useCapture(cameraRef);
-  const torch = useTorch({kind: capabilities.torch, isScreenActive, isPaused: capture.frozenUri !== null});
+  const torch = useTorch({kind: capabilities.torch, isCameraActive, isPaused: capture.frozenUri !== null});
+
+  // A frozen frame needs no camera, so it stays until it is saved or discarded.
+  if (hasStopped && !capture.frozenUri) {
+    return <CameraUnavailable reason="stopped" onAction={() => setHasStopped(false)} />;
+  }
 
   const stage = (
     <>
@@ -41,10 +49,10 @@ export function LiveCamera({capabilities, onError}) {
         cameraRef={cameraRef}
         frozenUri={capture.frozenUri}
         isUpright={isUpright}
-        isActive={isScreenActive}
+        isActive={isCameraActive}
         zoom={zoom}
         torchLevel={torch.outputLevel}
-        onError={onError}
+        onError={() => setHasStopped(true)}
       />
       <View style={[styles.header, {top}]}>
         <View style={styles.scrim}>
@@ -62,7 +70,9 @@ export function LiveCamera({capabilities, onError}) {
         />
       </View>
       <View style={styles.status}>
-        <CameraStatus capture={capture} torch={torch} isUpright={isUpright} />
+        <ContentColumn style={styles.statusColumn}>
+          <CameraStatus capture={capture} torch={torch} isUpright={isUpright} />
+        </ContentColumn>
       </View>
     </>
   );
@@ -93,13 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   scrim: {borderRadius: radii.round, backgroundColor: colors.backdrop},
   eyeSelector: {flex: 1, maxWidth: 196},
-  status: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: spacing.md,
-    minHeight: 44,
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
+  status: {position: 'absolute', left: 0, right: 0, bottom: spacing.md, pointerEvents: 'box-none'},
+  statusColumn: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', pointerEvents: 'box-none'},
 }));

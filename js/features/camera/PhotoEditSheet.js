@@ -29,7 +29,12 @@ export function PhotoEditSheet({photo: {id, eye, note}, onClose}) {
       isVisible
       title={t('camera.edit.title')}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={<Button label={t('common.save')} isLoading={update.isPending} onPress={saveChanges} />}
+      footer={
+        <>
+          {update.isError && <Notice tone="error" message={t('common.saveFailed')} />}
+          <Button label={t('common.save')} isLoading={update.isPending} onPress={saveChanges} />
+        </>
+      }
     >
       <EyeSelector value={eyeField.value} onChange={eyeField.onChange} />
       <FormTextField
@@ -39,7 +44,6 @@ export function PhotoEditSheet({photo: {id, eye, note}, onClose}) {
         hint={t('camera.edit.noteHint', {length: countCharacters(form.watch('note')), max: MAX_NOTE_LENGTH})}
         multiline
       />
-      {update.isError && <Notice tone="error" message={t('common.saveFailed')} />}
       <ConfirmDialog
         isVisible={isConfirmingDiscard}
         isDestructive

@@ -7,14 +7,15 @@ import {IconButton} from '../../components/IconButton';
 import {BottomBar, Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ConfirmDialog} from '../../components/Sheet';
+import {StageLayout} from '../../components/StageLayout';
 import {Text} from '../../components/Text';
 import {ZoomPager} from '../../components/ZoomPager';
 import {formatDateTime} from '../../format/dates';
 import {showSnackbar} from '../../state/snackbarStore';
 import {spacing, viewerTheme} from '../../theme';
 import {PhotoEditSheet} from './PhotoEditSheet';
+import {PhotoImage} from './PhotoImage';
 import {deletePhoto} from './photoRepository';
-import {PhotoImage} from './PhotoThumbnail';
 import {usePhotoMutation, usePhotos} from './usePhotos';
 
 function PhotoDetails({photo}) {
@@ -77,8 +78,18 @@ export function PhotoScreen({navigation, route: {params}}) {
                 onPress={() => setOpenDialog('delete')}
               />
             </ScreenHeader>
-            <ZoomPager pageCount={photos.length} index={index} onIndexChange={setChosenIndex} renderPage={renderPage} />
-            <PhotoDetails photo={photo} />
+            <StageLayout
+              stage={
+                <ZoomPager
+                  pageCount={photos.length}
+                  index={index}
+                  onIndexChange={setChosenIndex}
+                  renderPage={renderPage}
+                />
+              }
+            >
+              <PhotoDetails photo={photo} />
+            </StageLayout>
             {openDialog === 'edit' && <PhotoEditSheet photo={photo} onClose={closeDialog} />}
           </>
         )}

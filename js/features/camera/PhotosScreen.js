@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
+import times from 'lodash/times';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {useColumnCount} from '../../components/Grid';
+import {Grid, useColumnCount} from '../../components/Grid';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
@@ -19,6 +20,7 @@ import {usePhotos} from './usePhotos';
 
 const MIN_CARD_WIDTH = 136;
 const CARD_MARGIN = 5;
+const SKELETON_CARD_COUNT = 4;
 
 function PhotoCard({photo, onPress}) {
   const {t} = useTranslation();
@@ -57,21 +59,28 @@ function PhotoGrid({photos, onOpen}) {
   );
 }
 
+function PhotoGridSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={56} />
+      <Grid minCellWidth={MIN_CARD_WIDTH}>
+        {times(SKELETON_CARD_COUNT, (index) => (
+          <SkeletonBlock key={index} height={220} />
+        ))}
+      </Grid>
+    </Skeleton>
+  );
+}
+
 export function PhotosScreen({navigation}) {
   const {t} = useTranslation();
   const openCamera = () => navigation.navigate('Camera', undefined, {pop: true});
-  const skeleton = (
-    <Skeleton>
-      <SkeletonBlock height={56} />
-      <SkeletonBlock height={220} />
-    </Skeleton>
-  );
   return (
     <Screen>
       <ScreenHeader title={t('camera.photos.title')}>
         <IconButton icon="camera-outline" label={t('camera.title')} onPress={openCamera} />
       </ScreenHeader>
-      <QueryView query={usePhotos()} skeleton={skeleton}>
+      <QueryView query={usePhotos()} skeleton={<PhotoGridSkeleton />}>
         {(photos) =>
           photos.length > 0 ? (
             <PhotoGrid photos={photos} onOpen={(photoId) => navigation.navigate('Photo', {photoId})} />

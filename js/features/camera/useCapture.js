@@ -18,8 +18,8 @@ export function useCapture(cameraRef) {
   async function freezeFrame() {
     await requireFreeSpace(services);
     const frameUri = await cameraRef.current.captureFrame();
-    const isScreenOpen = cameraRef.current !== null;
-    return isScreenOpen ? setFrozenUri(frameUri) : camera.deleteFrame(frameUri);
+    const isCameraMounted = cameraRef.current !== null;
+    return isCameraMounted ? setFrozenUri(frameUri) : camera.deleteFrame(frameUri);
   }
 
   async function savePhoto(_, options) {

@@ -4,8 +4,8 @@ import {LOW_TORCH_LEVEL, TORCH_TIMEOUT_MS, useTorch} from '../useTorch';
 
 let torch;
 
-function TorchProbe({kind = 'dimmable', isScreenActive = true, isPaused = false}) {
-  torch = useTorch({kind, isScreenActive, isPaused});
+function TorchProbe({kind = 'dimmable', isCameraActive = true, isPaused = false}) {
+  torch = useTorch({kind, isCameraActive, isPaused});
   return null;
 }
 
@@ -30,10 +30,10 @@ test('a change of level does not postpone the timeout', async () => {
   expect(torch).toMatchObject({outputLevel: 0, hasTimedOut: true});
 });
 
-test('stays off after a return to the screen', async () => {
+test('stays off after the camera has been inactive', async () => {
   const renderer = await renderInNode(<TorchProbe />);
 
-  act(() => renderer.update(<TorchProbe isScreenActive={false} />));
+  act(() => renderer.update(<TorchProbe isCameraActive={false} />));
   act(() => renderer.update(<TorchProbe />));
 
   expect(torch.outputLevel).toBe(0);
