@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
-import {Notice} from '../../components/Notice';
 import {useDownload, useDownloadMutation} from './downloads/useDownloads';
 import {ProgressRing} from './ProgressRing';
 
@@ -40,23 +39,4 @@ export function DownloadButton({item, onDelete}) {
         </View>
       );
   }
-}
-
-/** Says why the download of item failed, with Retry. It renders nothing in any other state. */
-export function DownloadFailure({item, style}) {
-  const {t} = useTranslation();
-  const download = useDownload(item.id);
-  const {mutate: enqueueItem} = useDownloadMutation('enqueueItem');
-  if (download?.state !== 'failed') {
-    return null;
-  }
-  return (
-    <Notice
-      tone="error"
-      message={t(`media.errors.${download.errorCode}`)}
-      actionLabel={t('common.retry')}
-      onAction={() => enqueueItem(item)}
-      style={style}
-    />
-  );
 }

@@ -8,10 +8,12 @@ import {ContentImage} from '../../components/ContentImage';
 import {GroupedList} from '../../components/GroupedList';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {formatBytes} from '../../format/bytes';
 import {createThemedStyles, radii, spacing} from '../../theme';
 import {DeleteDownloadDialog} from './DeleteDownloadDialog';
-import {DownloadButton, DownloadFailure} from './DownloadButton';
+import {DownloadButton} from './DownloadButton';
+import {DownloadFailure} from './DownloadFailure';
 import {useDownload} from './downloads/useDownloads';
 import {formatMediaFacts} from './mediaText';
 
@@ -48,6 +50,7 @@ function MediaRow({item, onDelete}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const download = useDownload(item.id);
   const badgeProps = STATE_BADGES[download?.state];
   return (
@@ -55,7 +58,7 @@ function MediaRow({item, onDelete}) {
       <ListRow
         title={item.title}
         subtitle={formatMediaFacts(item)}
-        leading={<MediaThumbnail item={item} />}
+        leading={!isLargeText && <MediaThumbnail item={item} />}
         action={<DownloadButton item={item} onDelete={onDelete} />}
         onPress={() => navigation.navigate('Player', {mediaId: item.id})}
       >

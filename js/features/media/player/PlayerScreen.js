@@ -1,65 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {getMediaFileUrl} from '../../../api/media';
-import {Badge} from '../../../components/Badge';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyState, ErrorState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
-import {StageLayout} from '../../../components/StageLayout';
-import {Text} from '../../../components/Text';
-import {useServices} from '../../../services/ServicesContext';
-import {useIsOnline} from '../../../state/connectivityStore';
-import {useFileUri} from '../../../state/useFileUri';
-import {spacing} from '../../../theme';
 import {DeleteDownloadDialog} from '../DeleteDownloadDialog';
-import {DownloadButton, DownloadFailure} from '../DownloadButton';
 import {useDownloads} from '../downloads/useDownloads';
-import {formatMediaFacts} from '../mediaText';
 import {useMediaItems} from '../useMediaItems';
-import {PlayerControls} from './PlayerControls';
-import {PlayerStage} from './PlayerStage';
-import {Transcript} from './Transcript';
-import {usePlayback} from './usePlayback';
-
-const VIDEO_ASPECT_RATIO = 4 / 3;
-const MAX_VIDEO_HEIGHT_FRACTION = 0.45;
-const AUDIO_STAGE_HEIGHT = 150;
-
-/** Plays the file at localPath, or streams item when there is none. */
-function Player({item, localPath, onDelete}) {
-  const {t} = useTranslation();
-  const {apiBaseUrl} = useServices();
-  const {width, height} = useWindowDimensions();
-  const localUri = useFileUri(localPath);
-  const uri = localPath ? localUri : getMediaFileUrl(apiBaseUrl, item.remoteKey);
-  const playback = usePlayback({uri, durationSec: item.durationSec});
-  const streamFailure = useIsOnline() ? 'stream' : 'offline';
-  const failureMessage = t(`media.player.failures.${localPath ? 'file' : streamFailure}`);
-  const videoHeight = Math.min(width / VIDEO_ASPECT_RATIO, MAX_VIDEO_HEIGHT_FRACTION * height);
-
-  return (
-    <StageLayout
-      stage={<PlayerStage kind={item.kind} playback={playback} failureMessage={failureMessage} />}
-      stageHeight={item.kind === 'video' ? videoHeight : AUDIO_STAGE_HEIGHT}
-    >
-      <Transcript cues={item.transcript} positionSec={playback.positionSec} onSeek={playback.seekTo}>
-        <View style={styles.facts}>
-          <Text variant="secondary" weight="medium" color="muted">
-            {formatMediaFacts(item)}
-          </Text>
-          {localPath && <Badge tone="success" icon="check-circle" label={t('media.states.done')} />}
-        </View>
-        <Text>{item.summary}</Text>
-      </Transcript>
-      <DownloadFailure item={item} style={styles.failure} />
-      <PlayerControls playback={playback}>
-        <DownloadButton item={item} onDelete={onDelete} />
-      </PlayerControls>
-    </StageLayout>
-  );
-}
+import {Player} from './Player';
 
 export function PlayerScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -80,12 +28,17 @@ export function PlayerScreen({navigation, route}) {
           <SkeletonBlock height={220} />
           <SkeletonBlock width="45%" />
           <SkeletonBlock />
+          <SkeletonBlock width="85%" />
         </Skeleton>
       );
     }
-    return item ? (
-      <Player key={mediaId} item={item} localPath={localPath} onDelete={setDownloadToDelete} />
-    ) : (
+    if (item) {
+      return <Player key={mediaId} item={item} localPath={localPath} onDelete={setDownloadToDelete} />;
+    }
+    if (serverQuery.isError) {
+      return <ErrorState error={serverQuery.error} onRetry={serverQuery.refetch} />;
+    }
+    return (
       <EmptyState
         icon="play-box-multiple-outline"
         title={t('media.player.missing.title')}
@@ -106,15 +59,3 @@ export function PlayerScreen({navigation, route}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: {
-    minHeight: 24,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: spacing.xs,
-  },
-  failure: {margin: spacing.sm},
-});
