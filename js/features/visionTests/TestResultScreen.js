@@ -8,6 +8,7 @@ import {QueryView} from '../../components/QueryView';
 import {BottomBar, Screen, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {GroupLabel} from '../../components/SectionTitle';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {formatDateTime} from '../../format/dates';
 import {ResultActions} from '../calculators/result/ResultActions';
@@ -72,6 +73,16 @@ function TestResult({testName, entry}) {
   );
 }
 
+function TestResultSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={140} />
+      <SkeletonBlock height={72} />
+      <SkeletonBlock height={132} />
+    </Skeleton>
+  );
+}
+
 export function TestResultScreen({route, navigation}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'visionTests.result.missing'});
   const query = useHistoryEntry(route.params.entryId);
@@ -82,7 +93,7 @@ export function TestResultScreen({route, navigation}) {
   return (
     <Screen>
       <ScreenHeader />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TestResultSkeleton />}>
         {() => (
           <EmptyState
             icon="history"

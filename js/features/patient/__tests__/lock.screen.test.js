@@ -1,9 +1,8 @@
-import {BackHandler, Linking, Platform, View} from 'react-native';
+import {BackHandler, Linking, Platform} from 'react-native';
 import {act, fireEvent, renderAsync, screen} from '@testing-library/react-native';
 import {buildContentItem} from '../../../../dev/testing/builders';
-import {createFakeKeychain} from '../../../../dev/testing/createFakeKeychain';
 import {openMemoryDatabase} from '../../../../dev/testing/createTestDatabase';
-import {createFakeNetwork} from '../../../../dev/testing/renderWithServices';
+import {createFakeNetwork, createFakeServices} from '../../../../dev/testing/renderWithServices';
 import {App} from '../../../App';
 import {showSnackbar, useSnackbarStore} from '../../../state/snackbarStore';
 import {useAccountStore} from '../../account/accountStore';
@@ -45,13 +44,9 @@ beforeEach(async () => {
   urlListeners = collectListeners(Linking);
   passcode = {isSet: async () => true, authenticateOwner: jest.fn(async () => false)};
   const services = {
-    apiBaseUrl: 'http://127.0.0.1',
-    assets: {getUri: String, readBase64: async () => ''},
+    ...createFakeServices(),
     bundledContent: {images: {}, snapshotHash: 'test', loadSnapshot: async () => ({contentItems: [ITEM]})},
     database,
-    files: {getSize: async () => null, listFiles: async () => []},
-    HtmlView: View,
-    keychain: createFakeKeychain(),
     network: createFakeNetwork({isOnline: false, isWifi: false}),
     passcode,
   };

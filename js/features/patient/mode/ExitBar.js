@@ -4,6 +4,7 @@ import {Animated, Easing, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useMutation} from '@tanstack/react-query';
 import {Icon} from '../../../components/Icon';
+import {ContentColumn} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {useServices} from '../../../services/ServicesContext';
@@ -59,29 +60,26 @@ export function ExitBar() {
   });
   return (
     <View style={[styles.bar, {paddingTop: top}]}>
-      <Text
-        aria-live="polite"
-        weight="semibold"
-        color="onBrand"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.status}
-      >
-        {t(statusKey)}
-      </Text>
-      <LongPressButton onPress={() => setStatusKey('holdLonger')} onLongPress={() => exit.mutate()} />
+      <ContentColumn style={styles.row}>
+        <Text
+          aria-live="polite"
+          weight="semibold"
+          color="onBrand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.status}
+        >
+          {t(statusKey)}
+        </Text>
+        <LongPressButton onPress={() => setStatusKey('holdLonger')} onLongPress={() => exit.mutate()} />
+      </ContentColumn>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingBottom: 2,
-    backgroundColor: colors.brand,
-  },
+  bar: {paddingBottom: 2, backgroundColor: colors.brand},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 0},
   status: {flex: 1},
   touchArea: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   button: {

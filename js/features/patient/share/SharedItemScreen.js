@@ -7,6 +7,7 @@ import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ArticleSkeleton} from '../../../components/Skeleton';
 import {spacing} from '../../../theme';
+import {LargeType} from '../../visionTests/LargeType';
 import {PatientItemView} from '../PatientItemView';
 import {useSharedItem} from './useShareLinks';
 
@@ -19,9 +20,9 @@ function RefusedLink({isExpired}) {
       icon={isExpired ? 'clock-outline' : 'link-variant-off'}
       tone="warning"
       title={t(isExpired ? 'expired' : 'unavailable')}
-      message={t('askForNewLink')}
+      message={<LargeType>{t('askForNewLink')}</LargeType>}
     >
-      <Notice tone="error" message={t('urgentHelp')} style={styles.notice} />
+      <Notice tone="error" message={<LargeType>{t('urgentHelp')}</LargeType>} style={styles.notice} />
     </EmptyState>
   );
 }

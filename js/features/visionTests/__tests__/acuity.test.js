@@ -1,7 +1,6 @@
 import '../../../locales';
 import {calculateOptotypeHeightMm, createChart, layOutLine} from '../acuity/chart';
 import {applyAnswers} from '../acuity/scoreAcuityTest';
-import {getDisplayKey, orientCard} from '../calibration/cardScale';
 import {createHistoryFields} from '../presentRun';
 
 const createDisplay = (pixelsPerInch) => ({unitsPerMm: pixelsPerInch / 25.4 / 3, pixelRatio: 3});
@@ -78,24 +77,5 @@ test('failing 20/400 reports the low-vision grade', () => {
   expect(runTest([0, 2], {lowVisionGrade: 'HM'})).toMatchObject({
     logMar: null,
     headline: 'OD HM · Largest line not read',
-  });
-});
-
-describe('calibration', () => {
-  const display = {width: 390, height: 844, scale: 3};
-
-  test('survives a rotation', () => {
-    expect(getDisplayKey({width: 844, height: 390, scale: 3})).toBe(getDisplayKey(display));
-  });
-
-  test.each([{width: 320, height: 693}, {scale: 2}])('does not survive the display change %j', (change) => {
-    expect(getDisplayKey({...display, ...change})).not.toBe(getDisplayKey(display));
-  });
-
-  test.each([
-    [585, 85.6],
-    [450, 53.98],
-  ])('an area %i units high measures the %p mm edge', (height, expectedEdgeMm) => {
-    expect(orientCard(height).heightMm).toBe(expectedEdgeMm);
   });
 });

@@ -7,6 +7,7 @@ import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {ScrollContent} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {LargeType} from '../LargeType';
 import {AnswerKeys} from '../run/AnswerKeys';
 import {TestHeader} from '../run/TestHeader';
 import {TestLayout} from '../run/TestLayout';
@@ -24,7 +25,7 @@ function LowVisionGrades({onSelect}) {
       <Text variant="patient">{t('message')}</Text>
       <CardList>
         {LOW_VISION_GRADES.map((grade) => (
-          <ListRow key={grade} title={t(`grades.${grade}`)} onPress={() => onSelect(grade)} />
+          <ListRow key={grade} title={<LargeType>{t(`grades.${grade}`)}</LargeType>} onPress={() => onSelect(grade)} />
         ))}
       </CardList>
     </ScrollContent>

@@ -7,13 +7,17 @@ import unionWith from 'lodash/unionWith';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {OptionGrid} from '../../../components/OptionGrid';
+import {useIsLargeText} from '../../../components/useIsLargeText';
+import {LargeType} from '../LargeType';
 import {TestHeader} from '../run/TestHeader';
-import {TestLayout, useIsLandscape} from '../run/TestLayout';
+import {TestLayout} from '../run/TestLayout';
+import {useIsLandscape} from '../useIsLandscape';
 import {AmslerGrid} from './AmslerGrid';
 import {applyTool, CELL_SIZE_MM, findCell, fitField, isFullField} from './grid';
 
 const TOOLS = ['wavy', 'missing', 'erase'];
 const SIDE_PANEL_WIDTH = 116;
+const LARGE_TEXT_SIDE_PANEL_WIDTH = 160;
 
 function MarkableGrid({field, marks, cellSize, onTouchCell}) {
   const {t} = useTranslation();
@@ -46,6 +50,7 @@ function MarkableGrid({field, marks, cellSize, onTouchCell}) {
 export function AmslerTest({display, onFinish, onClose}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'visionTests.amsler'});
   const isLandscape = useIsLandscape();
+  const isLargeText = useIsLargeText();
   const [tool, setTool] = useState(TOOLS[0]);
   const [area, setArea] = useState(null);
   const [responses, setResponses] = useState({fields: [], marks: []});
@@ -75,10 +80,9 @@ export function AmslerTest({display, onFinish, onClose}) {
         <EmptyState
           icon={isLandscape ? 'phone-rotate-portrait' : 'phone-rotate-landscape'}
           title={t('secondPass.title')}
-          message={t('secondPass.message')}
-          actionLabel={t('secondPass.skip')}
-          onAction={() => onFinish(responses)}
+          message={<LargeType>{t('secondPass.message')}</LargeType>}
         >
+          <Button variant="tonal" label={t('secondPass.skip')} onPress={() => onFinish(responses)} />
           <Button variant="text" label={t('secondPass.back')} onPress={() => setFirstPass(null)} />
         </EmptyState>
       </>
@@ -89,7 +93,7 @@ export function AmslerTest({display, onFinish, onClose}) {
       title={t('prompt')}
       onClose={onClose}
       action={<Button isCompact label={t('done')} disabled={!field} onPress={finishPass} style={styles.done} />}
-      sidePanelWidth={SIDE_PANEL_WIDTH}
+      sidePanelWidth={isLargeText ? LARGE_TEXT_SIDE_PANEL_WIDTH : SIDE_PANEL_WIDTH}
       onAreaChange={setArea}
       renderStimulus={() => (
         <MarkableGrid field={field} marks={responses.marks} cellSize={cellSize} onTouchCell={markCell} />

@@ -6,7 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 
 export const AMSLER_DISTANCE_MM = 300;
 export const CELL_SIZE_MM = 5;
-export const FULL_CELL_COUNT = 20;
+const FULL_CELL_COUNT = 20;
 
 const getCellKey = ({x, y}) => `${x},${y}`;
 

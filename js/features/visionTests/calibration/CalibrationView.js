@@ -10,7 +10,7 @@ import {Slider} from '../../../components/Slider';
 import {Text} from '../../../components/Text';
 import {createThemedStyles, spacing} from '../../../theme';
 import {TestHeader} from '../run/TestHeader';
-import {useIsLandscape} from '../run/TestLayout';
+import {useIsLandscape} from '../useIsLandscape';
 import {CARD, MIN_UNITS_PER_MM, NOMINAL_UNITS_PER_MM, orientCard} from './cardScale';
 import {useCalibration} from './useCalibration';
 

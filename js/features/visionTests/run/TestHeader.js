@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {contentColumn} from '../../../theme';
 
 export function TestHeader({title, action, onClose}) {
   const {t} = useTranslation();
@@ -17,6 +18,6 @@ export function TestHeader({title, action, onClose}) {
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6},
+  header: {...contentColumn, minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6},
   title: {flex: 1, paddingHorizontal: 8},
 });

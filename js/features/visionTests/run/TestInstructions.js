@@ -5,13 +5,13 @@ import {Button} from '../../../components/Button';
 import {CardList} from '../../../components/Card';
 import {CheckboxRow} from '../../../components/CheckboxRow';
 import {IconBadge} from '../../../components/IconBadge';
-import {BottomBar, ScrollContent} from '../../../components/Screen';
+import {ScrollContent} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
 import {formatDistance} from '../presentRun';
 import {VISION_TESTS} from '../visionTests';
 
-/** What the patient reads before a test begins. */
+/** What the patient reads before a test begins. Begin scrolls with the steps, so that none is passed unseen. */
 export function TestInstructions({testName, settings, onBegin}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'visionTests'});
   const {distanceMm, needsTrueColors} = VISION_TESTS[testName];
@@ -23,34 +23,33 @@ export function TestInstructions({testName, settings, onBegin}) {
     {icon: 'gesture-tap', text: t(`instructions.tasks.${settings.chartType ?? testName}`)},
   ];
   return (
-    <>
-      <ScrollContent tabIndex={0} contentStyle={styles.content}>
-        <Text role="heading" variant="largeTitle">
-          {t('instructions.title')}
-        </Text>
-        {steps.map(({icon, text}) => (
-          <View key={icon} style={styles.step}>
-            <IconBadge icon={icon} size={44} />
-            <Text variant="patient" style={styles.text}>
-              {text}
-            </Text>
-          </View>
-        ))}
-      </ScrollContent>
-      <BottomBar>
+    <ScrollContent tabIndex={0} contentStyle={styles.content}>
+      <Text role="heading" variant="largeTitle">
+        {t('instructions.title')}
+      </Text>
+      {steps.map(({icon, text}) => (
+        <View key={icon} style={styles.step}>
+          <IconBadge icon={icon} size={44} />
+          <Text variant="patient" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+      ))}
+      <View style={styles.actions}>
         {needsTrueColors && (
           <CardList>
             <CheckboxRow title={t('instructions.filtersOff')} value={areFiltersOff} onChange={setAreFiltersOff} />
           </CardList>
         )}
         <Button label={t('instructions.begin')} disabled={needsTrueColors && !areFiltersOff} onPress={onBegin} />
-      </BottomBar>
-    </>
+      </View>
+    </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
   content: {gap: spacing.xl},
   step: {flexDirection: 'row', gap: spacing.lg},
+  actions: {marginTop: 'auto', gap: spacing.md},
   text: {flex: 1, alignSelf: 'center'},
 });

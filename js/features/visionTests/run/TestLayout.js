@@ -1,14 +1,10 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from '../../../components/ProgressBar';
-import {useBottomInset} from '../../../components/Screen';
+import {ContentColumn, useBottomInset} from '../../../components/Screen';
 import {spacing} from '../../../theme';
+import {useIsLandscape} from '../useIsLandscape';
 import {TestHeader} from './TestHeader';
-
-export function useIsLandscape() {
-  const {width, height} = useWindowDimensions();
-  return width > height;
-}
 
 /**
  * A running test. renderStimulus({width, height}) draws in the free area, and the children are the answer controls,
@@ -28,7 +24,11 @@ export function TestLayout({progress, sidePanelWidth = 320, onAreaChange, render
   return (
     <>
       <TestHeader {...headerProps} />
-      {progress !== undefined && <ProgressBar fraction={progress} style={styles.progress} />}
+      {progress !== undefined && (
+        <ContentColumn>
+          <ProgressBar fraction={progress} />
+        </ContentColumn>
+      )}
       <View style={[styles.body, isLandscape && styles.sideBySide, {paddingBottom}]}>
         <View onLayout={measureArea} style={styles.area}>
           <View style={styles.stimulus}>{area && renderStimulus(area)}</View>
@@ -40,7 +40,6 @@ export function TestLayout({progress, sidePanelWidth = 320, onAreaChange, render
 }
 
 const styles = StyleSheet.create({
-  progress: {marginHorizontal: spacing.lg},
   body: {flex: 1},
   sideBySide: {flexDirection: 'row'},
   area: {flex: 1, margin: spacing.xs},

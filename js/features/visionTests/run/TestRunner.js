@@ -27,7 +27,7 @@ export function TestRunner({testName, settings, onSaved, onClose}) {
   const [unitsPerMm] = useCalibration();
   const brightness = useBrightness();
   const display = {unitsPerMm, pixelRatio: useWindowDimensions().scale, brightnessPercent: brightness.percent};
-  const save = useSaveHistoryEntry();
+  const save = useSaveHistoryEntry({meta: {showsOwnError: true}});
   const [hasBegun, setHasBegun] = useState(false);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = () => (hasBegun ? setIsConfirmingClose(true) : onClose());

@@ -5,7 +5,7 @@ import noop from 'lodash/noop';
 import {useServices} from '../../../services/ServicesContext';
 
 // Neither platform's library reports a change, such as one by automatic brightness.
-const POLL_INTERVAL_MS = 1000;
+export const POLL_INTERVAL_MS = 1000;
 
 /**
  * `percent` is undefined until it is read, and null when it cannot be. The mutation `raise` sets full brightness until
