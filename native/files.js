@@ -40,11 +40,11 @@ export const files = {
     const entries = (await FileSystem.exists(absolutePath)) ? await FileSystem.readDir(absolutePath) : [];
     return entries.filter((entry) => entry.isFile()).map(({name, size}) => ({name, size}));
   },
-  async downloadFile(url, path) {
+  async downloadFile(url, path, headers) {
     const partialPath = `${path}.partial`;
     try {
       const toFile = await prepareDestination(partialPath);
-      const {statusCode} = await FileSystem.downloadFile({fromUrl: url, toFile}).promise;
+      const {statusCode} = await FileSystem.downloadFile({fromUrl: url, toFile, headers}).promise;
       if (statusCode !== 200) {
         throw new Error(`GET ${url} returned status ${statusCode}`);
       }

@@ -39,6 +39,15 @@ test('moves a complete download to its path', async () => {
   );
 });
 
+test('sends the given headers with a download', async () => {
+  const headers = {Authorization: 'Bearer token'};
+  respondWithStatus(200);
+
+  await files.downloadFile(IMAGE_URL, 'images/eye.webp', headers);
+
+  expect(FileSystem.downloadFile).toHaveBeenCalledWith(expect.objectContaining({fromUrl: IMAGE_URL, headers}));
+});
+
 test('does not keep the body of an error response', async () => {
   respondWithStatus(404);
 
