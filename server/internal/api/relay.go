@@ -60,7 +60,7 @@ func (r relay) relayPost(ctx context.Context, postID uuid.UUID, message openapi.
 	if err != nil {
 		return err
 	}
-	blockerIDs, err := r.Store.ListBlockerIDs(ctx, post.Author.UserID)
+	blockerIDs, err := r.Store.ListBlockerIDs(ctx, post.UserID)
 	if err != nil {
 		return err
 	}
