@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {useColumnCount} from '../../components/Grid';
 import {OptionGrid} from '../../components/OptionGrid';
@@ -11,9 +11,6 @@ import {FIXED_VALUES} from './codeAxes';
 import {resolveSelections} from './codeBuilder';
 import {CodeCard} from './CodeCard';
 import {PinnedCode} from './CodeList';
-
-// In a shorter window, a pinned result leaves too little room for the tiles.
-const MIN_WINDOW_HEIGHT_TO_PIN = 660;
 
 // The first layout whose maxLabelLength fits every label of an axis applies.
 const TILE_LAYOUTS = [
@@ -54,8 +51,7 @@ export function BuilderView({candidates, header, isResultPinned}) {
   const getAxisLabel = (axis) =>
     t(`codes.axes.${axis.kind === 'type' && axis !== firstTypeAxis ? 'subtype' : axis.kind}`);
   const pendingAxis = axes.find(({selectedValue}) => !selectedValue);
-  const {height, fontScale} = useWindowDimensions();
-  const Result = isResultPinned && height / fontScale >= MIN_WINDOW_HEIGHT_TO_PIN ? PinnedCode : CodeCard;
+  const Result = isResultPinned ? PinnedCode : CodeCard;
 
   function selectValue(axisKey, value) {
     Keyboard.dismiss();

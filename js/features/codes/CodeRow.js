@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useOpenTarget} from '../../components/useOpenTarget';
 import {createThemedStyles, radii, spacing} from '../../theme';
 import {HighlightedText} from '../search/HighlightedText';
@@ -15,7 +16,7 @@ const UNLIMITED_LINE_COUNT = 0;
 function RangeTile({range}) {
   return (
     <View style={useStyles().rangeTile}>
-      <Text variant="caption" weight="semibold" color="info">
+      <Text variant="caption" weight="semibold" color="info" maxFontSizeMultiplier={1.3}>
         {formatRange(range).replace('–', '–\n')}
       </Text>
     </View>
@@ -26,6 +27,8 @@ function RangeTile({range}) {
 export function CodeRow({code, tokens, ...props}) {
   const {t} = useTranslation();
   const openTarget = useOpenTarget();
+  // With large text, a line would otherwise break inside "Not billable".
+  const statusSeparator = useIsLargeText() ? '\n' : '  ';
   const openCode = () => openTarget(code.id);
   if (isRange(code.code)) {
     return (
@@ -43,7 +46,7 @@ export function CodeRow({code, tokens, ...props}) {
       title={
         <>
           {code.code}
-          {'  '}
+          {statusSeparator}
           <Text variant="caption" weight="medium" color={getBillableTone(code)}>
             {t(getBillableKey(code))}
           </Text>

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {EntryRow} from '../../components/EntryRow';
 import {QueryView} from '../../components/QueryView';
@@ -7,6 +8,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
+import {spacing} from '../../theme';
 import {BookmarkButton} from '../bookmarks/BookmarkButton';
 import {useRecordRecent} from '../recents/useRecents';
 import {BuilderView} from './BuilderView';
@@ -24,7 +26,7 @@ function CodeSummary({code}) {
   const {t} = useTranslation();
   if (isRange(code.code)) {
     return (
-      <Card>
+      <Card style={styles.rangeCard}>
         <Text role="heading" variant="title">
           {formatRange(code.code)}
         </Text>
@@ -103,3 +105,5 @@ export function CodeScreen({route, navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({rangeCard: {gap: spacing.xs}});

@@ -43,7 +43,7 @@ export function CodesScreen() {
         <SearchField
           value={text}
           onChangeText={setText}
-          placeholder={t(isConverting ? 'codes.convert.placeholder' : 'codes.placeholder')}
+          placeholder={t('codes.placeholder')}
           leading={isConverting ? <Badge label={t('taxonomy.codeSystems.icd9')} /> : undefined}
           maxLength={MAX_QUERY_LENGTH}
         />

@@ -50,7 +50,9 @@ function Combination({scenarios, hasAlternatives}) {
       />
       {scenarios.map((choiceLists, scenarioIndex) => (
         <Fragment key={scenarioIndex}>
-          <SectionTitle title={t('codes.convert.combination.scenario', {number: scenarioIndex + 1})} />
+          {scenarios.length > 1 && (
+            <SectionTitle title={t('codes.convert.combination.scenario', {number: scenarioIndex + 1})} />
+          )}
           {choiceLists.map((families, listIndex) => (
             <Fragment key={listIndex}>
               <GroupLabel

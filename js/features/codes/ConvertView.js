@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {keepPreviousData} from '@tanstack/react-query';
 import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
-import {Text} from '../../components/Text';
 import {useOpenTarget} from '../../components/useOpenTarget';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
-import {CodeList, ListCaption} from './CodeList';
+import {CodeCaption, CodeList, ListCaption} from './CodeList';
 import {findCodesById} from './codeRepository';
 import {CodeRow} from './CodeRow';
 import {convertText} from './conversion';
@@ -26,27 +25,16 @@ function SourceList({title, codes, onSelect, children}) {
   );
 }
 
-function SourceCaption({source}) {
-  return (
-    <ListCaption>
-      <Text variant="secondary" weight="semibold" color="muted">
-        {source.code}
-      </Text>{' '}
-      {source.title}
-    </ListCaption>
-  );
-}
-
 function Outcome({outcome: {type, conversion, source, codes, icd10Code}, onChangeText}) {
   const {t} = useTranslation();
   const openTarget = useOpenTarget();
   switch (type) {
     case 'conversion':
-      return <ConversionList conversion={conversion} header={<SourceCaption source={conversion.source} />} />;
+      return <ConversionList conversion={conversion} header={<CodeCaption code={conversion.source} />} />;
     case 'heading':
       return (
         <SourceList title={t('codes.convert.chooseSource')} codes={codes} onSelect={onChangeText}>
-          <SourceCaption source={source} />
+          <CodeCaption code={source} />
           <Notice tone="info" message={t('codes.convert.heading', {code: source.code})} />
         </SourceList>
       );

@@ -12,6 +12,7 @@ import {isEyeCode} from '../../database/search/eyeCodes';
 
 const SIDES = ['right', 'left', 'bilateral', 'unspecified'];
 const SEVEN_CHARACTER_CODE_LENGTH = 8;
+const ENCOUNTER_PATTERN = /(initial|subsequent) encounter|sequela/;
 
 /** The values of the kinds that have a fixed set, in the order of their tiles. Other values are words of a title. */
 export const FIXED_VALUES = {
@@ -22,6 +23,9 @@ export const FIXED_VALUES = {
 };
 
 export const createAttribute = (kind, value) => ({kind, axisKey: kind, value});
+
+/** A qualifier is an attribute that does not name the diagnosis, such as an eye, a stage or an encounter. */
+export const hasQualifier = (attributes) => attributes.some(({kind}) => kind !== 'type');
 
 const hasDuplicates = (values) => uniq(values).length < values.length;
 const countWords = (title) => countBy(title.toLowerCase().match(/[a-z]+/g));
@@ -78,7 +82,7 @@ function getTextKind(children, texts) {
   if (texts.includes('stage unspecified')) {
     return 'stage';
   }
-  return texts.includes('sequela') ? 'encounter' : 'type';
+  return children.every(describeEncounter) ? 'encounter' : 'type';
 }
 
 function describeByText(parent, children) {
@@ -91,6 +95,12 @@ function describeByText(parent, children) {
   const axisKey = kind === 'type' ? `type${parent.code.length}` : kind;
   const values = hasDuplicates(labels) ? labels.map((label, index) => `${label} (${children[index].code})`) : labels;
   return values.map((value) => [{kind, axisKey, value}]);
+}
+
+/** Returns the Attribute list of a code whose seventh character is an encounter, or null for any other code. */
+export function describeEncounter({code, title}) {
+  const match = code.length === SEVEN_CHARACTER_CODE_LENGTH && ENCOUNTER_PATTERN.exec(title);
+  return match ? [createAttribute('encounter', match[0])] : null;
 }
 
 /** Returns the Attribute list of each of children, which are all the children of parent. */

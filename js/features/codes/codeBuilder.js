@@ -1,14 +1,13 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import {createAttribute, describeChildren, FIXED_VALUES} from './codeAxes';
+import {createAttribute, describeChildren, FIXED_VALUES, hasQualifier} from './codeAxes';
+import {getCategory} from './codeFormat';
 import {listCodesByPrefix} from './codeRepository';
 
 /** @typedef {{code: object, attributes: import('./codeAxes').Attribute[]}} Candidate A billable code of a family. */
 
 const MAX_BUILDABLE_CODE_COUNT = 100;
-
-export const getCategory = (code) => code.split('.')[0];
 
 function listCandidates(code, childrenByParent, attributes) {
   const children = childrenByParent[code.code];
@@ -37,7 +36,7 @@ export function isBuildable(candidates) {
   return (
     candidates.length > 1 &&
     candidates.length <= MAX_BUILDABLE_CODE_COUNT &&
-    candidates.every(({attributes}) => attributes.some(({kind}) => kind !== 'type'))
+    candidates.every(({attributes}) => hasQualifier(attributes))
   );
 }
 

@@ -6,6 +6,8 @@ const ICD9_EXTERNAL_CAUSE_CATEGORY_LENGTH = 4;
 /** Chapters and blocks have a range as their code. */
 export const isRange = (code) => code.includes('-');
 
+export const getCategory = (code) => code.split('.')[0];
+
 export const formatRange = (code) => uniq(code.split('-')).join('–');
 
 /** Returns the dotted, uppercase form of a typed code. A typed dot keeps its position. */

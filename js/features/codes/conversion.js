@@ -2,8 +2,9 @@ import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import {normalizeCode} from './codeFormat';
 import {findCode, listChildCodes, listCodeMaps} from './codeRepository';
+import {loadTargets} from './loadTargets';
 import {searchCodes} from './searchCodes';
-import {loadFamilies, loadTargets} from './targetFamilies';
+import {groupIntoFamilies} from './targetFamilies';
 
 const listGroups = (targets, key) => Object.values(groupBy(targets, key));
 
@@ -17,14 +18,14 @@ export async function loadConversion(database, source) {
   const codeMaps = (await listCodeMaps(database, source.code)).filter(({flag}) => flag !== 'noMap');
   const targets = await loadTargets(database, codeMaps);
   const [combinedTargets, singleTargets] = partition(targets, {flag: 'combination'});
-  const loadScenario = (scenarioTargets) =>
-    Promise.all(listGroups(scenarioTargets, 'choiceList').map((choices) => loadFamilies(database, source, choices)));
-  const families = await loadFamilies(database, source, singleTargets);
+  const listChoiceLists = (scenarioTargets) =>
+    listGroups(scenarioTargets, 'choiceList').map((choices) => groupIntoFamilies(source, choices));
+  const families = groupIntoFamilies(source, singleTargets);
   return {
     source,
     targets,
     alternatives: singleTargets.length > 0 ? {flag: singleTargets[0].flag, families} : null,
-    scenarios: await Promise.all(listGroups(combinedTargets, 'scenario').map(loadScenario)),
+    scenarios: listGroups(combinedTargets, 'scenario').map(listChoiceLists),
   };
 }
 

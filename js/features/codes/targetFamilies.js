@@ -1,10 +1,7 @@
 import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
 import uniq from 'lodash/uniq';
-import {createAttribute, describeChildren, FIXED_VALUES} from './codeAxes';
-import {getCategory, loadCandidates} from './codeBuilder';
-import {listCodePrefixes} from './codeFormat';
-import {findCodesById, listIcd10ChildCodes} from './codeRepository';
+import {createAttribute, FIXED_VALUES, hasQualifier} from './codeAxes';
+import {getCategory} from './codeFormat';
 
 const STATED_SIDE_PATTERN = /\b(right|left|bilateral)\b/;
 const STATED_DIABETES_TYPE_PATTERN = /\btype I|^Secondary diabetes/;
@@ -12,35 +9,10 @@ const STATED_DIABETES_TYPE_PATTERN = /\btype I|^Secondary diabetes/;
 const DIABETES_FAMILY_LENGTH = 6;
 const ASSUMABLE_KINDS = ['diabetes', 'eye', 'side'];
 
-/**
- * Resolves to each of codeMaps with `code`, the row of its target (null if that was deleted), and `path`:
- * {code, attributes} for each existing code from the category down to the target.
- */
-export async function loadTargets(database, codeMaps) {
-  const prefixIds = uniq(codeMaps.flatMap(({icd10}) => listCodePrefixes(icd10))).map((prefix) => `icd10:${prefix}`);
-  const codesByCode = keyBy(await findCodesById(database, prefixIds), 'code');
-  const siblingLists = groupBy(await listIcd10ChildCodes(database, Object.keys(codesByCode)), 'parentCode');
-  const attributesByCode = new Map(
-    Object.entries(siblingLists).flatMap(([parentCode, siblings]) =>
-      describeChildren(codesByCode[parentCode], siblings).map((attributes, index) => [
-        siblings[index].code,
-        attributes,
-      ]),
-    ),
-  );
-  return codeMaps.map((codeMap) => ({
-    ...codeMap,
-    code: codesByCode[codeMap.icd10] ?? null,
-    path: listCodePrefixes(codeMap.icd10)
-      .filter((prefix) => prefix in codesByCode)
-      .map((prefix) => ({code: codesByCode[prefix], attributes: attributesByCode.get(prefix) ?? []})),
-  }));
-}
-
-// The family is the heading above the first choice that ICD-9 cannot express: an eye, a stage or an encounter.
+// The family is the heading above the first qualifier, which ICD-9 cannot express.
 function locateTarget({path}) {
-  const choiceIndex = path.findIndex(({attributes}) => attributes.some(({kind}) => kind !== 'type'));
-  const {code, title, billable} = path[(choiceIndex > 0 ? choiceIndex : path.length) - 1].code;
+  const qualifierIndex = path.findIndex(({attributes}) => hasQualifier(attributes));
+  const {code, title, billable} = path[(qualifierIndex > 0 ? qualifierIndex : path.length) - 1].code;
   return {
     family: {key: code, codes: [code], label: billable ? code : `${code}–`, title},
     attributes: path.flatMap((step) => step.attributes),
@@ -79,23 +51,17 @@ function listOutdatedTargets(targets) {
 }
 
 /**
- * Groups alternative targets of the ICD-9 code source into {key, label, title, candidates, warnings}[].
- * `candidates` go to the builder, and each warning is {reason, code?}.
+ * Groups alternative targets of the ICD-9 code source into {key, codes, label, title, warnings}[].
+ * `codes` go to loadCandidates, and each warning is {reason, code?}.
  */
-export function loadFamilies(database, source, targets) {
+export function groupIntoFamilies(source, targets) {
   const needsDiabetesType = ({icd10}) =>
     FIXED_VALUES.diabetes.includes(getCategory(icd10)) && !STATED_DIABETES_TYPE_PATTERN.test(source.title);
   const locatedTargets = targets
     .filter(({path}) => path.length > 0)
     .map((target) => ({...target, ...(needsDiabetesType(target) ? locateDiabetesTarget : locateTarget)(target)}));
-  return Promise.all(
-    Object.values(groupBy(locatedTargets, 'family.key')).map(async (familyTargets) => {
-      const {codes, ...family} = familyTargets[0].family;
-      return {
-        ...family,
-        candidates: await loadCandidates(database, codes),
-        warnings: [...listOutdatedTargets(familyTargets), ...listAssumptions(source, familyTargets)],
-      };
-    }),
-  );
+  return Object.values(groupBy(locatedTargets, 'family.key')).map((familyTargets) => ({
+    ...familyTargets[0].family,
+    warnings: [...listOutdatedTargets(familyTargets), ...listAssumptions(source, familyTargets)],
+  }));
 }

@@ -1,12 +1,13 @@
 import countBy from 'lodash/countBy';
 import {buildCode} from '../../../../dev/testing/builders';
 import {createTestDatabase} from '../../../../dev/testing/createTestDatabase';
-import {resolveSelections} from '../codeBuilder';
+import {loadCandidates, resolveSelections} from '../codeBuilder';
 import {convertText} from '../conversion';
 import {loadShippedCodes, openCodeDatabase} from './codeDatabase';
 
 const convertShippedCode = async (text) => convertText(await openCodeDatabase(), text);
 const listFamilies = async (text) => (await convertShippedCode(text)).conversion.alternatives.families;
+const loadFamilyCandidates = async ({codes}) => loadCandidates(await openCodeDatabase(), codes);
 const listTargetCodes = ({conversion}) => conversion.targets.map(({icd10}) => icd10);
 
 test('36511 has 20 approximate targets in one family', async () => {
@@ -58,9 +59,10 @@ test.each([
   ['371.57', 'notBillable', {eye: 'bilateral'}, 'H18.513'],
   ['362.04', 'diabetes.E11', {diabetes: 'E10', type6: 'With macular edema', eye: 'right'}, 'E10.3211'],
 ])('%s warns of %s, and its builder turns %j into %s', async (text, reason, selections, expectedCode) => {
-  const [{warnings, candidates}] = await listFamilies(text);
+  const [family] = await listFamilies(text);
+  const candidates = await loadFamilyCandidates(family);
 
-  expect(warnings).toMatchObject([{reason}]);
+  expect(family.warnings).toMatchObject([{reason}]);
   expect(resolveSelections(candidates, {}).code).toBeNull();
   expect(resolveSelections(candidates, selections).code.code).toBe(expectedCode);
 });
@@ -95,13 +97,16 @@ test('249.51 has alternatives and a combination', async () => {
 
 function createMappedDatabase(icd9, icd10, icd10Codes) {
   return createTestDatabase({
-    codes: [buildCode({system: 'icd9', code: icd9}), ...icd10Codes.map((code) => buildCode({code}))],
+    codes: [buildCode({system: 'icd9', code: icd9}), ...icd10Codes],
     codeMaps: [{id: 'mapping', icd9, icd10, flag: 'exact', scenario: 0, choiceList: 0}],
   });
 }
 
 test('V72.0 converts as an ICD-9 code although ICD-10 has it too', async () => {
-  const database = await createMappedDatabase('V72.0', 'Z01.00', ['V72.0', 'Z01.00']);
+  const database = await createMappedDatabase('V72.0', 'Z01.00', [
+    buildCode({code: 'V72.0'}),
+    buildCode({code: 'Z01.00'}),
+  ]);
 
   const outcome = await convertText(database, 'V72.0');
 
@@ -110,13 +115,30 @@ test('V72.0 converts as an ICD-9 code although ICD-10 has it too', async () => {
 });
 
 test('a deleted target leads to the nearest code above it', async () => {
-  const database = await createMappedDatabase('386.2', 'H81.49', ['H81.4']);
+  const database = await createMappedDatabase('386.2', 'H81.49', [buildCode({code: 'H81.4'})]);
 
   const {conversion} = await convertText(database, '386.2');
 
   expect(conversion.alternatives.families).toMatchObject([
     {label: 'H81.4', warnings: [{reason: 'deleted', code: 'H81.49'}]},
   ]);
+});
+
+test('a target whose encounter has irregular wording still asks for the encounter', async () => {
+  const buildEncounter = (character, text) =>
+    buildCode({code: `M48.50X${character}`, title: `Collapsed vertebra, ${text}`, parentCode: 'M48.50'});
+  const database = await createMappedDatabase('733.13', 'M48.50XA', [
+    buildCode({code: 'M48.50', title: 'Collapsed vertebra', billable: false}),
+    buildEncounter('A', 'initial encounter for fracture'),
+    buildEncounter('S', 'sequela of fracture'),
+  ]);
+
+  const [family] = (await convertText(database, '733.13')).conversion.alternatives.families;
+
+  expect(resolveSelections(await loadCandidates(database, family.codes), {})).toMatchObject({
+    axes: [{kind: 'encounter'}],
+    code: null,
+  });
 });
 
 test('a side that the ICD-9 title states is not an assumption', async () => {
@@ -151,7 +173,8 @@ test('no shipped code converts to a single target with an eye in its title witho
 test('every shipped target is among the codes that its conversion can end in', async () => {
   for (const {code} of loadShippedCodes().codes.filter(({system, billable}) => system === 'icd9' && billable)) {
     const {targets, alternatives, scenarios} = (await convertShippedCode(code)).conversion;
-    const candidates = [...(alternatives?.families ?? []), ...scenarios.flat(2)].flatMap((family) => family.candidates);
+    const families = [...(alternatives?.families ?? []), ...scenarios.flat(2)];
+    const candidates = (await Promise.all(families.map(loadFamilyCandidates))).flat();
 
     expect(targets.filter(({icd10}) => !candidates.some((candidate) => candidate.code.code.startsWith(icd10)))).toEqual(
       [],
