@@ -1,24 +1,29 @@
-import {StyleSheet, View} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {spacing} from '../../theme';
+import {View} from 'react-native';
+import {Text} from '../../components/Text';
+import {createThemedStyles, radii, spacing} from '../../theme';
 
-/** A label over the lower left corner of a picture. */
+/** A label over the lower left corner of a picture. It grows little with the system text, so it hides no finding. */
 export function PictureCaption({label}) {
+  const styles = useStyles();
   return (
-    <View style={styles.position}>
-      <Badge label={label} style={styles.badge} />
+    <View style={styles.caption}>
+      <Text variant="caption" weight="semibold" color="muted" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  position: {
+const useStyles = createThemedStyles((colors) => ({
+  caption: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: spacing.sm,
-    flexDirection: 'row',
+    left: spacing.sm,
+    bottom: spacing.xs,
+    maxWidth: '90%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceVariant,
     pointerEvents: 'none',
   },
-  badge: {flexShrink: 1},
-});
+}));

@@ -1,5 +1,4 @@
 import meanBy from 'lodash/meanBy';
-import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 
@@ -11,36 +10,58 @@ export const MAX_PIN_DISTANCE = Math.max(...PIN_DISTANCES);
 // Space beyond this is not worth a longer leader or a worse direction.
 const SUFFICIENT_GAP = 9;
 const OUTWARD_WEIGHT = 6;
+/** The lower left corner of the frame, which the caption "Illustration" covers. */
+export const CAPTION_AREA = {width: 104, height: 30};
 
-const getDistance = (from, to) => Math.hypot(to.x - from.x, to.y - from.y);
+// Every possible line from a finding to its pin, shortest first.
+const LEADERS = PIN_DISTANCES.flatMap((distance) =>
+  times(DIRECTION_COUNT, (index) => {
+    const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
+    return {angle, distance, direction: {x: Math.cos(angle), y: Math.sin(angle)}};
+  }),
+);
 
-function getDistanceToLeader(point, {finding, angle, distance}) {
-  const projection = (point.x - finding.x) * Math.cos(angle) + (point.y - finding.y) * Math.sin(angle);
-  return getDistance(point, movePoint(finding, angle, Math.min(distance, Math.max(0, projection))));
+const getDistance = (from, to) => Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+
+const movePoint = ({x, y}, direction, distance) => ({x: x + distance * direction.x, y: y + distance * direction.y});
+
+function getDistanceToLeader(point, {finding, direction, distance}) {
+  const projection = (point.x - finding.x) * direction.x + (point.y - finding.y) * direction.y;
+  return getDistance(point, movePoint(finding, direction, Math.min(distance, Math.max(0, projection))));
 }
 
-function movePoint({x, y}, angle, distance) {
-  return {x: x + distance * Math.cos(angle), y: y + distance * Math.sin(angle)};
-}
+// An overlap is a negative gap.
+const getGapCost = (gap) => Math.max(0, SUFFICIENT_GAP - gap) ** 2;
 
-// The gaps between pin and the frame, the other findings and the pins placed so far. An overlap is negative.
-function listGaps(pin, findings, placedPins, frame) {
+function getCrowdingCost(pin, {frame, otherFindings, placedPins}) {
   const {x, y} = pin.center;
-  return [
-    Math.min(x, y, frame.width - x, frame.height - y) - PIN_RADIUS,
-    // Zooming moves a nearby finding outward along the leader, so the whole leader keeps a pin's radius from it.
-    ...findings
-      .filter((finding) => finding !== pin.finding)
-      .map((finding) => getDistanceToLeader(finding, pin) - PIN_RADIUS),
-    ...placedPins.flatMap((other) => [
-      getDistance(pin.center, other.center) - 2 * PIN_RADIUS,
-      getDistanceToLeader(pin.center, other) - PIN_RADIUS,
-      getDistanceToLeader(other.center, pin) - PIN_RADIUS,
-    ]),
-  ];
+  const frameCost = getGapCost(Math.min(x, y, frame.width - x, frame.height - y) - PIN_RADIUS);
+  const captionCost = getGapCost(Math.max(x - CAPTION_AREA.width, frame.height - CAPTION_AREA.height - y) - PIN_RADIUS);
+  // Zooming moves a nearby finding outward along the leader, so the whole leader keeps a pin's radius from it.
+  const findingCost = sumBy(otherFindings, (finding) => getGapCost(getDistanceToLeader(finding, pin) - PIN_RADIUS));
+  const pinCost = sumBy(
+    placedPins,
+    (other) =>
+      getGapCost(getDistance(pin.center, other.center) - 2 * PIN_RADIUS) +
+      getGapCost(getDistanceToLeader(pin.center, other) - PIN_RADIUS) +
+      getGapCost(getDistanceToLeader(other.center, pin) - PIN_RADIUS),
+  );
+  return frameCost + captionCost + findingCost + pinCost;
 }
 
-const getCrowdingCost = (gaps) => sumBy(gaps, (gap) => Math.max(0, SUFFICIENT_GAP - gap) ** 2);
+function findLowestCostPin(finding, outwardAngle, obstacles) {
+  let best = {pin: null, cost: Infinity};
+  for (const {angle, distance, direction} of LEADERS) {
+    const leaderCost = distance - OUTWARD_WEIGHT * Math.cos(angle - outwardAngle);
+    // The crowding cost is never negative, so most leaders are ruled out without computing it.
+    if (leaderCost < best.cost) {
+      const pin = {finding, angle, distance, direction, center: movePoint(finding, direction, distance)};
+      const cost = leaderCost + getCrowdingCost(pin, obstacles);
+      best = cost < best.cost ? {pin, cost} : best;
+    }
+  }
+  return best.pin;
+}
 
 /** Returns the position and size of an image that is scaled to fit frame and centered in it. */
 function fitImage(image, frame) {
@@ -61,21 +82,8 @@ export function placePins(plateDetails, frame) {
   const placedPins = [];
   for (const finding of findings) {
     const outwardAngle = Math.atan2(finding.y - centroid.y, finding.x - centroid.x);
-    const candidates = PIN_DISTANCES.flatMap((distance) =>
-      times(DIRECTION_COUNT, (index) => {
-        const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
-        return {finding, angle, distance, center: movePoint(finding, angle, distance)};
-      }),
-    );
-    placedPins.push(
-      minBy(
-        candidates,
-        (pin) =>
-          getCrowdingCost(listGaps(pin, findings, placedPins, frame)) +
-          pin.distance -
-          OUTWARD_WEIGHT * Math.cos(pin.angle - outwardAngle),
-      ),
-    );
+    const otherFindings = findings.filter((other) => other !== finding);
+    placedPins.push(findLowestCostPin(finding, outwardAngle, {frame, otherFindings, placedPins}));
   }
   return placedPins;
 }

@@ -1,5 +1,5 @@
 import snapshot from '../../../../content/dist/snapshot.json';
-import {PIN_RADIUS, placePins} from '../placePins';
+import {CAPTION_AREA, PIN_RADIUS, placePins} from '../placePins';
 
 const FRAME = {width: 390, height: 372};
 
@@ -26,6 +26,12 @@ test('keeps the pin of a corner finding inside the frame', () => {
 
   expect(center.x).toBeLessThanOrEqual(FRAME.width - PIN_RADIUS);
   expect(center.y).toBeGreaterThanOrEqual(PIN_RADIUS);
+});
+
+test('keeps a pin clear of the caption', () => {
+  const [{center}] = placePins({...FRAME, labels: [{x: 0.1, y: 0.9}]}, FRAME);
+
+  expect(center.y).toBeLessThanOrEqual(FRAME.height - CAPTION_AREA.height - PIN_RADIUS);
 });
 
 test.each([1, 1.5, 2, 4])('no pin of a shipped plate covers a finding at zoom %d', (zoom) => {
