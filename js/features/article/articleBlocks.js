@@ -1,8 +1,8 @@
 import {t} from 'i18next';
 import escape from 'lodash/escape';
 import {createTargetUrl} from '../../database/targetIds';
-import {formatDate} from '../../format/dates';
 import {KIND_APPEARANCES} from '../../theme/appearances';
+import {renderIcon} from './articleIcons';
 import {renderFigure, renderLink} from './renderMarkdown';
 
 const renderRows = (rows) => `<div class="rows">${rows.join('')}</div>`;
@@ -14,7 +14,10 @@ const createSection = (title, contentHtml) => ({title, html: `<h2>${escape(title
 
 export function renderPlates(plates, imageUris) {
   const links = plates.map(({targetId, title, details}) =>
-    renderLink(createTargetUrl(targetId), renderFigure(imageUris[details.imageKey], `${title}. ${details.credit}.`)),
+    renderLink(
+      createTargetUrl(targetId),
+      renderFigure(imageUris[details.imageKey], `${title}. ${details.credit}.`, renderIcon('expand')),
+    ),
   );
   return links.length > 0 ? `<div class="plates">${links.join('')}</div>` : '';
 }
@@ -42,15 +45,4 @@ export function createRelatedSections(entries) {
 export function createSourceSections({sources = []}) {
   const items = sources.map(({title, url}) => `<li>${renderLink(url, escape(title))}</li>`);
   return items.length > 0 ? [createSection(t('article.sources'), `<ul class="sources">${items.join('')}</ul>`)] : [];
-}
-
-// These dates are calendar days, so the time is dropped before they are read in the local zone.
-const formatCalendarDay = (timestamp) => formatDate(timestamp.slice(0, 10));
-
-export function renderReviewStatus({reviewStatus, updatedAt, details}) {
-  const status =
-    reviewStatus === 'reviewed'
-      ? t('article.reviewed', {name: details.reviewedBy, date: formatCalendarDay(details.reviewedAt ?? updatedAt)})
-      : t('article.unreviewed', {date: formatCalendarDay(updatedAt)});
-  return `<footer>${escape(status)}</footer>`;
 }

@@ -35,8 +35,8 @@ export function createArticleStyles({colors, fontUris, fontSize, bottomInset, se
     html { font-size: ${fontSize}px; background: ${colors.background}; -webkit-text-size-adjust: none; scrollbar-width: thin; }
     body { max-width: ${MAX_CONTENT_WIDTH}px; margin: 0 auto; padding: 0 16px ${bottomInset + 24}px; color: ${colors.text};
       font: 1rem/1.5 Inter, system-ui, sans-serif; overflow-wrap: break-word; }
-    h1 { margin: 10px 0 4px; font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.022em; font-weight: 700; }
-    h2 { margin: 0 0 6px; font-size: 1.2rem; line-height: 1.3; letter-spacing: -0.012em; font-weight: 600; }
+    h1 { margin: 10px 0 4px; font-size: min(1.75rem, 42px); line-height: 1.2; letter-spacing: -0.022em; font-weight: 700; }
+    h2 { margin: 0 0 6px; font-size: min(1.2rem, 1rem + 4px); line-height: 1.3; letter-spacing: -0.012em; font-weight: 600; }
     h3, h4 { margin: 16px 0 4px; font-size: 1rem; font-weight: 600; }
     p, ul, ol { margin: 0 0 10px; }
     ul, ol { padding-left: 1.4em; }
@@ -49,6 +49,9 @@ export function createArticleStyles({colors, fontUris, fontSize, bottomInset, se
     hr { border: 0; border-top: 1px solid ${colors.outline}; }
     /* The menu of selected text or an image offers web search and sharing, which lead out of patient mode. */
     .unselectable { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }
+    .icon { flex: none; width: 18px; height: 18px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round;
+      stroke-linejoin: round; }
+    .badge .icon { width: 1.15em; height: 1.15em; margin-right: -2px; }
     .summary { margin: 0 0 4px; color: ${colors.muted}; }
     .definition { ${card} margin: 16px 0; padding: 16px; font-size: 1.1rem; }
     .badges { display: flex; flex-wrap: wrap; gap: 6px; padding-top: 2px; }
@@ -70,29 +73,34 @@ export function createArticleStyles({colors, fontUris, fontSize, bottomInset, se
     .do-not, .urgent { --tone: ${colors.error}; background: ${colors.errorContainer}; border-color: transparent; }
     .do-not a, .urgent a, blockquote a { color: inherit; text-decoration: underline; }
     .do-not ul { list-style-type: '×  '; }
-    blockquote { margin: 12px 0; padding: 12px 16px 2px; border-radius: ${radii.tile}px;
+    blockquote { display: flex; gap: 10px; margin: 12px 0; padding: 12px 14px 2px; border-radius: ${radii.tile}px;
       background: ${colors.errorContainer}; color: ${colors.error}; font-size: 0.94rem; }
-    table { ${card} width: 100%; margin: 10px 0; border-spacing: 0; overflow: hidden; font-size: 0.875rem; line-height: 1.4; }
+    blockquote .icon { height: 1.5em; }
+    blockquote div { min-width: 0; }
+    .table { ${card} margin: 10px 0; overflow-x: auto; }
+    table { width: 100%; border-spacing: 0; font-size: 0.875rem; line-height: 1.4; }
     th, td { min-width: 5.5em; padding: 9px 10px; text-align: left; vertical-align: top; overflow-wrap: anywhere; hyphens: auto; }
     th { background: ${colors.surfaceVariant}; color: ${colors.muted}; font-size: 0.8rem; }
     th:first-child { width: 36%; }
     td { border-top: 1px solid ${colors.outline}; }
     .figure { ${card} display: block; height: 100%; overflow: hidden; }
     .figure img { display: block; width: 100%; }
-    .caption { display: block; padding: 10px 14px; color: ${colors.muted}; font-size: 0.8125rem; line-height: 1.4; font-weight: 400; }
+    .caption { display: flex; align-items: center; justify-content: space-between; gap: 10px; padding: 10px 14px;
+      color: ${colors.muted}; font-size: 0.8125rem; line-height: 1.4; font-weight: 400; }
     .caption:empty { display: none; }
     .plates { display: flex; gap: 10px; margin: 12px -16px; padding: 0 16px; overflow-x: auto; scrollbar-width: none;
       scroll-snap-type: x mandatory; scroll-padding: 16px; }
     .plates a { flex: 0 0 min(86%, 339px); scroll-snap-align: start; }
-    .plates a:only-child { flex-basis: min(100%, 480px); }
-    .plates img { aspect-ratio: 4 / 3; object-fit: contain; background: #000; }
+    .plates a:only-child { flex-basis: 100%; }
+    .plates img { aspect-ratio: 4 / 3; max-height: 360px; object-fit: contain; background: #000; }
     .rows { ${card} overflow: hidden; }
     .row { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 9px 14px; color: ${colors.text};
       font-size: 0.94rem; line-height: 1.35; }
     .row + .row { border-top: 1px solid ${colors.outline}; }
-    .row-text { flex: 1; min-width: 0; }
+    a.row { flex-wrap: wrap; row-gap: 4px; }
+    .row-text { flex: 1 1 8rem; min-width: 0; }
     .row small { display: block; color: ${colors.muted}; font-size: 0.8125rem; font-weight: 400; }
-    .letter { display: grid; place-items: center; min-width: 38px; height: 38px; padding: 0 6px;
+    .letter { flex: none; display: grid; place-items: center; min-width: max(38px, 1.5em); min-height: 38px; padding: 0 6px;
       border-radius: ${radii.tile}px; background: var(--container); color: var(--tone); font-size: 1.15rem; font-weight: 700; }
     .sources { font-size: 0.875rem; }
     .sources a { font-weight: 400; }

@@ -1,15 +1,10 @@
 import {t} from 'i18next';
 import escape from 'lodash/escape';
-import {
-  createDetailSections,
-  createRelatedSections,
-  createSourceSections,
-  renderPlates,
-  renderReviewStatus,
-} from './articleBlocks';
+import {createDetailSections, createRelatedSections, createSourceSections, renderPlates} from './articleBlocks';
 import {renderArticleHeader} from './articleHeader';
 import {createArticleStyles} from './articleStyles';
 import {renderSections} from './renderMarkdown';
+import {formatReviewStatus} from './reviewStatus';
 
 const MIN_CHIP_COUNT = 3;
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:";
@@ -63,7 +58,7 @@ export function renderArticle({item, plates, relatedEntries, imageUris}, {isForP
         ${renderArticleHeader(item, {hasBadges: !isForPatient})}
         ${isForPatient ? '' : renderChips(sections)}
         ${renderBody(sections, isForPatient ? '' : renderPlates(plates, imageUris))}
-        ${renderReviewStatus(item)}
+        <footer>${escape(formatReviewStatus(item))}</footer>
       </body>
     </html>`;
 }

@@ -1,6 +1,7 @@
 import escape from 'lodash/escape';
-import {Marked} from 'marked';
+import {Marked, Renderer} from 'marked';
 import {parseTargetUrl} from '../../database/targetIds';
+import {renderIcon} from './articleIcons';
 
 const EXTERNAL_URL_PATTERN = /^https?:\/\//i;
 
@@ -17,9 +18,9 @@ export function renderLink(href, contentHtml, className = '') {
 }
 
 /** Without dataUri, as when a synced image has not arrived yet, only the caption is shown. */
-export function renderFigure(dataUri, caption) {
+export function renderFigure(dataUri, caption, iconHtml = '') {
   const imageHtml = dataUri ? `<img src="${dataUri}" alt="">` : '';
-  return `<span class="figure">${imageHtml}<span class="caption">${escape(caption)}</span></span>`;
+  return `<span class="figure">${imageHtml}<span class="caption">${escape(caption)}${iconHtml}</span></span>`;
 }
 
 function createParser({imageUris = {}, hasLinks = true} = {}) {
@@ -30,6 +31,12 @@ function createParser({imageUris = {}, hasLinks = true} = {}) {
       link({href, tokens}) {
         const contentHtml = this.parser.parseInline(tokens);
         return hasLinks ? renderLink(href, contentHtml) : contentHtml;
+      },
+      blockquote({tokens}) {
+        return `<blockquote>${renderIcon('alert')}<div>${this.parser.parse(tokens)}</div></blockquote>`;
+      },
+      table(token) {
+        return `<div class="table">${Renderer.prototype.table.call(this, token)}</div>`;
       },
       image: ({href, text}) => renderFigure(Object.hasOwn(imageUris, href) && imageUris[href], text),
     },
