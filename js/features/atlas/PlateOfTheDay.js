@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
-import dayjs from 'dayjs';
 import {Card} from '../../components/Card';
 import {ContentImage} from '../../components/ContentImage';
 import {SectionTitle} from '../../components/SectionTitle';
@@ -9,17 +8,15 @@ import {Text} from '../../components/Text';
 import {useOpenTarget} from '../../components/useOpenTarget';
 import {spacing} from '../../theme';
 import {useContentItems} from '../reference/useContentItems';
+import {selectDailyPlate} from './dailyPlate';
 import {formatPlateType} from './plateText';
-
-// A prime step keeps the plates of a graded series, which sort together, off consecutive days.
-const DAILY_STEP = 37;
 
 export function PlateOfTheDay() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
   const plates = useContentItems('atlas').data ?? [];
-  const plate = plates[(dayjs().diff('2000-01-01', 'day') * DAILY_STEP) % plates.length];
+  const plate = selectDailyPlate(plates, new Date());
   if (!plate) {
     return null;
   }
@@ -31,13 +28,13 @@ export function PlateOfTheDay() {
         onAction={() => navigation.navigate('Atlas')}
       />
       <Card isPadded={false} onPress={() => openTarget(plate.id)} style={styles.card}>
-        <ContentImage mediaKey={plate.details.thumbnailKey} style={styles.picture} />
+        <ContentImage mediaKey={plate.details.imageKey} style={styles.picture} />
         <View style={styles.texts}>
           <Text variant="caption" weight="semibold" color="violet">
             {formatPlateType(plate.details)} · {plate.details.credit}
           </Text>
-          <Text weight="semibold">{plate.title}</Text>
-          <Text variant="secondary" color="muted" numberOfLines={3}>
+          <Text variant="section">{plate.title}</Text>
+          <Text variant="secondary" color="muted">
             {plate.summary}
           </Text>
         </View>
@@ -47,7 +44,8 @@ export function PlateOfTheDay() {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row'},
-  picture: {width: 124, minHeight: 116},
-  texts: {flex: 1, justifyContent: 'center', gap: 2, padding: spacing.md},
+  // The text is below the picture on a phone and beside it on a tablet.
+  card: {flexDirection: 'row', flexWrap: 'wrap'},
+  picture: {flexGrow: 1, flexBasis: 240, minHeight: 200},
+  texts: {flexGrow: 1, flexBasis: 240, justifyContent: 'center', gap: spacing.xs, padding: 14},
 });

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useNavigation} from '@react-navigation/native';
 import {HeroCard} from '../../components/HeroCard';
@@ -10,29 +10,41 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {createThemedStyles, radii, spacing} from '../../theme';
 
+// A phone in landscape has room only for the search field.
+const SHORT_WINDOW_HEIGHT = 480;
+
+function BrandRow() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.brandRow}>
+      <Logo />
+      <Text role="heading" variant="largeTitle" color="onBrand" maxFontSizeMultiplier={1} style={styles.name}>
+        {t('common.appName')}
+      </Text>
+      <View style={styles.status}>
+        <Icon name="check-circle" size={14} color="onBrand" />
+        <Text variant="caption" weight="semibold" color="onBrand" maxFontSizeMultiplier={1.2}>
+          {t('home.readyOffline')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 export function HomeHeader() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   return (
     <HeroCard style={[styles.header, {paddingTop}]}>
       <ContentColumn style={styles.column}>
-        <View style={styles.brandRow}>
-          <Logo />
-          <Text role="heading" variant="largeTitle" color="onBrand" maxFontSizeMultiplier={1} style={styles.name}>
-            {t('common.appName')}
-          </Text>
-          <View style={styles.status}>
-            <Icon name="check-circle" size={14} color="onBrand" />
-            <Text variant="caption" weight="semibold" color="onBrand" maxFontSizeMultiplier={1.2}>
-              {t('home.readyOffline')}
-            </Text>
-          </View>
-        </View>
+        {!isShortWindow && <BrandRow />}
         <Touchable aria-label={t('search.title')} onPress={() => navigation.navigate('Search')} style={styles.search}>
           <Icon name="magnify" size={22} color="muted" />
-          <Text variant="article" color="muted" numberOfLines={1} style={styles.placeholder}>
+          <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.placeholder}>
             {t('search.placeholder')}
           </Text>
         </Touchable>
@@ -65,7 +77,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.surfaceRaised,

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import union from 'lodash/union';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {EntryRow, getEntryKey} from '../../components/EntryRow';
@@ -19,7 +20,8 @@ export function RecentsScreen() {
 
   function clearRecents() {
     setTargetIds([]);
-    showSnackbar(t('home.recent.cleared'), {label: t('common.undo'), onPress: () => setTargetIds(targetIds)});
+    const restoreRecents = () => setTargetIds((laterIds) => union(laterIds, targetIds));
+    showSnackbar(t('home.recent.cleared'), {label: t('common.undo'), onPress: restoreRecents});
   }
 
   return (
