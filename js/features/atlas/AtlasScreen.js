@@ -1,22 +1,20 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import times from 'lodash/times';
-import upperFirst from 'lodash/upperFirst';
 import {Button} from '../../components/Button';
-import {Chip, ChipRow} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {Grid} from '../../components/Grid';
 import {IconButton} from '../../components/IconButton';
 import {QueryView} from '../../components/QueryView';
-import {ContentColumn, Screen, useBottomInset} from '../../components/Screen';
+import {Screen, useBottomInset} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SearchField} from '../../components/SearchField';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {createThemedStyles, spacing} from '../../theme';
 import {useContentItems} from '../reference/useContentItems';
+import {ModalityShortcuts} from './ModalityShortcuts';
 import {createPlateFilter, EMPTY_FILTER, listFacets} from './plateFilter';
+import {PlateFilterBar} from './PlateFilterBar';
 import {PlateFilterSheet} from './PlateFilterSheet';
 import {MIN_CARD_WIDTH, PlateGrid} from './PlateGrid';
 
@@ -25,32 +23,13 @@ const NO_PLATES = [];
 function GridSkeleton() {
   return (
     <Skeleton>
+      <SkeletonBlock width="80%" height={32} />
       <Grid minCellWidth={MIN_CARD_WIDTH}>
-        {times(6, (index) => (
+        {times(8, (index) => (
           <SkeletonBlock key={index} height={186} />
         ))}
       </Grid>
     </Skeleton>
-  );
-}
-
-function ActiveFilters({filter: {modality, tag}, onChange}) {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const renderChip = (label, changes) => (
-    <Chip
-      label={label}
-      aria-label={t('atlas.filters.remove', {label})}
-      trailingIcon="close"
-      isSelected
-      onPress={() => onChange(changes)}
-    />
-  );
-  return (
-    <View style={styles.activeFilters}>
-      {modality && renderChip(t(`taxonomy.modalities.${modality}`), {modality: null})}
-      {tag && renderChip(upperFirst(tag), {tag: null})}
-    </View>
   );
 }
 
@@ -82,10 +61,10 @@ function PlateBrowser({kind}) {
   const plates = useMemo(() => filterPlates(filter), [filterPlates, filter]);
   const isAtlas = kind === 'atlas';
   const changeFilter = (changes) => setFilter({...filter, ...changes});
-  const regionOptions = [
-    {value: null, label: t('common.all')},
-    ...facets.regions.map((value) => ({value, label: t(`taxonomy.regions.${value}`)})),
-  ];
+  const modalityShortcuts =
+    isAtlas && plates.length === allPlates.length ? (
+      <ModalityShortcuts modalities={facets.modalities} onSelect={(modality) => changeFilter({modality})} />
+    ) : null;
 
   function toggleSearch() {
     setIsSearching(!isSearching);
@@ -106,29 +85,20 @@ function PlateBrowser({kind}) {
           <IconButton icon="tune-variant" label={t('atlas.filters.title')} onPress={() => setIsSheetVisible(true)} />
         )}
       </ScreenHeader>
-      <ContentColumn hasGutter={false} style={styles.filters}>
-        {isSearching && (
-          <SearchField
-            autoFocus
-            value={filter.query}
-            onChangeText={(text) => changeFilter({query: text})}
-            placeholder={t(`atlas.placeholders.${kind}`)}
-            style={styles.search}
-          />
-        )}
-        <ChipRow
-          label={t('atlas.filters.region')}
-          options={regionOptions}
-          value={filter.region}
-          onChange={(region) => changeFilter({region})}
+      {query.data && (
+        <PlateFilterBar
+          regions={facets.regions}
+          filter={filter}
+          isSearching={isSearching}
+          placeholder={t(`atlas.placeholders.${kind}`)}
+          onChange={changeFilter}
         />
-        <ActiveFilters filter={filter} onChange={changeFilter} />
-      </ContentColumn>
+      )}
       <QueryView query={query} skeleton={<GridSkeleton />}>
         {() =>
           plates.length > 0 ? (
             // The key returns the grid to its top when the filter changes.
-            <PlateGrid key={JSON.stringify(filter)} plates={plates} />
+            <PlateGrid key={JSON.stringify(filter)} plates={plates} header={modalityShortcuts} />
           ) : (
             <EmptyState
               icon="image-search-outline"
@@ -158,8 +128,5 @@ export const AtlasScreen = () => <PlateBrowser kind="atlas" />;
 export const DiagramsScreen = () => <PlateBrowser kind="diagram" />;
 
 const useStyles = createThemedStyles((colors) => ({
-  filters: {gap: 0, paddingBottom: 2},
-  search: {marginHorizontal: spacing.lg, marginBottom: spacing.xs},
-  activeFilters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingHorizontal: spacing.lg},
   quizButton: {position: 'absolute', right: spacing.lg, boxShadow: `0 6px 18px ${colors.backdrop}`},
 }));

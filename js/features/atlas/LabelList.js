@@ -6,15 +6,16 @@ import {MIN_TOUCH_SIZE, spacing} from '../../theme';
 import {LabelNumber} from './LabelPin';
 
 /** The numbered findings. The selected one shows its description. */
-export function LabelList({labels, selectedIndex, onSelect, onLayout}) {
+export function LabelList({labels, selectedIndex, selectedRowRef, onSelect}) {
   const {t} = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('atlas.viewer.modes.labels')} onLayout={onLayout}>
+    <View role="radiogroup" aria-label={t('atlas.viewer.modes.labels')}>
       {labels.map(({text, description}, index) => {
         const isSelected = index === selectedIndex;
         return (
           <Touchable
             key={index}
+            ref={isSelected ? selectedRowRef : undefined}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(index)}

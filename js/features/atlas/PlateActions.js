@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useOpenTarget} from '../../components/useOpenTarget';
 import {createCalculatorTargetId} from '../../database/targetIds';
 import {spacing} from '../../theme';
@@ -9,6 +10,7 @@ import {spacing} from '../../theme';
 export function PlateActions({plate: {kind, details}}) {
   const {t} = useTranslation();
   const openTarget = useOpenTarget();
+  const articleLabel = t(useIsLargeText() ? 'atlas.viewer.article' : 'atlas.viewer.readArticle');
   const conditionId = details.conditionIds?.[0];
   const calculatorId = details.calculatorIds?.[0];
   if (kind !== 'atlas' || (!conditionId && !calculatorId)) {
@@ -19,7 +21,7 @@ export function PlateActions({plate: {kind, details}}) {
   );
   return (
     <View style={styles.row}>
-      {conditionId && renderButton(t('atlas.viewer.readArticle'), conditionId)}
+      {conditionId && renderButton(articleLabel, conditionId)}
       {calculatorId && renderButton(t('atlas.viewer.openCalculator'), createCalculatorTargetId(calculatorId))}
     </View>
   );
@@ -27,5 +29,5 @@ export function PlateActions({plate: {kind, details}}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg},
-  button: {flex: 1},
+  button: {flexGrow: 1, flexShrink: 1},
 });

@@ -5,7 +5,6 @@ import {ChipRow} from '../../components/Chip';
 import {Text} from '../../components/Text';
 import {ZoomPager} from '../../components/ZoomPager';
 import {spacing} from '../../theme';
-import {PictureCaption} from './PictureCaption';
 import {PlatePicture} from './PlatePicture';
 
 /** Returns the plates that plate can be compared with: the normal eye, the next grade, then its look-alikes. */
@@ -23,9 +22,12 @@ export function ComparisonPictures({plates}) {
       {plates.map((plate) => (
         <View key={plate.id} style={styles.picture}>
           <ZoomPager renderPage={() => <PlatePicture plate={plate} />} />
-          <PictureCaption
-            label={[plate.title, t(`taxonomy.eyeAbbreviations.${plate.details.eye}`), plate.details.credit].join(' · ')}
-          />
+          <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.4}>
+            <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.4}>
+              {plate.title}
+            </Text>
+            {` · ${t(`taxonomy.eyeAbbreviations.${plate.details.eye}`)} · ${plate.details.credit}`}
+          </Text>
         </View>
       ))}
     </View>
@@ -59,6 +61,6 @@ export function ComparisonDetails({plate, otherPlate, comparablePlates, onChange
 const styles = StyleSheet.create({
   pictures: {flex: 1, gap: spacing.xs},
   sideBySide: {flexDirection: 'row'},
-  picture: {flex: 1},
+  picture: {flex: 1, gap: 2},
   captions: {gap: spacing.sm, paddingHorizontal: spacing.lg},
 });

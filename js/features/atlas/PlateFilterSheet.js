@@ -1,17 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import upperFirst from 'lodash/upperFirst';
 import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
+import {Chip, ChipGroup} from '../../components/Chip';
 import {GroupLabel} from '../../components/SectionTitle';
 import {Sheet} from '../../components/Sheet';
-import {spacing} from '../../theme';
 
-function ChipGroup({title, values, selectedValue, formatValue, onChange}) {
+function ChipChoice({title, values, selectedValue, formatValue, onChange}) {
   return (
     <>
       <GroupLabel title={title} />
-      <View role="radiogroup" aria-label={title} style={styles.chips}>
+      <ChipGroup role="radiogroup" aria-label={title}>
         {values.map((value) => {
           const isSelected = value === selectedValue;
           return (
@@ -25,7 +23,7 @@ function ChipGroup({title, values, selectedValue, formatValue, onChange}) {
             />
           );
         })}
-      </View>
+      </ChipGroup>
     </>
   );
 }
@@ -39,14 +37,14 @@ export function PlateFilterSheet({facets, filter, matchCount, onChange, onClose,
       onClose={onClose}
       footer={<Button label={t('atlas.filters.show', {count: matchCount})} onPress={onClose} />}
     >
-      <ChipGroup
+      <ChipChoice
         title={t('atlas.filters.modality')}
         values={facets.modalities}
         selectedValue={filter.modality}
         formatValue={(modality) => t(`taxonomy.modalities.${modality}`)}
         onChange={(modality) => onChange({modality})}
       />
-      <ChipGroup
+      <ChipChoice
         title={t('atlas.filters.tag')}
         values={facets.tags}
         selectedValue={filter.tag}
@@ -56,5 +54,3 @@ export function PlateFilterSheet({facets, filter, matchCount, onChange, onClose,
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm}});

@@ -11,10 +11,12 @@ import {formatPlateType} from './plateText';
 
 export const MIN_CARD_WIDTH = 136;
 const CELL_PADDING = 5;
+const GRID_PADDING = spacing.lg - CELL_PADDING;
 // Lets the last row scroll clear of the quiz button.
 const BOTTOM_PADDING = 80;
 
-export function PlateGrid({plates}) {
+/** A virtualized grid of plates. `header` scrolls with it, and adds its own gutter. */
+export function PlateGrid({plates, header}) {
   const openTarget = useOpenTarget();
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const paddingBottom = useBottomInset() + BOTTOM_PADDING;
@@ -45,13 +47,15 @@ export function PlateGrid({plates}) {
     <View style={styles.grid}>
       <FlashList
         data={plates}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
         numColumns={columnCount}
         renderItem={renderPlate}
         keyExtractor={({id}) => id}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom}}
+        contentContainerStyle={{paddingHorizontal: GRID_PADDING, paddingBottom}}
       />
     </View>
   );
@@ -59,6 +63,7 @@ export function PlateGrid({plates}) {
 
 const styles = StyleSheet.create({
   grid: {...contentColumn, flex: 1},
+  header: {marginHorizontal: -GRID_PADDING},
   cell: {flexGrow: 1, padding: CELL_PADDING},
   card: {flexGrow: 1},
   picture: {aspectRatio: 4 / 3},

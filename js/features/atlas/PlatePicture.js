@@ -27,7 +27,7 @@ function LabelPins({details, frame, inverseScale, selectedIndex, onSelect}) {
 }
 
 /** One page of a ZoomPager: a plate or diagram, with its pins when showsLabels. `description` is for screen readers. */
-export function PlatePicture({plate, description = plate.summary, showsLabels, ...pinProps}) {
+export function PlatePicture({plate, description = plate.summary, imageHeaders, showsLabels, ...pinProps}) {
   const {t} = useTranslation();
   const uri = useImageUri(plate.details.imageKey);
   const [failedUri, setFailedUri] = useState(null);
@@ -46,7 +46,7 @@ export function PlatePicture({plate, description = plate.summary, showsLabels, .
     <>
       <View style={styles.picture}>
         <Image
-          source={uri && {uri}}
+          source={uri && {uri, headers: imageHeaders}}
           accessible
           accessibilityLabel={description}
           contentFit="contain"

@@ -1,91 +1,73 @@
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import keyBy from 'lodash/keyBy';
-import {IconButton} from '../../components/IconButton';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
-import {Text} from '../../components/Text';
 import {ZoomPager} from '../../components/ZoomPager';
 import {spacing, viewerTheme} from '../../theme';
 import {ShareButton} from '../article/ShareButton';
 import {BookmarkButton} from '../bookmarks/BookmarkButton';
 import {useRecordRecent} from '../recents/useRecents';
 import {useContentItems} from '../reference/useContentItems';
+import {PageControls} from './PageControls';
 import {PictureCaption} from './PictureCaption';
 import {PlateActions} from './PlateActions';
 import {ComparisonDetails, ComparisonPictures, listComparablePlates} from './PlateComparison';
 import {PlateDetails} from './PlateDetails';
-import {PlatePanel} from './PlatePanel';
+import {PlateLayout} from './PlateLayout';
 import {PlatePicture} from './PlatePicture';
+import {PlateSkeleton} from './PlateSkeleton';
+import {useLabelSelection} from './useLabelSelection';
 
-const PANEL_HEIGHT_FRACTIONS = {labels: 0.43, plain: 0.43, compare: 0.26};
-
-// Buttons do what a swipe does, for screen readers and zoomed pictures.
-function PageControls({index, pageCount, onChange}) {
-  const {t} = useTranslation();
-  return (
-    <View style={styles.pageControls}>
-      <IconButton
-        icon="chevron-left"
-        color="muted"
-        label={t('atlas.viewer.previous')}
-        disabled={index === 0}
-        onPress={() => onChange(index - 1)}
-      />
-      <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.2}>
-        {t('atlas.position', {number: index + 1, total: pageCount})}
-      </Text>
-      <IconButton
-        icon="chevron-right"
-        color="muted"
-        label={t('atlas.viewer.next')}
-        disabled={index === pageCount - 1}
-        onPress={() => onChange(index + 1)}
-      />
-    </View>
-  );
-}
+const COMPARISON_HEIGHT_FRACTION = 0.26;
 
 function PlateViewer({item, allPlates, sequenceIds}) {
   const {t} = useTranslation();
   const platesById = useMemo(() => ({[item.id]: item, ...keyBy(allPlates, 'id')}), [allPlates, item]);
   const plates = sequenceIds?.map((id) => platesById[id]).filter(Boolean) ?? allPlates;
-  const [view, setView] = useState({plateId: item.id, selectedIndex: 0, otherPlateId: null});
+  const [{plateId, otherPlateId}, setPlateIds] = useState({plateId: item.id});
   const [chosenMode, setChosenMode] = useState('labels');
-  const detailsRef = useRef(null);
 
-  const plate = platesById[view.plateId] ?? item;
+  const plate = platesById[plateId] ?? item;
+  const {selection, selectRow, selectPin} = useLabelSelection(plate.id);
   const index = Math.max(0, plates.indexOf(plate));
   const comparablePlates = listComparablePlates(plate, platesById);
-  const otherPlate = platesById[view.otherPlateId] ?? comparablePlates[0];
+  const otherPlate = platesById[otherPlateId] ?? comparablePlates[0];
   const modes = otherPlate ? ['labels', 'plain', 'compare'] : ['labels', 'plain'];
   const mode = modes.includes(chosenMode) ? chosenMode : 'labels';
-
-  const showPlate = (nextIndex) => setView({plateId: plates[nextIndex].id, selectedIndex: 0, otherPlateId: null});
-  const selectLabel = (selectedIndex) => setView({...view, selectedIndex});
-
-  function selectPin(selectedIndex) {
-    selectLabel(selectedIndex);
-    detailsRef.current.scrollToLabel(selectedIndex);
-  }
+  const showPlate = (nextIndex) => setPlateIds({plateId: plates[nextIndex].id});
 
   function renderPage({pageIndex, ...page}) {
-    const showsLabels = mode === 'labels' && pageIndex === index;
     return (
       <PlatePicture
         plate={plates[pageIndex]}
-        showsLabels={showsLabels}
-        selectedIndex={view.selectedIndex}
+        showsLabels={mode === 'labels' && pageIndex === index}
+        selectedIndex={selection.index}
         onSelect={selectPin}
         {...page}
       />
     );
   }
+
+  const pager = (
+    <>
+      <ZoomPager pageCount={plates.length} index={index} onIndexChange={showPlate} renderPage={renderPage} />
+      <PictureCaption label={plate.details.credit} />
+    </>
+  );
+  const modeControl = (
+    <SegmentedControl
+      label={t('atlas.viewer.mode')}
+      options={modes.map((value) => ({value, label: t(`atlas.viewer.modes.${value}`)}))}
+      value={mode}
+      onChange={setChosenMode}
+      style={styles.modes}
+    />
+  );
 
   return (
     <>
@@ -95,42 +77,31 @@ function PlateViewer({item, allPlates, sequenceIds}) {
         <ShareButton item={plate} />
       </ScreenHeader>
       {mode === 'compare' ? (
-        <ComparisonPictures plates={[plate, otherPlate]} />
-      ) : (
-        <View style={styles.picture}>
-          <ZoomPager pageCount={plates.length} index={index} onIndexChange={showPlate} renderPage={renderPage} />
-          <PictureCaption label={plate.details.credit} />
-        </View>
-      )}
-      <PlatePanel heightFraction={PANEL_HEIGHT_FRACTIONS[mode]}>
-        <SegmentedControl
-          label={t('atlas.viewer.mode')}
-          options={modes.map((value) => ({value, label: t(`atlas.viewer.modes.${value}`)}))}
-          value={mode}
-          onChange={setChosenMode}
-          style={styles.modes}
-        />
-        {mode === 'compare' ? (
+        <PlateLayout
+          picture={<ComparisonPictures plates={[plate, otherPlate]} />}
+          heightFraction={COMPARISON_HEIGHT_FRACTION}
+        >
+          {modeControl}
           <ComparisonDetails
             plate={plate}
             otherPlate={otherPlate}
             comparablePlates={comparablePlates}
-            onChange={(otherPlateId) => setView({...view, otherPlateId})}
+            onChange={(id) => setPlateIds({plateId, otherPlateId: id})}
           />
-        ) : (
-          <>
-            <PlateDetails
-              key={plate.id}
-              ref={detailsRef}
-              plate={plate}
-              showsLabels={mode === 'labels'}
-              selectedIndex={view.selectedIndex}
-              onSelect={selectLabel}
-            />
-            <PlateActions plate={plate} />
-          </>
-        )}
-      </PlatePanel>
+        </PlateLayout>
+      ) : (
+        <PlateLayout picture={pager}>
+          {modeControl}
+          <PlateDetails
+            key={plate.id}
+            plate={plate}
+            showsLabels={mode === 'labels'}
+            selection={selection}
+            onSelect={selectRow}
+          />
+          <PlateActions plate={plate} />
+        </PlateLayout>
+      )}
     </>
   );
 }
@@ -143,14 +114,7 @@ export function PlateScreen({item, route}) {
     <ThemeProvider theme={viewerTheme}>
       <Screen>
         {!query.data && <ScreenHeader />}
-        <QueryView
-          query={query}
-          skeleton={
-            <Skeleton>
-              <SkeletonBlock height={320} />
-            </Skeleton>
-          }
-        >
+        <QueryView query={query} skeleton={<PlateSkeleton />}>
           {(allPlates) => <PlateViewer item={item} allPlates={allPlates} sequenceIds={route.params.sequenceIds} />}
         </QueryView>
       </Screen>
@@ -158,8 +122,4 @@ export function PlateScreen({item, route}) {
   );
 }
 
-const styles = StyleSheet.create({
-  pageControls: {flexDirection: 'row', alignItems: 'center'},
-  picture: {flex: 1},
-  modes: {marginHorizontal: spacing.lg},
-});
+const styles = StyleSheet.create({modes: {marginHorizontal: spacing.lg}});

@@ -1,7 +1,8 @@
 import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
 import taxonomy from '../../../content/taxonomy.json';
-import {createTextFilter, getItemFilterText} from '../../database/search/filterByText';
+import {getItemFilterText} from '../../database/search/filterByText';
+import {createRankedFilter} from '../library/rankedFilter';
 
 // Rarer tags are left to the text search, which keeps the filter sheet short.
 const MIN_TAG_PLATE_COUNT = 3;
@@ -23,12 +24,10 @@ export function listFacets(plates) {
 const getPlateFilterText = (plate) =>
   [getItemFilterText(plate), ...plate.details.labels.map(({text}) => text)].join(' ');
 
-/** Returns filterPlates(filter), which lists the matches by modality. Its query also matches the labels. */
+/** Returns filterPlates(filter), which lists the matches by modality. A query matches titles first, then labels. */
 export function createPlateFilter(plates) {
-  const filterByText = createTextFilter(
-    sortBy(plates, ({details}) => taxonomy.modalities.indexOf(details.modality)),
-    getPlateFilterText,
-  );
+  const sortedPlates = sortBy(plates, ({details}) => taxonomy.modalities.indexOf(details.modality));
+  const filterByText = createRankedFilter(sortedPlates, {getText: getPlateFilterText});
   return ({query, region, modality, tag}) =>
     filterByText(query).filter(
       ({details, tags}) =>

@@ -1,14 +1,6 @@
 import times from 'lodash/times';
-import {buildContentItem} from '../../../../dev/testing/builders';
 import {createQuiz} from '../quiz/createQuiz';
-
-function buildPlate(title, details = {}) {
-  return buildContentItem({
-    title,
-    kind: 'atlas',
-    details: {modality: 'fundus', region: 'retina', labels: [], ...details},
-  });
-}
+import {buildPlate} from './buildPlate';
 
 const fundusPlates = times(20, (index) => buildPlate(`Fundus ${index}`));
 
@@ -49,4 +41,10 @@ test('does not offer a sign that the plate also shows', () => {
 
 test('does not offer the same title twice', () => {
   expect(listChoiceTitles(buildPlate('Drusen'), [{...buildPlate('Drusen'), id: 'oct-drusen'}])).toEqual(['Drusen']);
+});
+
+test('does not offer a variant of the answer', () => {
+  expect(listChoiceTitles(buildPlate('Normal eye'), [buildPlate('Normal eye with a dark iris')])).toEqual([
+    'Normal eye',
+  ]);
 });

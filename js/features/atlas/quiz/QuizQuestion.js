@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -7,13 +6,13 @@ import {OptionGrid} from '../../../components/OptionGrid';
 import {Text} from '../../../components/Text';
 import {ZoomPager} from '../../../components/ZoomPager';
 import {spacing} from '../../../theme';
-import {LabelList} from '../LabelList';
+import {LabelScrollView} from '../LabelScrollView';
 import {PictureCaption} from '../PictureCaption';
-import {PlatePanel} from '../PlatePanel';
+import {PlateLayout} from '../PlateLayout';
 import {PlatePicture} from '../PlatePicture';
 import {formatPlateView} from '../plateText';
+import {useLabelSelection} from '../useLabelSelection';
 
-const PANEL_HEIGHT_FRACTION = 0.43;
 const SHORT_WINDOW_HEIGHT = 760;
 
 function Choices({plate, choices, onAnswer}) {
@@ -39,11 +38,26 @@ function Choices({plate, choices, onAnswer}) {
   );
 }
 
+function Verdict({plate, answer}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.verdict}>
+      {answer.id === plate.id ? (
+        <Notice tone="success" icon="check-circle" message={t('atlas.quiz.correct')} />
+      ) : (
+        <Notice tone="error" icon="close-circle" message={t('atlas.quiz.incorrect', {answer: answer.title})} />
+      )}
+      <Text role="heading" variant="section">
+        {plate.title}
+      </Text>
+    </View>
+  );
+}
+
 export function QuizQuestion({question: {plate, choices}, answerId, isLast, onAnswer, onNext}) {
   const {t} = useTranslation();
-  const [selectedIndex, setSelectedIndex] = useState(0);
+  const {selection, selectRow, selectPin} = useLabelSelection(plate.id);
   const answer = choices.find(({id}) => id === answerId);
-  const isCorrect = answerId === plate.id;
 
   function renderPage({frame, inverseScale}) {
     return (
@@ -53,50 +67,47 @@ export function QuizQuestion({question: {plate, choices}, answerId, isLast, onAn
         showsLabels={Boolean(answer)}
         frame={frame}
         inverseScale={inverseScale}
-        selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
+        selectedIndex={selection.index}
+        onSelect={selectPin}
       />
     );
   }
 
-  return (
+  const picture = (
     <>
-      <View style={styles.picture}>
-        <ZoomPager renderPage={renderPage} />
-        <PictureCaption label={plate.details.credit} />
-      </View>
-      <PlatePanel heightFraction={PANEL_HEIGHT_FRACTION}>
-        {answer ? (
-          <>
-            <ScrollView contentContainerStyle={styles.content}>
-              <View>
-                <Notice
-                  tone={isCorrect ? 'success' : 'error'}
-                  icon={isCorrect ? 'check-circle' : 'close-circle'}
-                  title={plate.title}
-                  message={isCorrect ? t('atlas.quiz.correct') : t('atlas.quiz.incorrect', {answer: answer.title})}
-                />
-                <LabelList labels={plate.details.labels} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
-              </View>
-              <Text color="muted">{plate.summary}</Text>
-            </ScrollView>
-            <Button
-              label={t(isLast ? 'atlas.quiz.seeScore' : 'atlas.quiz.next')}
-              trailingIcon="arrow-right"
-              onPress={onNext}
-              style={styles.next}
-            />
-          </>
-        ) : (
-          <Choices plate={plate} choices={choices} onAnswer={onAnswer} />
-        )}
-      </PlatePanel>
+      <ZoomPager renderPage={renderPage} />
+      <PictureCaption label={plate.details.credit} />
     </>
+  );
+
+  return (
+    <PlateLayout picture={picture}>
+      {answer ? (
+        <>
+          <LabelScrollView
+            header={<Verdict plate={plate} answer={answer} />}
+            labels={plate.details.labels}
+            selection={selection}
+            onSelect={selectRow}
+          >
+            <Text color="muted">{plate.summary}</Text>
+          </LabelScrollView>
+          <Button
+            label={t(isLast ? 'atlas.quiz.seeScore' : 'atlas.quiz.next')}
+            trailingIcon="arrow-right"
+            onPress={onNext}
+            style={styles.next}
+          />
+        </>
+      ) : (
+        <Choices plate={plate} choices={choices} onAnswer={onAnswer} />
+      )}
+    </PlateLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: {flex: 1},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  verdict: {gap: spacing.md},
   next: {marginHorizontal: spacing.lg},
 });

@@ -8,6 +8,7 @@ import {ScreenHeader} from '../../../components/ScreenHeader';
 import {Text} from '../../../components/Text';
 import {spacing, viewerTheme} from '../../../theme';
 import {useContentItems} from '../../reference/useContentItems';
+import {PlateSkeleton} from '../PlateSkeleton';
 import {QuizQuestion} from './QuizQuestion';
 import {QuizScore} from './QuizScore';
 import {useQuiz} from './useQuiz';
@@ -45,7 +46,7 @@ export function QuizScreen({route}) {
     <ThemeProvider theme={viewerTheme}>
       <Screen>
         <ScreenHeader title={t('atlas.quiz.title')} backIcon="close" />
-        <QueryView query={useContentItems('atlas')}>
+        <QueryView query={useContentItems('atlas')} skeleton={<PlateSkeleton />}>
           {(allPlates) => <Quiz allPlates={allPlates} plateIds={route.params.plateIds} />}
         </QueryView>
       </Screen>

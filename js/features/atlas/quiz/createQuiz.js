@@ -5,11 +5,12 @@ import uniqBy from 'lodash/uniqBy';
 const QUESTION_COUNT = 10;
 const CHOICE_COUNT = 4;
 
-// A choice that names one of the plate's own findings would be a second right answer.
-function isFindingOf(plate, other) {
-  return [plate.title, ...plate.aliases, ...plate.details.labels.map(({text}) => text)].some((text) =>
-    text.toLowerCase().includes(other.title.toLowerCase()),
-  );
+const includesText = (text, part) => text.toLowerCase().includes(part.toLowerCase());
+
+// A title that names one of the plate's own findings, or that extends the plate's title, is a second right answer.
+function isAlsoCorrect(plate, other) {
+  const names = [plate.title, ...plate.aliases, ...plate.details.labels.map(({text}) => text)];
+  return names.some((name) => includesText(name, other.title)) || includesText(other.title, plate.title);
 }
 
 function sharesCondition(plate, other) {
@@ -20,7 +21,7 @@ function sharesCondition(plate, other) {
 function createChoices(plate, allPlates) {
   const {lookAlikeIds = [], modality, region} = plate.details;
   const candidates = shuffle(allPlates).filter(
-    (other) => !isFindingOf(plate, other) && (lookAlikeIds.includes(other.id) || !sharesCondition(plate, other)),
+    (other) => !isAlsoCorrect(plate, other) && (lookAlikeIds.includes(other.id) || !sharesCondition(plate, other)),
   );
   const distractors = sortBy(candidates, [
     ({id}) => !lookAlikeIds.includes(id),
