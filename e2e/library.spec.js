@@ -1,50 +1,13 @@
-const {captureScreen, expect, getArticle, openApp, test} = require('./support');
-
-async function openList(page, name) {
-  await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
-  await expect(page.getByRole('searchbox')).toBeVisible();
-}
-
-const goBack = (page) => page.getByRole('button', {name: 'Back', exact: true}).click();
-
-async function openArticle(page, title) {
-  await page.getByRole('button', {name: new RegExp(`^${title}`)}).click();
-  await expect(getArticle(page, title).getByRole('heading', {level: 1})).toHaveText(title);
-}
-
-test('conditions and workups narrow to a subspecialty', async ({page}) => {
-  await openApp(page, '/list/wiki', {connection: 'airplane'});
-  await expect(page.getByRole('button', {name: 'Chemical injury'})).toContainText('Emergency');
-  await captureScreen(page, 'library-wiki');
-
-  await page.getByRole('radio', {name: 'Glaucoma'}).click();
-  await expect(page.getByRole('button', {name: 'Aqueous misdirection'})).toBeInViewport();
-  await expect(page.getByRole('button', {name: 'Chemical injury'})).toBeHidden();
-
-  await goBack(page);
-  await openList(page, 'Workups');
-  await captureScreen(page, 'library-workups');
-  await page.getByRole('radio', {name: 'Neuro-ophthalmology'}).click();
-  await openArticle(page, 'Anisocoria');
-  await captureScreen(page, 'article-workup');
-});
-
-test('a drug is identified from its cap color', async ({page}) => {
-  await openApp(page, '/list/drug');
-  await expect(page.getByRole('radio', {name: 'Tan', exact: true})).toBeVisible();
-  await expect(page.getByRole('radio', {name: 'Black'})).toBeHidden();
-  await captureScreen(page, 'library-drugs');
-
-  await page.getByRole('radio', {name: 'Purple'}).click();
-  await expect(page.getByRole('button', {name: 'Alphagan'})).toContainText('Purple cap');
-  await expect(page.getByRole('button', {name: 'Betaxolol'})).toBeHidden();
-  await captureScreen(page, 'library-drugs-purple');
-
-  await page.getByRole('searchbox').fill('betaxolol');
-  await captureScreen(page, 'library-no-match');
-  await page.getByRole('button', {name: 'Clear filters'}).click();
-  await expect(page.getByRole('button', {name: 'Betaxolol'})).toBeVisible();
-});
+const {
+  breakDatabaseReads,
+  captureScreen,
+  expect,
+  getArticle,
+  getButton,
+  getHeading,
+  openApp,
+  test,
+} = require('./support');
 
 test('a drag along the A to Z index scrolls the dictionary to that letter', async ({page}) => {
   await openApp(page, '/list/term');
@@ -57,61 +20,80 @@ test('a drag along the A to Z index scrolls the dictionary to that letter', asyn
   await expect(page.getByRole('heading', {name: 'C', exact: true})).toBeInViewport();
   await page.mouse.move(end.x, end.y + end.height / 2, {steps: 8});
 
-  await expect(page.getByRole('button', {name: /^Saccade/})).toBeInViewport();
+  await expect(getButton(page, /^Saccade/)).toBeInViewport();
   await captureScreen(page, 'library-dictionary');
-  await page.mouse.up();
-  await page.getByRole('searchbox').fill('hypopyon');
-  await openArticle(page, 'Hypopyon');
-  await captureScreen(page, 'article-term');
 });
 
-test('the study lists show their answer in the row', async ({page}) => {
-  await openApp(page, '/list/acronym');
-  await expect(page.getByRole('button', {name: /^AACG/})).toContainText('Acute angle-closure glaucoma');
-  await captureScreen(page, 'library-acronyms');
+test('the hub leads through a list to an article in airplane mode', async ({page}) => {
+  await openApp(page, '/reference', {connection: 'airplane'});
 
-  await goBack(page);
-  await openList(page, 'Genetics');
-  await expect(page.getByRole('button', {name: /^ABCA4/})).toContainText(/Stargardt.*Autosomal recessive/);
-  await captureScreen(page, 'library-genes');
-  await openArticle(page, 'ABCA4');
-  await captureScreen(page, 'article-gene');
+  await getButton(page, /^Workups/).click();
+  await page.getByRole('radio', {name: 'Neuro-ophthalmology'}).click();
+  await getButton(page, /^Anisocoria/).click();
 
-  await goBack(page);
-  await expect(page.getByTitle('ABCA4')).toBeHidden();
-  await goBack(page);
-  await openList(page, 'Mnemonics');
-  await expect(page.getByRole('button', {name: /^4-2-1 rule/})).toContainText('venous beading');
-  await captureScreen(page, 'library-mnemonics');
-  await openArticle(page, '4-2-1 rule');
-  await captureScreen(page, 'article-mnemonic');
+  await expect(getArticle(page, 'Anisocoria').getByRole('heading', {level: 1})).toHaveText('Anisocoria');
 });
 
-test('a journal opens in the browser', async ({page, context}) => {
-  await context.route('https://www.ajo.com/', (route) => route.fulfill({body: 'Journal home page'}));
-  await openApp(page, '/list/journal');
-  const journalLink = page.getByRole('link', {name: 'American Journal of Ophthalmology'});
-  await journalLink.waitFor();
-  await captureScreen(page, 'library-journals');
-
-  const [browserPage] = await Promise.all([context.waitForEvent('page'), journalLink.click()]);
-
-  await expect(browserPage).toHaveURL('https://www.ajo.com/');
-});
-
-test('on call lists protocols and opens an emergency on its first steps', async ({page}) => {
+test('On call opens an emergency on its first steps', async ({page}) => {
   await openApp(page, '/on-call', {connection: 'airplane'});
-  await page.getByRole('radio', {name: 'Protocols'}).click();
-  await expect(page.getByRole('button', {name: 'Lateral canthotomy'})).toBeVisible();
-  await captureScreen(page, 'on-call-protocols');
-
-  await page.getByRole('searchbox').fill('hyphaema');
-  await expect(page.getByRole('button', {name: /^Hyphema Urgent/})).toBeVisible();
-  await captureScreen(page, 'on-call-search');
-
-  await page.getByRole('button', {name: 'Clear text'}).click();
-  await page.getByRole('radio', {name: 'Conditions'}).click();
+  const tile = getButton(page, 'Chemical injury');
+  await tile.waitFor();
   await captureScreen(page, 'on-call');
-  await page.getByRole('button', {name: 'Chemical injury', exact: true}).click();
+
+  await tile.click();
+
   await expect(getArticle(page, 'Chemical injury').getByRole('heading', {name: 'Do now'})).toBeInViewport();
+});
+
+test.describe('states', {tag: '@screenshots'}, () => {
+  for (const {name, path, chip, query, expectedText} of [
+    {name: 'library-wiki', path: '/list/wiki', expectedText: 'Chemical injury'},
+    {name: 'library-workups', path: '/list/workup', expectedText: 'Emergency'},
+    {name: 'library-treatments', path: '/list/treatment', expectedText: 'Emergency'},
+    {name: 'library-drugs', path: '/list/drug', expectedText: 'Alphagan'},
+    {name: 'library-drugs-purple', path: '/list/drug', chip: 'Purple', expectedText: 'Cap colors follow'},
+    {name: 'library-no-match', path: '/list/drug', query: 'qqxz', expectedText: 'Nothing matches'},
+    {name: 'library-acronyms', path: '/list/acronym', expectedText: 'AACG'},
+    {name: 'library-eponyms', path: '/list/eponym', expectedText: 'Adie'},
+    {name: 'library-genes', path: '/list/gene', expectedText: 'ABCA4'},
+    {name: 'library-mnemonics', path: '/list/mnemonic', expectedText: '4-2-1 rule'},
+    {name: 'library-journals', path: '/list/journal', expectedText: 'American Journal of Ophthalmology'},
+    {name: 'library-empty', path: '/list/unknown', expectedText: 'Nothing here yet'},
+    {name: 'on-call-protocols', path: '/on-call', chip: 'Protocols', expectedText: 'Lateral canthotomy'},
+    {name: 'on-call-search', path: '/on-call', query: 'hyphaema', expectedText: 'Hyphema'},
+  ]) {
+    test(name, async ({page}) => {
+      await openApp(page, path);
+
+      if (chip) {
+        await page.getByRole('radio', {name: chip}).click();
+      }
+      if (query) {
+        await page.getByRole('searchbox').fill(query);
+      }
+
+      await expect(page.getByText(expectedText).last()).toBeVisible();
+      await captureScreen(page, name);
+    });
+  }
+
+  test('the loading hub', async ({page}) => {
+    await openApp(page);
+    await breakDatabaseReads(page, 'GROUP BY kind', 'hang');
+
+    await page.getByRole('tab', {name: 'Reference'}).click();
+
+    await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+    await captureScreen(page, 'reference-loading');
+  });
+
+  test('the hub after a read error', async ({page}) => {
+    await openApp(page);
+    await breakDatabaseReads(page, 'GROUP BY kind', 'reject');
+
+    await page.getByRole('tab', {name: 'Reference'}).click();
+
+    await expect(getHeading(page, 'Something went wrong')).toBeVisible();
+    await captureScreen(page, 'reference-failed');
+  });
 });

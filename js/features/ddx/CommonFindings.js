@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Chip} from '../../components/Chip';
+import {Chip, ChipGroup} from '../../components/Chip';
 import {SectionTitle} from '../../components/SectionTitle';
 import {Text} from '../../components/Text';
-import {ChipGroup} from './ChipGroup';
 import {toggleFinding} from './presentationStore';
 import {getFinding} from './vocabulary';
 

@@ -3,6 +3,7 @@ import {IconButton} from '../../components/IconButton';
 import {QueryView} from '../../components/QueryView';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {showSnackbar} from '../../state/snackbarStore';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
 import {CommonFindings} from './CommonFindings';
@@ -28,6 +29,17 @@ function Differential({profiles}) {
   );
 }
 
+function DifferentialSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={170} />
+      <SkeletonBlock width="60%" height={22} />
+      <SkeletonBlock />
+      <SkeletonBlock width="80%" />
+    </Skeleton>
+  );
+}
+
 export function DdxScreen() {
   const {t} = useTranslation();
   const isEmpty = usePresentationStore(
@@ -44,7 +56,7 @@ export function DdxScreen() {
       <ScreenHeader title={t('ddx.title')}>
         <IconButton icon="refresh" label={t('ddx.startOver')} disabled={isEmpty} onPress={clearFindings} />
       </ScreenHeader>
-      <QueryView query={useReferenceQuery(['ddxProfiles'], loadProfiles)}>
+      <QueryView query={useReferenceQuery(['ddxProfiles'], loadProfiles)} skeleton={<DifferentialSkeleton />}>
         {(profiles) => <Differential profiles={profiles} />}
       </QueryView>
     </Screen>

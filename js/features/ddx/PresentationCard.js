@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {Card} from '../../components/Card';
-import {Chip} from '../../components/Chip';
+import {Chip, ChipGroup} from '../../components/Chip';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {spacing} from '../../theme';
-import {ChipGroup} from './ChipGroup';
 import {toggleCourse, toggleFinding} from './presentationStore';
 import {getFinding, LATERALITIES, ONSETS} from './vocabulary';
 

@@ -1,9 +1,9 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {flattenSections, GroupedList} from '../../components/GroupedList';
-import {spacing} from '../../theme';
+import {MAX_CONTENT_WIDTH, spacing} from '../../theme';
 import {AlphabetIndex} from './AlphabetIndex';
 
 /**
@@ -13,6 +13,7 @@ import {AlphabetIndex} from './AlphabetIndex';
 export function FilteredList({sections, filterKey, hasIndex, getItemKey, onClearFilters, ...props}) {
   const {t} = useTranslation();
   const listRef = useRef(null);
+  const hasSideMargin = useWindowDimensions().width >= MAX_CONTENT_WIDTH + 2 * spacing.lg;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -35,7 +36,7 @@ export function FilteredList({sections, filterKey, hasIndex, getItemKey, onClear
     );
   }
   return (
-    <View style={[styles.container, hasIndex && styles.indexed]}>
+    <View style={[styles.container, hasIndex && !hasSideMargin && styles.indexed]}>
       <GroupedList
         ref={listRef}
         sections={sections}

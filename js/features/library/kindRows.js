@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {EntryRow} from '../../components/EntryRow';
 import {Icon} from '../../components/Icon';
@@ -10,6 +10,9 @@ import {createThemedStyles, spacing} from '../../theme';
 import {CapSwatch} from './CapSwatch';
 import {getFacetLabel} from './facets';
 import {ItemRow, RowDetail} from './ItemRow';
+
+const LETTER_WIDTH = 26;
+const LETTER_GROUP_WIDTH = 46;
 
 export function ThumbnailRow({item}) {
   return <EntryRow entry={item} />;
@@ -71,13 +74,14 @@ export function MnemonicRow({item}) {
   const styles = useStyles();
   const {letters} = item.details;
   const hasLetterGroups = letters.some(({letter}) => letter.length > 1);
+  const minWidth = (hasLetterGroups ? LETTER_GROUP_WIDTH : LETTER_WIDTH) * Math.min(useWindowDimensions().fontScale, 2);
   return (
     <ItemRow item={item}>
       <RowDetail>{item.summary}</RowDetail>
       <View style={styles.letters}>
         {letters.map(({letter, text}, index) => (
           <View key={index} style={styles.letterLine}>
-            <View style={[styles.letterTile, hasLetterGroups && styles.wideLetterTile]}>
+            <View style={[styles.letterTile, {minWidth}]}>
               <Text variant="secondary" weight="bold" color="violet">
                 {letter}
               </Text>
@@ -113,12 +117,10 @@ const useStyles = createThemedStyles((colors) => ({
   letters: {gap: spacing.xs, marginTop: 6},
   letterLine: {flexDirection: 'row', alignItems: 'flex-start', gap: 10},
   letterTile: {
-    minWidth: 26,
     alignItems: 'center',
     padding: spacing.xs,
     borderRadius: spacing.sm,
     backgroundColor: colors.violetContainer,
   },
-  wideLetterTile: {minWidth: 46},
   letterText: {flex: 1, paddingTop: 3},
 }));

@@ -6,11 +6,14 @@ import {QueryView} from '../../components/QueryView';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {TabHeader} from '../../components/ScreenHeader';
 import {GroupLabel} from '../../components/SectionTitle';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {countContentItems} from '../../database/contentItems';
 import {useReferenceQuery} from '../../state/useReferenceQuery';
 import {KIND_APPEARANCES} from '../../theme';
 import {AtlasHeroCard} from '../atlas/AtlasHeroCard';
 import {SearchButton} from '../search/SearchButton';
+
+const MAX_COLUMN_COUNT = 3;
 
 const createKindTile = (kind, route = ['KindList', {kind}]) => ({name: kind, kind, route, ...KIND_APPEARANCES[kind]});
 
@@ -38,6 +41,20 @@ function listVisibleGroups(itemCounts) {
     .filter(({tiles}) => tiles.length > 0);
 }
 
+function HubSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={124} />
+      <SkeletonBlock width={128} />
+      <Grid minCellWidth={LINK_TILE_MIN_WIDTH} maxColumnCount={MAX_COLUMN_COUNT}>
+        {TILE_GROUPS.clinical.map(({name}) => (
+          <SkeletonBlock key={name} height={63} />
+        ))}
+      </Grid>
+    </Skeleton>
+  );
+}
+
 export function ReferenceScreen({navigation}) {
   const {t} = useTranslation();
 
@@ -61,14 +78,14 @@ export function ReferenceScreen({navigation}) {
       <TabHeader title={t('common.tabs.Reference')}>
         <SearchButton />
       </TabHeader>
-      <QueryView query={useReferenceQuery(['itemCounts'], countContentItems)}>
+      <QueryView query={useReferenceQuery(['itemCounts'], countContentItems)} skeleton={<HubSkeleton />}>
         {(itemCounts) => (
           <ScrollContent>
             <AtlasHeroCard />
             {listVisibleGroups(itemCounts).map(({name, tiles}) => (
               <Fragment key={name}>
                 <GroupLabel title={t(`reference.groups.${name}`)} />
-                <Grid minCellWidth={LINK_TILE_MIN_WIDTH} maxColumnCount={3}>
+                <Grid minCellWidth={LINK_TILE_MIN_WIDTH} maxColumnCount={MAX_COLUMN_COUNT}>
                   {tiles.map((tile) => renderTile(tile, itemCounts))}
                 </Grid>
               </Fragment>
