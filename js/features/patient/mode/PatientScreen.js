@@ -8,6 +8,7 @@ import {Screen} from '../../../components/Screen';
 import {ArticleSkeleton} from '../../../components/Skeleton';
 import {useHardwareBack} from '../../../components/useHardwareBack';
 import {useContentItem} from '../../reference/useContentItems';
+import {LargeType} from '../../visionTests/LargeType';
 import {PatientItemView} from '../PatientItemView';
 import {ExitBar} from './ExitBar';
 import {PatientTest} from './PatientTest';
@@ -25,7 +26,11 @@ function PatientContent({session}) {
         item?.patientFacing ? (
           <PatientItemView item={item} onStartTest={(testName) => setTest({testName})} />
         ) : (
-          <EmptyState icon="file-search-outline" title={t('missing')} message={t('handBack')} />
+          <EmptyState
+            icon="file-search-outline"
+            title={t('missing')}
+            message={<LargeType>{t('handBack')}</LargeType>}
+          />
         )
       }
     </QueryView>

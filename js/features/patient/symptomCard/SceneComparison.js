@@ -1,12 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {ContentImage} from '../../../components/ContentImage';
 import {Slider} from '../../../components/Slider';
 import {Text} from '../../../components/Text';
 import {createThemedStyles, radii, spacing} from '../../../theme';
 
+const SCENE_ASPECT_RATIO = 4 / 3;
+// The scene and its slider must be in view together, also in landscape.
+const MAX_SCENE_HEIGHT_FRACTION = 0.6;
 // Most symptoms are in the center or on the right, which therefore start on the affected side.
 const INITIAL_DIVIDER_PERCENT = 35;
 // A side is labeled while its label fits on it.
@@ -28,8 +31,9 @@ export function SceneComparison({item: {title, details}, isForPatient}) {
   const styles = useStyles();
   const [normalPercent, setNormalPercent] = useState(INITIAL_DIVIDER_PERCENT);
   const affectedPercent = 100 - normalPercent;
+  const maxWidth = useWindowDimensions().height * MAX_SCENE_HEIGHT_FRACTION * SCENE_ASPECT_RATIO;
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={[styles.card, {maxWidth}]}>
       <View accessible role="img" aria-label={t('scene', {title})}>
         <ContentImage mediaKey={details.affectedImageKey} style={styles.affectedImage} />
         <View style={[styles.normalSide, {width: `${normalPercent}%`}]}>
@@ -58,9 +62,10 @@ export function SceneComparison({item: {title, details}, isForPatient}) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  affectedImage: {width: '100%', aspectRatio: 4 / 3},
+  card: {width: '100%', alignSelf: 'center'},
+  affectedImage: {width: '100%', aspectRatio: SCENE_ASPECT_RATIO},
   normalSide: {position: 'absolute', height: '100%', overflow: 'hidden'},
-  normalImage: {height: '100%', aspectRatio: 4 / 3, alignSelf: 'flex-start'},
+  normalImage: {height: '100%', aspectRatio: SCENE_ASPECT_RATIO, alignSelf: 'flex-start'},
   divider: {position: 'absolute', right: 0, width: 2, height: '100%', backgroundColor: colors.onBrand},
   label: {
     position: 'absolute',

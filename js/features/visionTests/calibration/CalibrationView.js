@@ -60,7 +60,12 @@ export function CalibrationView({onSaved, onClose}) {
       <TestHeader title={t('title')} onClose={onClose} />
       <View onLayout={({nativeEvent}) => setAreaHeight(nativeEvent.layout.height)} style={styles.area}>
         {isAdjustable && <CardOutline card={card} unitsPerMm={unitsPerMm} />}
-        {needsPortrait && <Text variant="patient">{t('needsPortrait')}</Text>}
+        {needsPortrait && (
+          <View style={styles.rotationHint}>
+            <Icon name="phone-rotate-portrait" size={48} color="primary" />
+            <Text variant="patient">{t('needsPortrait')}</Text>
+          </View>
+        )}
       </View>
       <BottomBar>
         <View style={styles.controls}>
@@ -107,6 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   uprightIcon: {transform: [{rotate: '90deg'}]},
   instruction: {maxWidth: 260},
+  rotationHint: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
   controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   slider: {flex: 1},
 }));

@@ -1,18 +1,18 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import chunk from 'lodash/chunk';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii, spacing} from '../../../theme';
+import {useIsTallWindow} from './useIsTallWindow';
 
 const KEYS_PER_ROW = 5;
-const TALL_WINDOW_HEIGHT = 740;
 const TALL_KEY_HEIGHT = 64;
 
 /** Large keys for a patient: {value, label, icon?}[]. onPress receives the value. */
 export function AnswerKeys({keys, onPress}) {
   const styles = useStyles();
-  const height = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? TALL_KEY_HEIGHT : MIN_TOUCH_SIZE;
+  const height = useIsTallWindow() ? TALL_KEY_HEIGHT : MIN_TOUCH_SIZE;
   return chunk(keys, KEYS_PER_ROW).map((rowKeys) => (
     <View key={rowKeys[0].value} style={styles.row}>
       {rowKeys.map(({value, label, icon}) => (

@@ -10,12 +10,15 @@ import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme';
 import {formatDistance} from '../presentRun';
 import {VISION_TESTS} from '../visionTests';
+import {useIsTallWindow} from './useIsTallWindow';
 
 /** What the patient reads before a test begins. Begin scrolls with the steps, so that none is passed unseen. */
 export function TestInstructions({testName, settings, onBegin}) {
   const {t} = useTranslation(undefined, {keyPrefix: 'visionTests'});
   const {distanceMm, needsTrueColors} = VISION_TESTS[testName];
   const [areFiltersOff, setAreFiltersOff] = useState(false);
+  // On a short window the heading and wide gaps would push every control out of view.
+  const isTallWindow = useIsTallWindow();
   const steps = [
     {icon: 'eye-outline', text: t(`instructions.eyes.${settings.eye}`)},
     {icon: 'glasses', text: t(`instructions.corrections.${settings.correction}`)},
@@ -23,10 +26,12 @@ export function TestInstructions({testName, settings, onBegin}) {
     {icon: 'gesture-tap', text: t(`instructions.tasks.${settings.chartType ?? testName}`)},
   ];
   return (
-    <ScrollContent tabIndex={0} contentStyle={styles.content}>
-      <Text role="heading" variant="largeTitle">
-        {t('instructions.title')}
-      </Text>
+    <ScrollContent tabIndex={0} persistentScrollbar contentStyle={isTallWindow && styles.tallContent}>
+      {isTallWindow && (
+        <Text role="heading" variant="largeTitle">
+          {t('instructions.title')}
+        </Text>
+      )}
       {steps.map(({icon, text}) => (
         <View key={icon} style={styles.step}>
           <IconBadge icon={icon} size={44} />
@@ -48,7 +53,7 @@ export function TestInstructions({testName, settings, onBegin}) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.xl},
+  tallContent: {gap: spacing.xl},
   step: {flexDirection: 'row', gap: spacing.lg},
   actions: {marginTop: 'auto', gap: spacing.md},
   text: {flex: 1, alignSelf: 'center'},
