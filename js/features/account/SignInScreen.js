@@ -1,5 +1,6 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
 import {HeroCard} from '../../components/HeroCard';
@@ -36,9 +37,17 @@ function DetailsStep({flow, reason}) {
   const isOnline = useIsOnline();
   const {user} = useAccount();
   const {form, isNewAccount, isEmailVerified} = flow;
+  const scrollRef = useRef(null);
+  const submitDetails = form.handleSubmit(flow.submitDetails, (errors) => {
+    // An invalid text field takes the focus. Profession and country cannot, and may be below the viewport.
+    if (!errors.email && !errors.displayName) {
+      Keyboard.dismiss();
+      scrollRef.current.scrollToEnd();
+    }
+  });
   return (
     <>
-      <ScrollContent contentStyle={styles.content}>
+      <ScrollContent ref={scrollRef} contentStyle={styles.content}>
         {!isNewAccount && <Introduction reason={reason} />}
         {!isOnline && <OfflineBanner message={t('account.offline')} />}
         {isEmailVerified && <Notice tone="info" message={t('account.notFound')} />}
@@ -52,7 +61,7 @@ function DetailsStep({flow, reason}) {
           autoComplete="email"
           autoCorrect={false}
           enterKeyHint={isNewAccount ? 'next' : 'send'}
-          onSubmitEditing={() => (isNewAccount ? form.setFocus('displayName') : flow.isPending || flow.submitDetails())}
+          onSubmitEditing={() => (isNewAccount ? form.setFocus('displayName') : flow.isPending || submitDetails())}
         />
         {flow.erasesDrafts && <Notice tone="warning" message={t('account.expired.draftLoss', {email: user.email})} />}
         {isNewAccount && <ProfileFields control={form.control} />}
@@ -69,7 +78,7 @@ function DetailsStep({flow, reason}) {
         <Button
           label={t(isEmailVerified ? 'account.create' : 'account.requestCode')}
           isLoading={flow.isPending}
-          onPress={flow.submitDetails}
+          onPress={submitDetails}
         />
       </BottomBar>
     </>

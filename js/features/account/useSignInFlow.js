@@ -87,9 +87,7 @@ export function useSignInFlow({startsAsNewAccount, onSignedIn}) {
     mailedAddress: details?.email,
     isPending: codeRequest.isPending || verification.isPending,
     error: codeRequest.error ?? verification.error,
-    submitDetails: form.handleSubmit((values) =>
-      isEmailVerified ? verifyCode(verified.code, values) : requestCode(values),
-    ),
+    submitDetails: (values) => (isEmailVerified ? verifyCode(verified.code, values) : requestCode(values)),
     resendCode: (onSuccess) => requestCode(details, {onSuccess}),
     verifyCode,
     returnToForm,
