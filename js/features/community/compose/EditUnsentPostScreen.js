@@ -15,7 +15,7 @@ function UnsentPostForm({entry: {id, payload, errorMessage}}) {
   return (
     <PostForm
       draft={draft}
-      error={{userMessage: errorMessage}}
+      refusalMessage={errorMessage}
       submitLabel={t('community.compose.post')}
       isPending={resend.isPending}
       onSubmit={(values) => resend.mutate({id, payload: {...destination, ...values}}, {onSuccess: draft.closeForm})}

@@ -11,7 +11,8 @@ import {useAccount} from '../../account/accountStore';
 import {RequestError} from '../../account/RequestError';
 import {AttachmentField} from './AttachmentField';
 
-export function PostForm({draft, offlineMessage, error, submitLabel, isPending, onSubmit}) {
+/** refusalMessage is the server's reason for refusing an earlier version of the post. */
+export function PostForm({draft, offlineMessage, refusalMessage, error, submitLabel, isPending, onSubmit}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {isSuspended} = useAccount().user;
@@ -24,7 +25,11 @@ export function PostForm({draft, offlineMessage, error, submitLabel, isPending, 
         {!isOnline && <OfflineBanner message={offlineMessage ?? t('community.compose.offline')} />}
         {isSuspended && <Notice tone="warning" message={t('community.compose.suspended')} />}
         <DraftNotice draft={draft} />
-        <Notice tone="primary" icon="shield-account-outline" message={t('community.compose.reminderDetail')} />
+        {refusalMessage ? (
+          <Notice tone="error" title={t('account.outbox.states.failed')} message={refusalMessage} />
+        ) : (
+          <Notice tone="primary" icon="shield-account-outline" message={t('community.compose.reminderDetail')} />
+        )}
         {draft.hasTitle && (
           <FormTextField
             control={control}
