@@ -116,7 +116,7 @@ test.describe('account states', {tag: '@screenshots'}, () => {
     await getButton(page, 'Discard').click();
     await captureScreen(page, 'me-outbox-discard');
     await getButton(page.getByRole('dialog'), 'Discard').click();
-    await expect(page.getByText('Everything is sent')).toBeVisible();
+    await expect(page.getByText('Nothing is waiting')).toBeVisible();
     await captureScreen(page, 'me-outbox-empty');
   });
 

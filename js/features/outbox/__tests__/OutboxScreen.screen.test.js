@@ -46,6 +46,6 @@ test('discards an entry with the draft of its correction', async () => {
   await pressLastButton('Discard');
   await pressLastButton('Discard');
 
-  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
   expect(listDrafts()).toEqual([]);
 });
