@@ -7,6 +7,7 @@ import {HeroCard} from '../../components/HeroCard';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme';
 import {useAccount} from './accountStore';
 import {Avatar} from './Avatar';
@@ -15,15 +16,16 @@ import {getCountryName} from './countries';
 function SignedInCard({user}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={t('account.profile.open', {name: user.displayName})}
       onPress={() => navigation.navigate('Profile')}
     >
       <HeroCard style={styles.profile}>
-        <Avatar name={user.displayName} size={56} color="onAccent" background="accent" />
+        {!isLargeText && <Avatar name={user.displayName} size={56} color="onAccent" background="accent" />}
         <View style={styles.texts}>
-          <Text variant="title" color="onBrand" numberOfLines={2}>
+          <Text variant="title" color="onBrand">
             {user.displayName}
           </Text>
           <Text variant="secondary" weight="medium" color="onBrand">

@@ -37,7 +37,7 @@ export function CodeStep({flow}) {
           <Text role="heading" variant="title" align="center">
             {t('account.code.title')}
           </Text>
-          <Text color="muted" align="center">
+          <Text color="muted" align="center" style={styles.address}>
             {`${t('account.code.sentTo')}\n`}
             <Text weight="semibold">{flow.mailedAddress}</Text>
           </Text>
@@ -86,6 +86,7 @@ export function CodeStep({flow}) {
 const styles = StyleSheet.create({
   content: {gap: spacing.lg},
   introduction: {alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm},
+  address: {alignSelf: 'stretch'},
   code: {fontFamily: fontFamilies.bold, fontSize: 28, letterSpacing: 10, textAlign: 'center'},
   links: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
 });

@@ -82,5 +82,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: {minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, borderRadius: radii.tile},
   field: {borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface},
   selected: {backgroundColor: colors.primaryContainer},
-  name: {flex: 1},
+  name: {flex: 1, paddingVertical: spacing.sm},
 }));

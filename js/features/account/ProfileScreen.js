@@ -13,6 +13,7 @@ import {ListRow} from '../../components/ListRow';
 import {BottomBar, Screen, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ConfirmDialog} from '../../components/Sheet';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {formatDate} from '../../format/dates';
 import {useServices} from '../../services/ServicesContext';
 import {showSnackbar} from '../../state/snackbarStore';
@@ -32,6 +33,7 @@ function ProfileForm({onLeaveAttempt}) {
   const navigation = useNavigation();
   const services = useServices();
   const api = useApi();
+  const isLargeText = useIsLargeText();
   const {displayName, profession, country, email, role, createdAt} = useAccount().user;
   const form = useForm({resolver: zodResolver(profileSchema), defaultValues: {displayName, profession, country}});
   const update = useMutation({
@@ -51,7 +53,7 @@ function ProfileForm({onLeaveAttempt}) {
       <ScrollContent contentStyle={styles.content}>
         <CardList>
           <ListRow
-            leading={<Avatar name={displayName} size={44} />}
+            leading={!isLargeText && <Avatar name={displayName} size={44} />}
             title={email}
             subtitle={t('account.profile.joined', {role: t(`account.roles.${role}`), date: formatDate(createdAt)})}
           />

@@ -22,7 +22,7 @@ function describeUnsentWork(t, {changeCount, draftCount}) {
     changeCount > 0 && t('account.signOut.changeCount', {count: changeCount}),
     draftCount > 0 && t('account.signOut.draftCount', {count: draftCount}),
     t('account.signOut.loss', {count: changeCount + draftCount}),
-  ]).join(' ');
+  ]).join('\n');
 }
 
 export function SignOutRow() {

@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {formatRelativeTime} from '../../format/dates';
 import {spacing} from '../../theme';
 import {MemberAvatar} from './MemberAvatar';
@@ -11,6 +12,7 @@ import {MemberAvatar} from './MemberAvatar';
 export function ThreadRow({thread, hasExcerpt = true}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const authorStyle = useIsLargeText() ? styles.fullWidthAuthor : styles.author;
   const {author, unreadCount} = thread;
   const time = formatRelativeTime(thread.lastPostAt);
   const hasBadge = unreadCount > 0 || thread.locked;
@@ -27,7 +29,7 @@ export function ThreadRow({thread, hasExcerpt = true}) {
       onPress={() => navigation.navigate('Thread', {threadId: thread.id, unreadCount})}
     >
       <View style={styles.details}>
-        <Text variant="caption" weight="medium" color="muted" numberOfLines={1} style={styles.author}>
+        <Text variant="caption" weight="medium" color="muted" numberOfLines={1} style={authorStyle}>
           {author.displayName}
         </Text>
         {unreadCount > 0 && <Badge tone="primary" label={t('community.thread.unreadCount', {count: unreadCount})} />}
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
   avatar: {alignSelf: 'flex-start', paddingTop: 2},
   details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: spacing.xs},
   author: {flexGrow: 1, flexBasis: 60},
+  fullWidthAuthor: {width: '100%'},
 });

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {setFieldErrors} from '../../api/validation';
 import {Button} from '../../components/Button';
@@ -16,6 +17,7 @@ import {ServerDataView} from '../../components/ServerDataView';
 import {ConfirmDialog} from '../../components/Sheet';
 import {showSnackbar} from '../../state/snackbarStore';
 import {useDraftForm} from '../../state/useDraftForm';
+import {spacing} from '../../theme';
 import {RequestError} from '../account/RequestError';
 import {SignInRequired} from '../account/SignInRequired';
 import {parseContactUrl} from './contacts';
@@ -91,7 +93,7 @@ function EntryForm({entry}) {
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent contentStyle={styles.content}>
         <EntryStatus entry={entry} />
         <DraftNotice draft={draft} />
         <FormTextField
@@ -157,3 +159,5 @@ export function DirectoryEntryScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({content: {gap: spacing.lg}});

@@ -8,7 +8,7 @@ import {PostImage} from '../PostImage';
 import {AttachmentSheet} from './AttachmentSheet';
 
 /** The `image` of a post form: its preview, and the sheet that chooses one while isChoosing. */
-export function AttachmentField({control, isChoosing, onChoosingEnd}) {
+export function AttachmentField({control, isChoosing, onChoosingEnd, maxFontSizeMultiplier}) {
   const {t} = useTranslation();
   const {field} = useController({control, name: 'image'});
   return (
@@ -16,7 +16,7 @@ export function AttachmentField({control, isChoosing, onChoosingEnd}) {
       {field.value && (
         <View style={styles.row}>
           <PostImage image={field.value} contentFit="contain" style={styles.preview} />
-          <Text variant="caption" color="muted" style={styles.reminder}>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.reminder}>
             {t('community.image.reminder')}
           </Text>
           <IconButton

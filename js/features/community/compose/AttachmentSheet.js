@@ -29,7 +29,7 @@ function GalleryGrid({disabled, onSelect}) {
       <Text variant="secondary" color="muted">
         {t(photos.length === 0 ? 'community.image.galleryEmpty' : 'community.image.galleryHint')}
       </Text>
-      <Grid minCellWidth={88}>
+      <Grid minCellWidth={84}>
         {photos.slice(0, shownCount).map(({id, path, eye, takenAt}) => (
           <Touchable
             key={id}

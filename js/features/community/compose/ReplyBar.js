@@ -17,6 +17,8 @@ import {replySchema} from './postSchemas';
 import {useQueuePost} from './useQueuePost';
 
 const MAX_INPUT_HEIGHT = 132;
+// The bar does not scroll, and has to fit above the keyboard.
+const MAX_FONT_SCALE = 1.3;
 
 const getReplyDraftId = (threadId) => `reply:${threadId}`;
 
@@ -41,6 +43,7 @@ function ReplyForm({threadId, canSend, onQueued}) {
         control={form.control}
         isChoosing={isChoosingImage}
         onChoosingEnd={() => setIsChoosingImage(false)}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       />
       <View style={styles.row}>
         <IconButton
@@ -60,7 +63,7 @@ function ReplyForm({threadId, canSend, onQueued}) {
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, field.value === '' && styles.emptyInput]}
         />
         <IconButton
@@ -76,7 +79,7 @@ function ReplyForm({threadId, canSend, onQueued}) {
       {fieldState.error ? (
         <FieldError message={fieldState.error.message} />
       ) : (
-        <Text variant="caption" color="muted" align="center">
+        <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('community.compose.reminder')}
         </Text>
       )}

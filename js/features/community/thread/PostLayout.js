@@ -11,15 +11,17 @@ export function PostLayout({author, name, details, badge, action, children}) {
     <Card role="article" style={styles.card}>
       <View style={styles.header}>
         <MemberAvatar member={author} />
-        <View style={styles.texts}>
-          <Text weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="secondary" color="muted">
-            {compact(details).join(' · ')}
-          </Text>
+        <View style={styles.byline}>
+          <View style={styles.texts}>
+            <Text weight="semibold" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {compact(details).join(' · ')}
+            </Text>
+          </View>
+          {badge}
         </View>
-        {badge}
         {action && <View style={styles.action}>{action}</View>}
       </View>
       {children}
@@ -30,6 +32,8 @@ export function PostLayout({author, name, details, badge, action, children}) {
 const styles = StyleSheet.create({
   card: {gap: 10, paddingVertical: 14},
   header: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  texts: {flex: 1},
+  // The badge moves below the texts when it would make them wrap.
+  byline: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs},
+  texts: {flexGrow: 1, maxWidth: '100%'},
   action: {marginHorizontal: -10, marginVertical: -spacing.xs},
 });

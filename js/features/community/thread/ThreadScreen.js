@@ -6,7 +6,6 @@ import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ServerDataView} from '../../../components/ServerDataView';
-import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
 import {useOpenTab} from '../../../components/useOpenTab';
 import {useAccount} from '../../account/accountStore';
 import {ThreadLockButton} from '../../editor/moderation/ThreadLockButton';
@@ -14,6 +13,7 @@ import {ReplyBar} from '../compose/ReplyBar';
 import {useToggleFollow} from '../useForumMutations';
 import {useForum, useThread} from '../useForumQueries';
 import {PostList} from './PostList';
+import {ThreadSkeleton} from './ThreadSkeleton';
 
 function FollowButton({thread}) {
   const {t} = useTranslation();
@@ -29,17 +29,6 @@ function FollowButton({thread}) {
       disabled={toggleFollow.isPending}
       onPress={isSignedIn ? () => toggleFollow.mutate(thread) : openSignIn}
     />
-  );
-}
-
-function ThreadSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock width="80%" height={28} />
-      <SkeletonBlock height={180} />
-      <SkeletonBlock height={100} />
-      <SkeletonBlock height={100} />
-    </Skeleton>
   );
 }
 
