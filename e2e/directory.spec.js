@@ -17,6 +17,14 @@ const {
 
 const ENTRY = {name: 'A Test Practice', region: 'Leeds', specialty: 'uveitis', contactUrl: 'tel:+441134960123'};
 
+/** Resolves to a new account whose entry has received an editor's decision. */
+async function createDecidedEntry(decision) {
+  const [account, editor] = await Promise.all([createAccount(), createEditor()]);
+  const {id, version} = await callApi('PUT', '/me/directory-entry', {account, body: ENTRY});
+  await callApi('POST', `/editor/directory/${id}/decision`, {account: editor, body: {...decision, version}});
+  return account;
+}
+
 test('the directory filters its entries by specialty and region', async ({page}) => {
   await seedDirectory({callApi, createAccount, runSql, editor: await createEditor()});
   const entries = page.getByRole('link', {name: /^Sample/});
@@ -48,9 +56,7 @@ test('a new entry waits for approval once the server accepts its contact', async
 });
 
 test('a withdrawn entry leaves the directory', async ({page}) => {
-  const [account, editor] = await Promise.all([createAccount(), createEditor()]);
-  const {id, version} = await callApi('PUT', '/me/directory-entry', {account, body: ENTRY});
-  await callApi('POST', `/editor/directory/${id}/decision`, {account: editor, body: {state: 'listed', version}});
+  const account = await createDecidedEntry({state: 'listed'});
   const listedEntry = page.getByRole('link', {name: /^A Test Practice/});
   await openAppSignedIn(page, account, '/directory');
   await listedEntry.waitFor();
@@ -70,6 +76,13 @@ test.describe('directory states', {tag: '@screenshots'}, () => {
     await openApp(page, '/directory');
     await expect(page.getByText('is for signed-in members')).toBeVisible();
     await captureScreen(page, 'directory-signed-out');
+  });
+
+  test('an entry that an editor did not list', async ({page}) => {
+    const account = await createDecidedEntry({state: 'removed', note: 'Please give the city and the country.'});
+    await openAppSignedIn(page, account, '/directory-entry');
+    await expect(page.getByText('Please give the city and the country.')).toBeVisible();
+    await captureScreen(page, 'directory-entry-removed');
   });
 
   test('loading', async ({page}) => {
