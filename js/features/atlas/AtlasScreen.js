@@ -50,7 +50,6 @@ function QuizButton({plates}) {
 
 function PlateBrowser({kind}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const query = useContentItems(kind);
   const allPlates = query.data ?? NO_PLATES;
   const facets = useMemo(() => listFacets(allPlates), [allPlates]);
