@@ -1,4 +1,4 @@
-import {createScene} from './drawing/paint.js';
+import {createScene} from '../drawing/paint.js';
 import {drawAngleAndAqueousFlow} from './figures/angleAndAqueousFlow.js';
 import {drawCornealLayers} from './figures/cornealLayers.js';
 import {drawExternalEye} from './figures/externalEye.js';

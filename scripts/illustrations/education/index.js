@@ -1,4 +1,4 @@
-import {createPixelScene, fillBox} from '../symptom/drawing/shapes.js';
+import {createPixelScene, fillBox} from '../drawing/shapes.js';
 import {drawCataract, drawGlaucoma, drawLensImplant, drawNarrowAngle} from './pictures/anteriorSegment.js';
 import {drawContactLensCare, drawDropTechnique, drawLidCare} from './pictures/eyeCare.js';
 import {drawCapsulotomy, drawDilation, drawDryEye, drawLidRetraction} from './pictures/eyeComparisons.js';

@@ -1,4 +1,4 @@
-import {createPixelScene} from './drawing/shapes.js';
+import {createPixelScene} from '../drawing/shapes.js';
 import {applyCentralScotoma, applyConstriction, applyCurtain, applyHemianopia} from './effects/fieldLoss.js';
 import {applyBlur, applyClouding, applyDiplopia, applyHalos, applyMetamorphopsia} from './effects/optical.js';
 import {applyAura, applyFlashes, applyFloaters} from './effects/positivePhenomena.js';

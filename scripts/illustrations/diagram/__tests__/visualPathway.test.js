@@ -1,4 +1,4 @@
-import {createScene} from '../drawing/paint.js';
+import {createScene} from '../../drawing/paint.js';
 import {drawFieldCharts, getFieldCenter} from '../figures/visualPathway.js';
 
 const QUADRANT_OFFSETS = {upperLeft: [-25, -25], upperRight: [25, -25], lowerLeft: [-25, 25], lowerRight: [25, 25]};

@@ -1,8 +1,8 @@
 // The eyes, optic nerves, chiasm and tracts from above. The origin is the chiasm; the curves are the right side's.
-import {createCurve, transformCurve} from '../drawing/curves.js';
-import {drawTransformed} from '../drawing/paint.js';
-import {BONE} from '../drawing/palette.js';
-import {drawTubes} from '../drawing/tissue.js';
+import {createCurve, transformCurve} from '../../drawing/curves.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {BONE} from '../../drawing/palette.js';
+import {drawTubes} from '../../drawing/tissue.js';
 import {createGlobeSection, drawGlobeSection} from './globeSection.js';
 
 /** The scaleX of the right and left sides. */

@@ -1,8 +1,9 @@
 import {lerpPoint} from '../../common/math.js';
-import {distortCurve, transformCurve} from '../drawing/curves.js';
-import {drawClipped, fillOutline, strokeCurve} from '../drawing/paint.js';
-import {BLACK, BONE, GLAND, PIGMENT} from '../drawing/palette.js';
-import {createLobules, drawSpeckles, drawTissue, getCentroid} from '../drawing/tissue.js';
+import {createLobules} from '../../drawing/cells.js';
+import {distortCurve, getCentroid, transformCurve} from '../../drawing/curves.js';
+import {drawClipped, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {BLACK, BONE, GLAND, PIGMENT} from '../../drawing/palette.js';
+import {drawSpeckles, drawTissue} from '../../drawing/tissue.js';
 
 /** Draws cut bone: marrow spaces inside a compact cortex. */
 export function drawBoneSection(scene, outline, marrowSpaceSize) {

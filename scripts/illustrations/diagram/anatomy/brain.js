@@ -1,8 +1,8 @@
 import {sampleCurve} from '../../common/math.js';
-import {getCurvePoint, offsetCurve} from '../drawing/curves.js';
-import {fillOutline, strokeCurve} from '../drawing/paint.js';
-import {BLACK, BRAIN} from '../drawing/palette.js';
-import {drawTissue} from '../drawing/tissue.js';
+import {getCurvePoint, offsetCurve} from '../../drawing/curves.js';
+import {fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {BLACK, BRAIN} from '../../drawing/palette.js';
+import {drawTissue} from '../../drawing/tissue.js';
 import {createBranches, createRandomWalk} from './vessels.js';
 
 /** Draws a dimmed slice of brain: white matter inside a folded cortex. outline runs clockwise. */

@@ -2,7 +2,8 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
 import {clamp, getPolarPoint, lerp, movePoint, smoothstep} from '../../common/math.js';
-import {createBand, createTube} from '../drawing/bands.js';
+import {createBand, createTube} from '../../drawing/bands.js';
+import {drawCell} from '../../drawing/cells.js';
 import {
   createArc,
   createCurve,
@@ -13,10 +14,11 @@ import {
   getCurvePoint,
   offsetCurve,
   ORIGIN,
-} from '../drawing/curves.js';
-import {createRadialGradient, drawClipped, drawTransformed, fillOutline, strokeCurve} from '../drawing/paint.js';
-import {ARTERY, BLACK, FAT, HAIR, IRIS, MUCOSA, SCLERA, SKIN, SLATE, WHITE} from '../drawing/palette.js';
-import {drawCell, drawFibers, drawShading, drawTissue} from '../drawing/tissue.js';
+} from '../../drawing/curves.js';
+import {drawShading} from '../../drawing/lighting.js';
+import {createRadialGradient, drawClipped, drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {ARTERY, BLACK, FAT, HAIR, IRIS, MUCOSA, SCLERA, SKIN, SLATE, WHITE} from '../../drawing/palette.js';
+import {drawFibers, drawTissue} from '../../drawing/tissue.js';
 import {drawVesselTree} from './vessels.js';
 
 export const IRIS_RADIUS = 129;

@@ -1,7 +1,8 @@
 import {lerp, movePoint, sampleCurve} from '../../common/math.js';
-import {createEllipse, createSpline, distortCurve, getCurvePoint} from '../drawing/curves.js';
-import {FAT} from '../drawing/palette.js';
-import {drawLobularTissue, drawTubes} from '../drawing/tissue.js';
+import {drawLobularTissue} from '../../drawing/cells.js';
+import {createEllipse, createSpline, distortCurve, getCurvePoint} from '../../drawing/curves.js';
+import {FAT} from '../../drawing/palette.js';
+import {drawTubes} from '../../drawing/tissue.js';
 
 /** Draws pairCount pairs of acini along duct, which runs from the gland's blind end to its orifice. */
 export function drawMeibomianGland(scene, duct, {pairCount, acinusRadius}) {

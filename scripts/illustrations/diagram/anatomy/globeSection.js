@@ -1,7 +1,7 @@
 // A section through the globe, centered on the origin with the cornea to the left, at 30 units per millimeter.
 import range from 'lodash/range.js';
 import {getGaussian, getPolarPoint, lerp, sampleCurve, smoothstep, toRadians} from '../../common/math.js';
-import {createBand} from '../drawing/bands.js';
+import {createBand} from '../../drawing/bands.js';
 import {
   createCurve,
   createEllipse,
@@ -9,7 +9,8 @@ import {
   getCurvePoint,
   offsetCurve,
   transformCurve,
-} from '../drawing/curves.js';
+} from '../../drawing/curves.js';
+import {drawGlow} from '../../drawing/lighting.js';
 import {
   createLinearGradient,
   createRadialGradient,
@@ -18,7 +19,7 @@ import {
   fillOutline,
   setAlpha,
   strokeCurve,
-} from '../drawing/paint.js';
+} from '../../drawing/paint.js';
 import {
   AQUEOUS,
   ARTERY,
@@ -33,8 +34,8 @@ import {
   RETINA,
   SCLERA,
   WHITE,
-} from '../drawing/palette.js';
-import {drawFibers, drawFibrousTissue, drawGlow, drawSpeckles, drawTissue} from '../drawing/tissue.js';
+} from '../../drawing/palette.js';
+import {drawFibers, drawFibrousTissue, drawSpeckles, drawTissue} from '../../drawing/tissue.js';
 
 const GLOBE_RADIUS = 360;
 

@@ -1,9 +1,9 @@
 // Axial section of the upper midbrain with the cerebral peduncles up, about 280 units wide.
-import {createTube} from '../drawing/bands.js';
-import {createCurve, createEllipse, createOutline, transformCurve} from '../drawing/curves.js';
-import {drawTransformed, fillOutline} from '../drawing/paint.js';
-import {AQUEOUS, BRAIN, MUCOSA} from '../drawing/palette.js';
-import {drawFibers, drawTissue} from '../drawing/tissue.js';
+import {createTube} from '../../drawing/bands.js';
+import {createCurve, createEllipse, createOutline, transformCurve} from '../../drawing/curves.js';
+import {drawTransformed, fillOutline} from '../../drawing/paint.js';
+import {AQUEOUS, BRAIN, MUCOSA} from '../../drawing/palette.js';
+import {drawFibers, drawTissue} from '../../drawing/tissue.js';
 
 const RIGHT_SURFACE = createCurve(
   '0,-62 22,-84 52,-126 100,-122 138,-74 134,-24 114,10 108,60 84,112 44,134 14,126 0,116',

@@ -1,7 +1,8 @@
 // The right globe and its muscles from the temporal side and from the front, at 22 units per millimeter.
 import {getGaussian} from '../../common/math.js';
-import {createTube} from '../drawing/bands.js';
-import {createCurve, createEllipse, createOutline, offsetCurve, ORIGIN, transformCurve} from '../drawing/curves.js';
+import {createTube} from '../../drawing/bands.js';
+import {createCurve, createEllipse, createOutline, offsetCurve, ORIGIN, transformCurve} from '../../drawing/curves.js';
+import {drawShadow} from '../../drawing/lighting.js';
 import {
   createRadialGradient,
   drawClipped,
@@ -9,10 +10,10 @@ import {
   fillOutline,
   setAlpha,
   strokeCurve,
-} from '../drawing/paint.js';
-import {ARTERY, BLACK, BONE, CORNEA, NERVE, PIGMENT, SCLERA, TENDON} from '../drawing/palette.js';
-import {createDistanceField, drawRelief} from '../drawing/relief.js';
-import {drawFibrousTissue, drawMuscle, drawShadow, drawTissue, drawTube} from '../drawing/tissue.js';
+} from '../../drawing/paint.js';
+import {ARTERY, BLACK, BONE, CORNEA, NERVE, PIGMENT, SCLERA, TENDON} from '../../drawing/palette.js';
+import {createDistanceField, drawRelief} from '../../drawing/relief.js';
+import {drawFibrousTissue, drawMuscle, drawTissue, drawTube} from '../../drawing/tissue.js';
 import {drawBoneSection, getBoneGrain} from './bone.js';
 import {drawIris} from './frontalEye.js';
 import {drawVesselTree} from './vessels.js';

@@ -1,12 +1,14 @@
 // The right orbital apex from the front (nasal is right), within 290 units of the origin.
 import range from 'lodash/range.js';
 import {smoothstep} from '../../common/math.js';
-import {createBand, createTube} from '../drawing/bands.js';
-import {createCurve, createEllipse, createOutline, getCurvePoint, offsetCurve, ORIGIN} from '../drawing/curves.js';
-import {fillOutline} from '../drawing/paint.js';
-import {ARTERY, BONE_TINTS, GREEN, MUSCLE, NERVE, PIGMENT, SCLERA, TENDON, VEIN} from '../drawing/palette.js';
-import {createDistanceField, drawRelief} from '../drawing/relief.js';
-import {drawCell, drawFibrousTissue, drawGlow, drawLobularTissue, drawMuscle, drawShadow} from '../drawing/tissue.js';
+import {createBand, createTube} from '../../drawing/bands.js';
+import {drawCell, drawLobularTissue} from '../../drawing/cells.js';
+import {createCurve, createEllipse, createOutline, getCurvePoint, offsetCurve, ORIGIN} from '../../drawing/curves.js';
+import {drawGlow, drawShadow} from '../../drawing/lighting.js';
+import {fillOutline} from '../../drawing/paint.js';
+import {ARTERY, BONE_TINTS, GREEN, MUSCLE, NERVE, PIGMENT, SCLERA, TENDON, VEIN} from '../../drawing/palette.js';
+import {createDistanceField, drawRelief} from '../../drawing/relief.js';
+import {drawFibrousTissue, drawMuscle} from '../../drawing/tissue.js';
 import {drawBoneSurface, drawForamen, getBoneGrain} from './bone.js';
 import {drawVesselSection} from './vessels.js';
 

@@ -1,9 +1,10 @@
 // The cells of the retina with the vitreous up. Each function draws one cell in the column at x.
 import range from 'lodash/range.js';
-import {createCurve, createEllipse, createOutline, distortCurve, transformCurve} from '../drawing/curves.js';
-import {drawClipped, strokeCurve} from '../drawing/paint.js';
-import {CORAL, CORNEA, GREEN, MUCOSA, NERVE, TEAL, VEIN, VIOLET} from '../drawing/palette.js';
-import {drawCell, drawTubes} from '../drawing/tissue.js';
+import {drawCell} from '../../drawing/cells.js';
+import {createCurve, createEllipse, createOutline, distortCurve, transformCurve} from '../../drawing/curves.js';
+import {drawClipped, strokeCurve} from '../../drawing/paint.js';
+import {CORAL, CORNEA, GREEN, MUCOSA, NERVE, TEAL, VEIN, VIOLET} from '../../drawing/palette.js';
+import {drawTubes} from '../../drawing/tissue.js';
 import {createBranches} from './vessels.js';
 
 const createProcess = ({random}, x, points) => distortCurve(random, transformCurve(createCurve(points), {x}), 2.5, 50);

@@ -1,10 +1,11 @@
 // The oculosympathetic pathway from the right side (anterior is right), about 480 by 880 units.
 import range from 'lodash/range.js';
-import {createTube} from '../drawing/bands.js';
-import {createCurve, createEllipse, createOutline, transformCurve} from '../drawing/curves.js';
-import {drawTransformed, fillOutline, strokeCurve} from '../drawing/paint.js';
-import {ARTERY, BLACK, BONE, BRAIN, CORAL, GREEN, MUCOSA, SLATE, VEIN, VIOLET} from '../drawing/palette.js';
-import {createLobules, drawCell, drawFibers, drawTissue, drawTube, drawTubes} from '../drawing/tissue.js';
+import {createTube} from '../../drawing/bands.js';
+import {createLobules, drawCell} from '../../drawing/cells.js';
+import {createCurve, createEllipse, createOutline, transformCurve} from '../../drawing/curves.js';
+import {drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {ARTERY, BLACK, BONE, BRAIN, CORAL, GREEN, MUCOSA, SLATE, VEIN, VIOLET} from '../../drawing/palette.js';
+import {drawFibers, drawTissue, drawTube, drawTubes} from '../../drawing/tissue.js';
 import {drawBoneSection} from './bone.js';
 import {drawBrainSection} from './brain.js';
 import {createGlobeSection, drawGlobeSection} from './globeSection.js';

@@ -1,6 +1,7 @@
 import times from 'lodash/times.js';
 import {getPolarPoint, lerp, movePoint} from '../../common/math.js';
-import {createTube} from '../drawing/bands.js';
+import {createTube} from '../../drawing/bands.js';
+import {drawCell} from '../../drawing/cells.js';
 import {
   createEllipse,
   createSpline,
@@ -8,10 +9,9 @@ import {
   getCurveLength,
   getCurvePoint,
   transformPoint,
-} from '../drawing/curves.js';
-import {fillOutline} from '../drawing/paint.js';
-import {ARTERY} from '../drawing/palette.js';
-import {drawCell} from '../drawing/tissue.js';
+} from '../../drawing/curves.js';
+import {fillOutline} from '../../drawing/paint.js';
+import {ARTERY} from '../../drawing/palette.js';
 
 const TIP_WIDTH_RATIO = 0.25;
 const SEGMENT_COUNT = 4;

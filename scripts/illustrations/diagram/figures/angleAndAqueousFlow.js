@@ -1,19 +1,20 @@
 // Meridional section of an open angle with the cornea up and the pupil to the right.
 import range from 'lodash/range.js';
 import {createRandom} from '../../common/random.js';
-import {createBand, createTube, sliceBand} from '../drawing/bands.js';
+import {createBand, createTube, sliceBand} from '../../drawing/bands.js';
+import {drawCell, drawCellLayer, drawLobularTissue} from '../../drawing/cells.js';
 import {
   createCurve,
   createEllipse,
   createOutline,
   distortCurve,
+  getCentroid,
   getCurvePoint,
   joinCurves,
   offsetCurve,
   transformCurve,
-} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {createInsetView, drawArrow, drawGuideLine, drawInset} from '../drawing/marks.js';
+} from '../../drawing/curves.js';
+import {createInsetView, drawArrow, drawGuideLine, drawInset} from '../../drawing/marks.js';
 import {
   createLinearGradient,
   createRadialGradient,
@@ -21,7 +22,7 @@ import {
   fadeToBlack,
   fillOutline,
   strokeCurve,
-} from '../drawing/paint.js';
+} from '../../drawing/paint.js';
 import {
   AQUEOUS,
   ARTERY,
@@ -38,19 +39,9 @@ import {
   SCLERA,
   VEIN,
   VIOLET,
-} from '../drawing/palette.js';
-import {
-  drawCell,
-  drawCellLayer,
-  drawFibers,
-  drawFibrousTissue,
-  drawLobularTissue,
-  drawMuscle,
-  drawSpeckles,
-  drawTissue,
-  drawTubes,
-  getCentroid,
-} from '../drawing/tissue.js';
+} from '../../drawing/palette.js';
+import {drawFibers, drawFibrousTissue, drawMuscle, drawSpeckles, drawTissue, drawTubes} from '../../drawing/tissue.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const VIEW = {y: 160};
 const ANGLE_CENTER = {x: 356, y: 324};

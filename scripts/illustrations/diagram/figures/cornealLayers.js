@@ -1,10 +1,10 @@
 // A block of central cornea seen slightly from below, so that the endothelial mosaic shows.
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
-import {createArchedLayer, createBand, createTube, sliceBand} from '../drawing/bands.js';
-import {createCurve, createEllipse, distortCurve, getCurvePoint} from '../drawing/curves.js';
-import {createLabel} from '../drawing/labels.js';
-import {drawClipped, fadeToBlack, fillOutline, strokeCurve} from '../drawing/paint.js';
+import {createArchedLayer, createBand, createTube, sliceBand} from '../../drawing/bands.js';
+import {drawCell, drawCellLayer} from '../../drawing/cells.js';
+import {createCurve, createEllipse, distortCurve, getCurvePoint} from '../../drawing/curves.js';
+import {drawClipped, fadeToBlack, fillOutline, strokeCurve} from '../../drawing/paint.js';
 import {
   AQUEOUS,
   BLACK,
@@ -17,8 +17,9 @@ import {
   NERVE,
   VIOLET,
   WHITE,
-} from '../drawing/palette.js';
-import {drawCell, drawCellLayer, drawFibers, drawFibrousTissue, drawTissue, drawTubes} from '../drawing/tissue.js';
+} from '../../drawing/palette.js';
+import {drawFibers, drawFibrousTissue, drawTissue, drawTubes} from '../../drawing/tissue.js';
+import {createLabel} from '../labels.js';
 
 const LAMELLA_COUNT = 22;
 

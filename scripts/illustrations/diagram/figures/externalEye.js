@@ -1,9 +1,8 @@
 import {getPolarPoint} from '../../common/math.js';
+import {createEllipse, getCentroid, getCurvePoint, ORIGIN} from '../../drawing/curves.js';
+import {drawTransformed, drawVignette} from '../../drawing/paint.js';
 import {createFrontalEye, drawBrow, drawFrontalEye, IRIS_RADIUS} from '../anatomy/frontalEye.js';
-import {createEllipse, getCurvePoint, ORIGIN} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {drawTransformed, drawVignette} from '../drawing/paint.js';
-import {getCentroid} from '../drawing/tissue.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const VIEW = {x: 505, y: 510};
 

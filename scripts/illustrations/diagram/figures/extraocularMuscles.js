@@ -1,12 +1,12 @@
 // The right eye: its muscles from the side and from the front, above its nine positions of gaze.
 import {getAngle, movePoint} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
+import {createSpline, createSuperellipse, ORIGIN} from '../../drawing/curves.js';
+import {drawArrow} from '../../drawing/marks.js';
+import {drawTransformed} from '../../drawing/paint.js';
 import {createFrontalEye, drawFrontalEye} from '../anatomy/frontalEye.js';
 import {ANTERIOR_PARTS, drawAnteriorView, drawLateralView, LATERAL_PARTS} from '../anatomy/muscleViews.js';
-import {createSpline, createSuperellipse, ORIGIN} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {drawArrow} from '../drawing/marks.js';
-import {drawTransformed} from '../drawing/paint.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const LATERAL_VIEW = {x: 384, y: 242, scale: 0.43};
 const ANTERIOR_VIEW = {x: 768, y: 236, scale: 0.45};

@@ -1,13 +1,14 @@
 // Horizontal section of the right eye from above: temporal is up, nasal is down.
 import {toRadians} from '../../common/math.js';
+import {createBand, createTube} from '../../drawing/bands.js';
+import {createCurve, transformCurve, transformPoint} from '../../drawing/curves.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {createLinearGradient, drawTransformed, fadeToBlack, strokeCurve} from '../../drawing/paint.js';
+import {AQUEOUS, ARTERY, FUNDUS, MUCOSA, NERVE, RETINA, SCLERA, VEIN} from '../../drawing/palette.js';
+import {drawFibrousTissue, drawMuscle, drawTube, drawTubes} from '../../drawing/tissue.js';
 import {createGlobeSection, drawGlobeSection} from '../anatomy/globeSection.js';
 import {drawVesselTree} from '../anatomy/vessels.js';
-import {createBand, createTube} from '../drawing/bands.js';
-import {createCurve, transformCurve, transformPoint} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {createLinearGradient, drawTransformed, fadeToBlack, strokeCurve} from '../drawing/paint.js';
-import {AQUEOUS, ARTERY, FUNDUS, MUCOSA, NERVE, RETINA, SCLERA, VEIN} from '../drawing/palette.js';
-import {drawFibrousTissue, drawGlow, drawMuscle, drawTube, drawTubes} from '../drawing/tissue.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const VIEW = {x: 432, y: 440, scale: 0.98};
 const NERVE_TRANSFORM = {angle: toRadians(21)};

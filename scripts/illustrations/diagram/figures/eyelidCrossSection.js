@@ -1,11 +1,16 @@
 // Sagittal section of the upper eyelid with the skin to the left. The lid's thickness is exaggerated.
-import {drawBoneSection} from '../anatomy/bone.js';
-import {drawMeibomianGland} from '../anatomy/glands.js';
-import {createGlobeSection, drawGlobeSection} from '../anatomy/globeSection.js';
-import {createBand, createTube} from '../drawing/bands.js';
-import {createCurve, createEllipse, createOutline, getCurvePoint, offsetCurve, parsePoints} from '../drawing/curves.js';
-import {createLabel} from '../drawing/labels.js';
-import {drawTransformed, fadeToBlack, fillOutline, strokeCurve} from '../drawing/paint.js';
+import {createBand, createTube} from '../../drawing/bands.js';
+import {drawCell, drawCellLayer, drawLobularTissue} from '../../drawing/cells.js';
+import {
+  createCurve,
+  createEllipse,
+  createOutline,
+  getCentroid,
+  getCurvePoint,
+  offsetCurve,
+  parsePoints,
+} from '../../drawing/curves.js';
+import {drawTransformed, fadeToBlack, fillOutline, strokeCurve} from '../../drawing/paint.js';
 import {
   ARTERY,
   BONE,
@@ -19,19 +24,12 @@ import {
   SCLERA,
   SKIN,
   TEAL,
-} from '../drawing/palette.js';
-import {
-  drawCell,
-  drawCellLayer,
-  drawFibers,
-  drawFibrousTissue,
-  drawLobularTissue,
-  drawMuscle,
-  drawTissue,
-  drawTube,
-  drawTubes,
-  getCentroid,
-} from '../drawing/tissue.js';
+} from '../../drawing/palette.js';
+import {drawFibers, drawFibrousTissue, drawMuscle, drawTissue, drawTube, drawTubes} from '../../drawing/tissue.js';
+import {drawBoneSection} from '../anatomy/bone.js';
+import {drawMeibomianGland} from '../anatomy/glands.js';
+import {createGlobeSection, drawGlobeSection} from '../anatomy/globeSection.js';
+import {createLabel} from '../labels.js';
 
 const GLOBE_VIEW = {x: 965, y: 985, scale: 1.42};
 const SKIN_SURFACE = createCurve(

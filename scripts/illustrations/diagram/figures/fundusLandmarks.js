@@ -12,12 +12,11 @@ import {
   toRadians,
 } from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
-import {createBranches, createRandomWalk} from '../anatomy/vessels.js';
-import {createTube} from '../drawing/bands.js';
-import {createCurve, createEllipse, distortCurve, getCurvePoint, ORIGIN, transformCurve} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {createInsetView, drawGuideLine, drawInset, drawText} from '../drawing/marks.js';
-import {createRadialGradient, drawClipped, drawTransformed, fillOutline, strokeCurve} from '../drawing/paint.js';
+import {createTube} from '../../drawing/bands.js';
+import {createCurve, createEllipse, distortCurve, getCurvePoint, ORIGIN, transformCurve} from '../../drawing/curves.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {createInsetView, drawGuideLine, drawInset, drawText} from '../../drawing/marks.js';
+import {createRadialGradient, drawClipped, drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
 import {
   ACCENT,
   BLACK,
@@ -32,8 +31,10 @@ import {
   RETINAL_VEIN,
   SCLERA,
   TEAL,
-} from '../drawing/palette.js';
-import {drawGlow, drawSpeckles, drawTubes} from '../drawing/tissue.js';
+} from '../../drawing/palette.js';
+import {drawSpeckles, drawTubes} from '../../drawing/tissue.js';
+import {createBranches, createRandomWalk} from '../anatomy/vessels.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const DISC = {x: 88, y: -7};
 const ORA_RADIUS = 440;

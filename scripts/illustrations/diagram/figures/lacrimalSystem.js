@@ -1,10 +1,17 @@
 // The right lacrimal system, in the coordinates of the frontal eye.
-import {drawBoneSection} from '../anatomy/bone.js';
-import {createFrontalEye, drawBrow, drawFrontalEye} from '../anatomy/frontalEye.js';
-import {createBand} from '../drawing/bands.js';
-import {createCurve, createEllipse, createOutline, distortCurve, getCurvePoint, ORIGIN} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {drawArrow} from '../drawing/marks.js';
+import {createBand} from '../../drawing/bands.js';
+import {drawCell, drawLobularTissue} from '../../drawing/cells.js';
+import {
+  createCurve,
+  createEllipse,
+  createOutline,
+  distortCurve,
+  getCentroid,
+  getCurvePoint,
+  ORIGIN,
+} from '../../drawing/curves.js';
+import {drawShadow} from '../../drawing/lighting.js';
+import {drawArrow} from '../../drawing/marks.js';
 import {
   createRadialGradient,
   drawTransformed,
@@ -12,18 +19,12 @@ import {
   fillOutline,
   setAlpha,
   strokeCurve,
-} from '../drawing/paint.js';
-import {AQUEOUS, BLACK, BONE, CHOROID, GLAND, HAIR, MUCOSA, TEAL, WHITE} from '../drawing/palette.js';
-import {
-  drawCell,
-  drawFibrousTissue,
-  drawLobularTissue,
-  drawShadow,
-  drawTissue,
-  drawTube,
-  drawTubes,
-  getCentroid,
-} from '../drawing/tissue.js';
+} from '../../drawing/paint.js';
+import {AQUEOUS, BLACK, BONE, CHOROID, GLAND, HAIR, MUCOSA, TEAL, WHITE} from '../../drawing/palette.js';
+import {drawFibrousTissue, drawTissue, drawTube, drawTubes} from '../../drawing/tissue.js';
+import {drawBoneSection} from '../anatomy/bone.js';
+import {createFrontalEye, drawBrow, drawFrontalEye} from '../anatomy/frontalEye.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const VIEW = {x: 400, y: 346, scale: 0.68};
 const EYE = createFrontalEye();

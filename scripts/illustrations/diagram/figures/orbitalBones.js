@@ -2,11 +2,9 @@
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import {getDistance, getGaussian, smoothstep} from '../../common/math.js';
-import {drawBoneSurface, drawForamen, getBoneGrain} from '../anatomy/bone.js';
-import {drawOrbitalApex, ORBITAL_APEX} from '../anatomy/orbitalApex.js';
-import {createCurve, createEllipse, createOutline, offsetCurve} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {drawInset} from '../drawing/marks.js';
+import {createCurve, createEllipse, createOutline, getCentroid, offsetCurve} from '../../drawing/curves.js';
+import {drawShading} from '../../drawing/lighting.js';
+import {drawInset} from '../../drawing/marks.js';
 import {
   createRadialGradient,
   drawClipped,
@@ -15,10 +13,13 @@ import {
   fillOutline,
   setAlpha,
   strokeCurve,
-} from '../drawing/paint.js';
-import {BONE, BONE_TINTS, PIGMENT, WHITE} from '../drawing/palette.js';
-import {createDistanceField, drawRelief} from '../drawing/relief.js';
-import {drawShading, drawTube, getCentroid} from '../drawing/tissue.js';
+} from '../../drawing/paint.js';
+import {BONE, BONE_TINTS, PIGMENT, WHITE} from '../../drawing/palette.js';
+import {createDistanceField, drawRelief} from '../../drawing/relief.js';
+import {drawTube} from '../../drawing/tissue.js';
+import {drawBoneSurface, drawForamen, getBoneGrain} from '../anatomy/bone.js';
+import {drawOrbitalApex, ORBITAL_APEX} from '../anatomy/orbitalApex.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const APEX_VIEW = {x: 500, y: 962, scale: 0.92};
 const APEX_INSET_RADIUS = 272;

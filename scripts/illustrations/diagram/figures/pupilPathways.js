@@ -1,8 +1,5 @@
 // The light reflex from above on the left, and the sympathetic pathway from the side on the right.
-import {CROSSED_FIBERS, drawAnteriorPathway, OPTIC_NERVE, SIDES, UNCROSSED_FIBERS} from '../anatomy/anteriorPathway.js';
-import {drawMidbrain} from '../anatomy/midbrain.js';
-import {drawNeuron} from '../anatomy/neuron.js';
-import {drawSympatheticPathway, SYMPATHETIC_PATHWAY} from '../anatomy/sympatheticPathway.js';
+import {drawCell} from '../../drawing/cells.js';
 import {
   createCurve,
   createEllipse,
@@ -12,12 +9,16 @@ import {
   parsePoints,
   transformCurve,
   transformPoint,
-} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {drawText} from '../drawing/marks.js';
-import {createLinearGradient, drawTransformed, fadeToBlack, fillOutline, setAlpha} from '../drawing/paint.js';
-import {BONE, BRAIN, LIGHT_RAY_COLOR, NERVE, TEAL} from '../drawing/palette.js';
-import {drawCell, drawTube} from '../drawing/tissue.js';
+} from '../../drawing/curves.js';
+import {drawText} from '../../drawing/marks.js';
+import {createLinearGradient, drawTransformed, fadeToBlack, fillOutline, setAlpha} from '../../drawing/paint.js';
+import {BONE, BRAIN, LIGHT_RAY_COLOR, NERVE, TEAL} from '../../drawing/palette.js';
+import {drawTube} from '../../drawing/tissue.js';
+import {CROSSED_FIBERS, drawAnteriorPathway, OPTIC_NERVE, SIDES, UNCROSSED_FIBERS} from '../anatomy/anteriorPathway.js';
+import {drawMidbrain} from '../anatomy/midbrain.js';
+import {drawNeuron} from '../anatomy/neuron.js';
+import {drawSympatheticPathway, SYMPATHETIC_PATHWAY} from '../anatomy/sympatheticPathway.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const REFLEX_VIEW = {x: 256, y: 366, scale: 1.04};
 const SYMPATHETIC_VIEW = {x: 508, y: 20};

@@ -1,13 +1,15 @@
 // Light from a distant object in six relaxed eyes. Ray coordinates are those of the globe section.
 import {lerp} from '../../common/math.js';
+import {createTube} from '../../drawing/bands.js';
+import {drawCell} from '../../drawing/cells.js';
+import {createCurve, createEllipse, ORIGIN, transformCurve, transformPoint} from '../../drawing/curves.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {drawTransformed, fillOutline, setAlpha, strokeCurve} from '../../drawing/paint.js';
+import {ACCENT, CORNEA, LIGHT_RAY_COLOR, NERVE, SCLERA, WHITE} from '../../drawing/palette.js';
+import {drawFibrousTissue, drawTissue} from '../../drawing/tissue.js';
 import {drawIris} from '../anatomy/frontalEye.js';
 import {createGlobeSection, drawGlobeSection} from '../anatomy/globeSection.js';
-import {createTube} from '../drawing/bands.js';
-import {createCurve, createEllipse, ORIGIN, transformCurve, transformPoint} from '../drawing/curves.js';
-import {createLabel} from '../drawing/labels.js';
-import {drawTransformed, fillOutline, setAlpha, strokeCurve} from '../drawing/paint.js';
-import {ACCENT, CORNEA, LIGHT_RAY_COLOR, NERVE, SCLERA, WHITE} from '../drawing/palette.js';
-import {drawCell, drawFibrousTissue, drawGlow, drawTissue} from '../drawing/tissue.js';
+import {createLabel} from '../labels.js';
 
 const RETINA_X = 314;
 const SOURCE_X = -710;

@@ -1,21 +1,11 @@
 import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
 import range from 'lodash/range.js';
-import {
-  drawAmacrineCell,
-  drawBipolarCell,
-  drawCone,
-  drawGanglionCell,
-  drawHorizontalCell,
-  drawMullerCell,
-  drawRod,
-} from '../anatomy/retinalCells.js';
-import {drawVesselSection} from '../anatomy/vessels.js';
-import {createBand, sliceBand} from '../drawing/bands.js';
-import {createCurve, createEllipse} from '../drawing/curves.js';
-import {createLabel} from '../drawing/labels.js';
-import {drawArrow} from '../drawing/marks.js';
-import {fadeToBlack, fillOutline, strokeCurve} from '../drawing/paint.js';
+import {createBand, sliceBand} from '../../drawing/bands.js';
+import {drawCell, drawCellLayer} from '../../drawing/cells.js';
+import {createCurve, createEllipse} from '../../drawing/curves.js';
+import {drawArrow} from '../../drawing/marks.js';
+import {fadeToBlack, fillOutline, strokeCurve} from '../../drawing/paint.js';
 import {
   ARTERY,
   BONE,
@@ -28,8 +18,19 @@ import {
   PIGMENT,
   VEIN,
   VIOLET,
-} from '../drawing/palette.js';
-import {drawCell, drawCellLayer, drawFibers, drawFibrousTissue, drawSpeckles} from '../drawing/tissue.js';
+} from '../../drawing/palette.js';
+import {drawFibers, drawFibrousTissue, drawSpeckles} from '../../drawing/tissue.js';
+import {
+  drawAmacrineCell,
+  drawBipolarCell,
+  drawCone,
+  drawGanglionCell,
+  drawHorizontalCell,
+  drawMullerCell,
+  drawRod,
+} from '../anatomy/retinalCells.js';
+import {drawVesselSection} from '../anatomy/vessels.js';
+import {createLabel} from '../labels.js';
 
 const PHOTORECEPTOR_SPACING = 27;
 const CONE_INTERVAL = 6;

@@ -2,9 +2,8 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
 import {movePoint} from '../../common/math.js';
-import {drawMeibomianGland} from '../anatomy/glands.js';
-import {createRandomWalk} from '../anatomy/vessels.js';
-import {createArchedLayer, createBand, createTube} from '../drawing/bands.js';
+import {createArchedLayer, createBand, createTube} from '../../drawing/bands.js';
+import {drawCell, drawCellLayer, drawLobularTissue} from '../../drawing/cells.js';
 import {
   createArc,
   createCurve,
@@ -15,9 +14,8 @@ import {
   offsetCurve,
   ORIGIN,
   parsePoints,
-} from '../drawing/curves.js';
-import {createLabel} from '../drawing/labels.js';
-import {drawArrow, drawInset} from '../drawing/marks.js';
+} from '../../drawing/curves.js';
+import {drawArrow, drawInset} from '../../drawing/marks.js';
 import {
   createLinearGradient,
   drawTransformed,
@@ -25,16 +23,22 @@ import {
   fillOutline,
   setAlpha,
   strokeCurve,
-} from '../drawing/paint.js';
-import {AQUEOUS, CONNECTIVE_TISSUE, CORNEA, EPITHELIUM, FAT, GLAND, GREEN, MUCOSA, VIOLET} from '../drawing/palette.js';
+} from '../../drawing/paint.js';
 import {
-  drawCell,
-  drawCellLayer,
-  drawFibers,
-  drawFibrousTissue,
-  drawLobularTissue,
-  drawSpeckles,
-} from '../drawing/tissue.js';
+  AQUEOUS,
+  CONNECTIVE_TISSUE,
+  CORNEA,
+  EPITHELIUM,
+  FAT,
+  GLAND,
+  GREEN,
+  MUCOSA,
+  VIOLET,
+} from '../../drawing/palette.js';
+import {drawFibers, drawFibrousTissue, drawSpeckles} from '../../drawing/tissue.js';
+import {drawMeibomianGland} from '../anatomy/glands.js';
+import {createRandomWalk} from '../anatomy/vessels.js';
+import {createLabel} from '../labels.js';
 
 const INSET_RADIUS = 130;
 const [MEIBOMIAN_INSET, LACRIMAL_INSET, GOBLET_INSET] = parsePoints('180,160 500,160 820,160');

@@ -1,6 +1,22 @@
 // The pathway from above with the patient's right on the right, beside the fields as the patient sees them.
 import range from 'lodash/range.js';
 import {movePoint} from '../../common/math.js';
+import {createBand} from '../../drawing/bands.js';
+import {drawCell} from '../../drawing/cells.js';
+import {
+  createArc,
+  createCurve,
+  createEllipse,
+  createOutline,
+  getCurvePoint,
+  ORIGIN,
+  parsePoints,
+  transformPoint,
+} from '../../drawing/curves.js';
+import {drawText} from '../../drawing/marks.js';
+import {drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {BLACK, CORAL, MARK_COLOR, SLATE, TEAL, WHITE} from '../../drawing/palette.js';
+import {drawTubes} from '../../drawing/tissue.js';
 import {
   CROSSED_FIBERS,
   drawAnteriorPathway,
@@ -12,22 +28,7 @@ import {
 } from '../anatomy/anteriorPathway.js';
 import {drawBrainSection} from '../anatomy/brain.js';
 import {drawMidbrain} from '../anatomy/midbrain.js';
-import {createBand} from '../drawing/bands.js';
-import {
-  createArc,
-  createCurve,
-  createEllipse,
-  createOutline,
-  getCurvePoint,
-  ORIGIN,
-  parsePoints,
-  transformPoint,
-} from '../drawing/curves.js';
-import {createLabel, transformLabels} from '../drawing/labels.js';
-import {drawText} from '../drawing/marks.js';
-import {drawTransformed, fillOutline, strokeCurve} from '../drawing/paint.js';
-import {BLACK, CORAL, MARK_COLOR, SLATE, TEAL, WHITE} from '../drawing/palette.js';
-import {drawCell, drawTubes} from '../drawing/tissue.js';
+import {createLabel, transformLabels} from '../labels.js';
 
 const VIEW = {x: 335, y: 400};
 const FIELD_RADIUS = 56;

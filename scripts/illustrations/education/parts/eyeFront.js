@@ -3,18 +3,12 @@ import range from 'lodash/range.js';
 import {getPolarPoint, lerp} from '../../common/math.js';
 import {createFrontalEye, drawBrow, drawFrontalEye, IRIS_RADIUS, shiftLid} from '../../diagram/anatomy/frontalEye.js';
 import {drawVesselTree} from '../../diagram/anatomy/vessels.js';
-import {createBand, createTube} from '../../diagram/drawing/bands.js';
-import {createCurve, createEllipse, createSpline, getCurvePoint, ORIGIN} from '../../diagram/drawing/curves.js';
-import {
-  createRadialGradient,
-  drawClipped,
-  drawTransformed,
-  fillOutline,
-  setAlpha,
-} from '../../diagram/drawing/paint.js';
-import {ARTERY, BLACK, HAIR, SKIN} from '../../diagram/drawing/palette.js';
-import {drawShading} from '../../diagram/drawing/tissue.js';
-import {drawWithState, fillEllipse, fillPath} from '../../symptom/drawing/shapes.js';
+import {createBand, createTube} from '../../drawing/bands.js';
+import {createCurve, createEllipse, createSpline, getCurvePoint, ORIGIN} from '../../drawing/curves.js';
+import {drawShading} from '../../drawing/lighting.js';
+import {createRadialGradient, drawClipped, drawTransformed, fillOutline, setAlpha} from '../../drawing/paint.js';
+import {ARTERY, BLACK, HAIR, SKIN} from '../../drawing/palette.js';
+import {drawWithState, fillEllipse, fillPath} from '../../drawing/shapes.js';
 
 export const DILATED_PUPIL_RADIUS = 94;
 

@@ -1,11 +1,11 @@
 // Variations on the globe section of the diagrams, in its coordinates.
 import {createGlobeSection, drawGlobeSection} from '../../diagram/anatomy/globeSection.js';
 import {drawVesselTree} from '../../diagram/anatomy/vessels.js';
-import {createTube} from '../../diagram/drawing/bands.js';
-import {createCurve, createEllipse, transformCurve} from '../../diagram/drawing/curves.js';
-import {fillOutline} from '../../diagram/drawing/paint.js';
-import {NERVE, RETINAL_ARTERY} from '../../diagram/drawing/palette.js';
-import {drawFibrousTissue} from '../../diagram/drawing/tissue.js';
+import {createTube} from '../../drawing/bands.js';
+import {createCurve, createEllipse, transformCurve} from '../../drawing/curves.js';
+import {fillOutline} from '../../drawing/paint.js';
+import {NERVE, RETINAL_ARTERY} from '../../drawing/palette.js';
+import {drawFibrousTissue} from '../../drawing/tissue.js';
 import {TEXT_COLOR} from './layout.js';
 
 const OPTIC_DISC_FRACTION = 0.555;

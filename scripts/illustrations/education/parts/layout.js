@@ -1,8 +1,8 @@
 import {drawChartText} from '../../common/chartText.js';
-import {createSuperellipse, parsePoints} from '../../diagram/drawing/curves.js';
-import {drawClipped, fillOutline, strokeCurve} from '../../diagram/drawing/paint.js';
-import {WHITE} from '../../diagram/drawing/palette.js';
-import {drawWithState, fillEllipse} from '../../symptom/drawing/shapes.js';
+import {createSuperellipse, parsePoints} from '../../drawing/curves.js';
+import {drawClipped, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {WHITE} from '../../drawing/palette.js';
+import {drawWithState, fillEllipse} from '../../drawing/shapes.js';
 
 export const TEXT_COLOR = '#0a3a40';
 export const PRIMARY_COLOR = '#08767a';

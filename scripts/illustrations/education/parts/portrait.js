@@ -1,8 +1,8 @@
 // A head and shoulders, with the origin between the eyes.
-import {drawTransformed} from '../../diagram/drawing/paint.js';
-import {HAIR} from '../../diagram/drawing/palette.js';
-import {drawGlow} from '../../diagram/drawing/tissue.js';
-import {fillEllipse, fillPath, strokePath} from '../../symptom/drawing/shapes.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {HAIR} from '../../drawing/palette.js';
+import {fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 
 export const EYE_OFFSET = 72;
 

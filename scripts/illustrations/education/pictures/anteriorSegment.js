@@ -1,7 +1,8 @@
 import range from 'lodash/range.js';
 import {getGaussian, getPolarPoint, smoothstep, toRadians} from '../../common/math.js';
 import {createGlobeSection} from '../../diagram/anatomy/globeSection.js';
-import {createBand} from '../../diagram/drawing/bands.js';
+import {createBand} from '../../drawing/bands.js';
+import {drawCell} from '../../drawing/cells.js';
 import {
   createCurve,
   createEllipse,
@@ -9,12 +10,12 @@ import {
   ORIGIN,
   transformCurve,
   transformPoint,
-} from '../../diagram/drawing/curves.js';
-import {drawArrow} from '../../diagram/drawing/marks.js';
-import {createRadialGradient, drawTransformed, fillOutline, strokeCurve} from '../../diagram/drawing/paint.js';
-import {AQUEOUS, CORNEA, LENS, TEAL, WHITE} from '../../diagram/drawing/palette.js';
-import {drawCell, drawSpeckles, drawTissue} from '../../diagram/drawing/tissue.js';
-import {drawWithShadow, fillPath, strokePath} from '../../symptom/drawing/shapes.js';
+} from '../../drawing/curves.js';
+import {drawArrow} from '../../drawing/marks.js';
+import {createRadialGradient, drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {AQUEOUS, CORNEA, LENS, TEAL, WHITE} from '../../drawing/palette.js';
+import {drawWithShadow, fillPath, strokePath} from '../../drawing/shapes.js';
+import {drawSpeckles, drawTissue} from '../../drawing/tissue.js';
 import {drawEyeSection} from '../parts/eyeSection.js';
 import {drawCaption, drawLabel, drawPair, drawPanelPair} from '../parts/layout.js';
 

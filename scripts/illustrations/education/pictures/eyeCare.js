@@ -1,15 +1,15 @@
 import range from 'lodash/range.js';
 import {drawChartText} from '../../common/chartText.js';
 import {createFrontalEye} from '../../diagram/anatomy/frontalEye.js';
-import {createCurve, createEllipse, transformPoint} from '../../diagram/drawing/curves.js';
-import {drawArrow} from '../../diagram/drawing/marks.js';
-import {drawTransformed, strokeCurve} from '../../diagram/drawing/paint.js';
-import {CORNEA, MUCOSA, WHITE} from '../../diagram/drawing/palette.js';
-import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../symptom/drawing/shapes.js';
+import {createCurve, createEllipse, transformPoint} from '../../drawing/curves.js';
+import {drawArrow} from '../../drawing/marks.js';
+import {drawTransformed, strokeCurve} from '../../drawing/paint.js';
+import {CORNEA, MUCOSA, WHITE} from '../../drawing/palette.js';
+import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 import {displaceLids, drawClosedEye, drawOpenEye} from '../parts/eyeFront.js';
 import {createFrame, drawCaption, drawLabel, drawPanel, drawPanelPair, PRIMARY_COLOR} from '../parts/layout.js';
+import {drawBottle, drawDroplet, drawFinger} from '../parts/objects.js';
 import {ADULT, drawPortrait} from '../parts/portrait.js';
-import {drawBottle, drawDroplet, drawFinger} from '../parts/props.js';
 
 export function drawDropTechnique(scene) {
   const view = {x: 440, y: 465, scale: 0.72};

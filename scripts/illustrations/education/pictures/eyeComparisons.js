@@ -1,9 +1,9 @@
 import times from 'lodash/times.js';
 import {getPolarPoint} from '../../common/math.js';
 import {createFrontalEye} from '../../diagram/anatomy/frontalEye.js';
-import {createArc, createEllipse, distortCurve, ORIGIN, parsePoints} from '../../diagram/drawing/curves.js';
-import {drawClipped, fillOutline, strokeCurve} from '../../diagram/drawing/paint.js';
-import {BLACK, WHITE} from '../../diagram/drawing/palette.js';
+import {createArc, createEllipse, distortCurve, ORIGIN, parsePoints} from '../../drawing/curves.js';
+import {drawClipped, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {BLACK, WHITE} from '../../drawing/palette.js';
 import {
   DILATED_PUPIL_RADIUS,
   displaceLids,

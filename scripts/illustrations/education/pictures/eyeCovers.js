@@ -1,9 +1,9 @@
 import times from 'lodash/times.js';
 import {getPolarPoint, TAU} from '../../common/math.js';
-import {transformPoint} from '../../diagram/drawing/curves.js';
-import {drawTransformed} from '../../diagram/drawing/paint.js';
-import {WHITE} from '../../diagram/drawing/palette.js';
-import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../symptom/drawing/shapes.js';
+import {transformPoint} from '../../drawing/curves.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {WHITE} from '../../drawing/palette.js';
+import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 import {createFrame, drawLabel, drawPanel} from '../parts/layout.js';
 import {CHILD, drawPortrait, EYE_OFFSET, OLDER_ADULT} from '../parts/portrait.js';
 

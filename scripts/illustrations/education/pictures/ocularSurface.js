@@ -1,5 +1,6 @@
 import times from 'lodash/times.js';
-import {createTube} from '../../diagram/drawing/bands.js';
+import {createTube} from '../../drawing/bands.js';
+import {drawCell} from '../../drawing/cells.js';
 import {
   createCurve,
   createEllipse,
@@ -7,14 +8,14 @@ import {
   distortCurve,
   getCurvePoint,
   transformPoint,
-} from '../../diagram/drawing/curves.js';
-import {createRadialGradient, drawTransformed, fillOutline, strokeCurve} from '../../diagram/drawing/paint.js';
-import {BONE, FAT, WHITE} from '../../diagram/drawing/palette.js';
-import {drawCell, drawGlow} from '../../diagram/drawing/tissue.js';
-import {fillEllipse, fillPath, strokePath} from '../../symptom/drawing/shapes.js';
+} from '../../drawing/curves.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {createRadialGradient, drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {BONE, FAT, WHITE} from '../../drawing/palette.js';
+import {fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 import {drawOnSclera, drawOpenEye, drawRedness} from '../parts/eyeFront.js';
 import {createFrame, drawLabel, drawPanel} from '../parts/layout.js';
-import {drawDroplet} from '../parts/props.js';
+import {drawDroplet} from '../parts/objects.js';
 
 const VIEW = {x: 600, y: 350, scale: 1.15};
 const FRAME = createFrame({x: 600, y: 340}, 500, 285);

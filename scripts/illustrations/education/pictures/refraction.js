@@ -1,9 +1,9 @@
 import {createGlobeSection} from '../../diagram/anatomy/globeSection.js';
-import {transformCurve, transformPoint} from '../../diagram/drawing/curves.js';
-import {drawTransformed} from '../../diagram/drawing/paint.js';
-import {CORNEA} from '../../diagram/drawing/palette.js';
-import {drawTissue} from '../../diagram/drawing/tissue.js';
 import {drawBeam, EYES, SPECTACLE_X} from '../../diagram/figures/refractiveErrors.js';
+import {transformCurve, transformPoint} from '../../drawing/curves.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {CORNEA} from '../../drawing/palette.js';
+import {drawTissue} from '../../drawing/tissue.js';
 import {drawEyeSection} from '../parts/eyeSection.js';
 import {drawLabel} from '../parts/layout.js';
 

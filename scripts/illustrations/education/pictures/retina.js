@@ -1,12 +1,12 @@
 import keyBy from 'lodash/keyBy.js';
 import {getAngle, movePoint} from '../../common/math.js';
 import {requireEntry} from '../../common/validation.js';
-import {createEllipse, parsePoints, transformPoint} from '../../diagram/drawing/curves.js';
-import {drawTransformed, fillOutline} from '../../diagram/drawing/paint.js';
-import {ACCENT, WHITE} from '../../diagram/drawing/palette.js';
+import {createEllipse, parsePoints, transformPoint} from '../../drawing/curves.js';
+import {drawTransformed, fillOutline} from '../../drawing/paint.js';
+import {ACCENT, WHITE} from '../../drawing/palette.js';
+import {strokePath} from '../../drawing/shapes.js';
 import {ILLUSTRATIONS as FUNDUS_PLATES} from '../../fundus/index.js';
 import {ILLUSTRATIONS as OCT_PLATES} from '../../oct/index.js';
-import {strokePath} from '../../symptom/drawing/shapes.js';
 import {drawEyeSection} from '../parts/eyeSection.js';
 import {createFrame, drawCaption, drawLabel, drawPanel} from '../parts/layout.js';
 

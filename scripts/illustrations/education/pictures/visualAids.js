@@ -1,9 +1,9 @@
 import range from 'lodash/range.js';
 import {getDistance, getGaussian, lerpPoint} from '../../common/math.js';
-import {createCurve, createEllipse, distortCurve} from '../../diagram/drawing/curves.js';
-import {createInsetView} from '../../diagram/drawing/marks.js';
-import {drawClipped, drawTransformed, fillOutline, strokeCurve} from '../../diagram/drawing/paint.js';
-import {drawWithShadow, fillEllipse, strokePath} from '../../symptom/drawing/shapes.js';
+import {createCurve, createEllipse, distortCurve} from '../../drawing/curves.js';
+import {createInsetView} from '../../drawing/marks.js';
+import {drawClipped, drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {drawWithShadow, fillEllipse, strokePath} from '../../drawing/shapes.js';
 import {drawTable} from '../../symptom/scenes/table.js';
 import {createFrame, drawPanel, drawPanelPair, TEXT_COLOR} from '../parts/layout.js';
 

@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
 import {createGlobeSection} from '../../diagram/anatomy/globeSection.js';
-import {createTube} from '../../diagram/drawing/bands.js';
+import {createTube} from '../../drawing/bands.js';
 import {
   createCurve,
   createOutline,
@@ -9,11 +9,12 @@ import {
   parsePoints,
   sliceCurve,
   transformPoint,
-} from '../../diagram/drawing/curves.js';
-import {createLinearGradient, drawTransformed, fillOutline, strokeCurve} from '../../diagram/drawing/paint.js';
-import {AQUEOUS, CHOROID, CORNEA, PIGMENT, RETINA, TEAL, WHITE} from '../../diagram/drawing/palette.js';
-import {drawGlow, drawTissue, drawTube} from '../../diagram/drawing/tissue.js';
-import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../symptom/drawing/shapes.js';
+} from '../../drawing/curves.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {createLinearGradient, drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
+import {AQUEOUS, CHOROID, CORNEA, PIGMENT, RETINA, TEAL, WHITE} from '../../drawing/palette.js';
+import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
+import {drawTissue, drawTube} from '../../drawing/tissue.js';
 import {drawEyeSection} from '../parts/eyeSection.js';
 import {drawLabel, drawPair, PRIMARY_COLOR} from '../parts/layout.js';
 

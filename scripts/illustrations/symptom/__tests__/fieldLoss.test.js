@@ -1,4 +1,4 @@
-import {createPixelScene, fillBox} from '../drawing/shapes.js';
+import {createPixelScene, fillBox} from '../../drawing/shapes.js';
 import {applyHemianopia} from '../effects/fieldLoss.js';
 
 const SEEING_LINE_X = 100;

@@ -1,7 +1,7 @@
 // Fixation is at the center of the scene. People with field loss report missing detail that fills in with the
 // surrounding colors, so only the shadow of a retinal detachment is dark.
 import {getLength, smoothstep} from '../../common/math.js';
-import {fillBox} from '../drawing/shapes.js';
+import {fillBox} from '../../drawing/shapes.js';
 import {blendLayer, createFilteredCopy} from './layers.js';
 
 /** getLoss(x, y) is 0 where sight is normal and 1 where it is absent. Detail fades before color does. */

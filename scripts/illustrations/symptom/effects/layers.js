@@ -1,5 +1,5 @@
 import {clamp, lerp} from '../../common/math.js';
-import {createPixelScene, drawWithState} from '../drawing/shapes.js';
+import {createPixelScene, drawWithState} from '../../drawing/shapes.js';
 
 const CHANNEL_COUNT = 4;
 const COLOR_CHANNELS = [0, 1, 2];

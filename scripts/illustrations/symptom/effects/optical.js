@@ -1,8 +1,8 @@
 import times from 'lodash/times.js';
 import {getGaussian, getLength, movePoint} from '../../common/math.js';
-import {createRadialGradient, setAlpha, strokeCurve} from '../../diagram/drawing/paint.js';
-import {drawGlow} from '../../diagram/drawing/tissue.js';
-import {drawWithState, fillBox, fillEllipse} from '../drawing/shapes.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {createRadialGradient, setAlpha, strokeCurve} from '../../drawing/paint.js';
+import {drawWithState, fillBox, fillEllipse} from '../../drawing/shapes.js';
 import {applyFilter, blendLayer, createFilteredCopy, warpScene} from './layers.js';
 
 // Diffraction puts blue on the inside of a halo and red on the outside.

@@ -1,9 +1,9 @@
 // Things that are seen but are not in the scene.
 import times from 'lodash/times.js';
 import {getAngle, getDistance, getGaussian, lerp, movePoint, sampleCurve, smoothstep} from '../../common/math.js';
-import {createTube} from '../../diagram/drawing/bands.js';
-import {createArc, createCurve, createEllipse, distortCurve} from '../../diagram/drawing/curves.js';
-import {fillOutline, strokeCurve} from '../../diagram/drawing/paint.js';
+import {createTube} from '../../drawing/bands.js';
+import {createArc, createCurve, createEllipse, distortCurve} from '../../drawing/curves.js';
+import {fillOutline, strokeCurve} from '../../drawing/paint.js';
 import {blendLayer, createFilteredCopy} from './layers.js';
 
 const FLOATER_COLOR = '#33383e';

@@ -1,10 +1,10 @@
 import range from 'lodash/range.js';
 import {drawChartText} from '../../common/chartText.js';
-import {drawTransformed, setAlpha} from '../../diagram/drawing/paint.js';
-import {drawGlow} from '../../diagram/drawing/tissue.js';
-import {drawHousePlant, drawLemon} from '../drawing/nature.js';
-import {drawClock, INK_COLOR} from '../drawing/objects.js';
-import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../drawing/shapes.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {drawTransformed, setAlpha} from '../../drawing/paint.js';
+import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
+import {drawHousePlant, drawLemon} from '../parts/nature.js';
+import {drawClock, INK_COLOR} from '../parts/objects.js';
 import {drawParkWindow} from './parkWindow.js';
 
 const TILE_SIZE = 50;

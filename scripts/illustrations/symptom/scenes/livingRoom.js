@@ -1,10 +1,10 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
-import {createLinearGradient, createRadialGradient, drawTransformed} from '../../diagram/drawing/paint.js';
-import {drawGlow} from '../../diagram/drawing/tissue.js';
-import {drawHousePlant} from '../drawing/nature.js';
-import {drawClock, INK_COLOR} from '../drawing/objects.js';
-import {drawWithShadow, drawWithState, fillBox, fillEllipse, fillPath, strokePath} from '../drawing/shapes.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {createLinearGradient, createRadialGradient, drawTransformed} from '../../drawing/paint.js';
+import {drawWithShadow, drawWithState, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
+import {drawHousePlant} from '../parts/nature.js';
+import {drawClock, INK_COLOR} from '../parts/objects.js';
 import {drawParkWindow} from './parkWindow.js';
 
 const LAMP_CENTER = {x: 1090, y: 350};

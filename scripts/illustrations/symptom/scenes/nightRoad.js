@@ -1,11 +1,11 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
 import {drawChartText} from '../../common/chartText.js';
-import {transformPoint} from '../../diagram/drawing/curves.js';
-import {drawTransformed, fillOutline, setAlpha} from '../../diagram/drawing/paint.js';
-import {drawGlow} from '../../diagram/drawing/tissue.js';
-import {drawTree} from '../drawing/nature.js';
-import {drawWithState, fillBox, fillEllipse, fillPath, strokePath} from '../drawing/shapes.js';
+import {transformPoint} from '../../drawing/curves.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {drawTransformed, fillOutline, setAlpha} from '../../drawing/paint.js';
+import {drawWithState, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
+import {drawTree} from '../parts/nature.js';
 
 const HORIZON_Y = 500;
 const NIGHT_FOLIAGE = ['#08131f', '#0b1b27', '#10262f', '#163338', '#20433f', '#35573f'];

@@ -1,10 +1,10 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
-import {drawTransformed} from '../../diagram/drawing/paint.js';
-import {drawGlow} from '../../diagram/drawing/tissue.js';
-import {AUTUMN_FOLIAGE, drawCloud, drawFoliage, drawTree, SUMMER_FOLIAGE} from '../drawing/nature.js';
-import {drawPedestrian, INK_COLOR} from '../drawing/objects.js';
-import {fillBox, fillEllipse, fillPath, strokePath} from '../drawing/shapes.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
+import {AUTUMN_FOLIAGE, drawCloud, drawFoliage, drawTree, SUMMER_FOLIAGE} from '../parts/nature.js';
+import {drawPedestrian, INK_COLOR} from '../parts/objects.js';
 
 const SHORE_Y = 590;
 const FLOWER_COLORS = ['#f0504a', '#ffd447', '#ffffff', '#8d6be0'];

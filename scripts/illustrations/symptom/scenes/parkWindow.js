@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
-import {parsePoints} from '../../diagram/drawing/curves.js';
-import {drawClipped, drawTransformed} from '../../diagram/drawing/paint.js';
-import {drawWithShadow, fillBox} from '../drawing/shapes.js';
+import {parsePoints} from '../../drawing/curves.js';
+import {drawClipped, drawTransformed} from '../../drawing/paint.js';
+import {drawWithShadow, fillBox} from '../../drawing/shapes.js';
 import {drawPark} from './park.js';
 
 const FRAME_COLOR = '#fffaf0';

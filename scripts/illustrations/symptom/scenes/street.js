@@ -1,10 +1,10 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
 import {drawChartText} from '../../common/chartText.js';
-import {drawTransformed} from '../../diagram/drawing/paint.js';
-import {AUTUMN_FOLIAGE, drawCloud, drawFoliage, drawTree} from '../drawing/nature.js';
-import {drawPedestrian, INK_COLOR} from '../drawing/objects.js';
-import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../drawing/shapes.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
+import {AUTUMN_FOLIAGE, drawCloud, drawFoliage, drawTree} from '../parts/nature.js';
+import {drawPedestrian, INK_COLOR} from '../parts/objects.js';
 
 const SIDEWALK_Y = 660;
 const TRIM_COLOR = '#fff6e6';

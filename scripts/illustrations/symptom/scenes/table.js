@@ -3,11 +3,11 @@ import range from 'lodash/range.js';
 import times from 'lodash/times.js';
 import {drawChartText} from '../../common/chartText.js';
 import {TAU} from '../../common/math.js';
-import {drawTransformed, strokeCurve} from '../../diagram/drawing/paint.js';
-import {drawGlow} from '../../diagram/drawing/tissue.js';
-import {drawLemon} from '../drawing/nature.js';
-import {INK_COLOR} from '../drawing/objects.js';
-import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../drawing/shapes.js';
+import {drawGlow} from '../../drawing/lighting.js';
+import {drawTransformed, strokeCurve} from '../../drawing/paint.js';
+import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
+import {drawLemon} from '../parts/nature.js';
+import {INK_COLOR} from '../parts/objects.js';
 
 const RECIPE_LINES = [
   'Whisk two eggs with a cup of',

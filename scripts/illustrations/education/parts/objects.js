@@ -1,7 +1,7 @@
 import range from 'lodash/range.js';
-import {createLinearGradient, drawTransformed} from '../../diagram/drawing/paint.js';
-import {SKIN} from '../../diagram/drawing/palette.js';
-import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../symptom/drawing/shapes.js';
+import {createLinearGradient, drawTransformed} from '../../drawing/paint.js';
+import {SKIN} from '../../drawing/palette.js';
+import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 
 /** The droplet is 100 units high, and its round part is centered on the origin. */
 export function drawDroplet(scene, transform) {

@@ -1,7 +1,7 @@
 import times from 'lodash/times.js';
 import {clamp, getPolarPoint, lerp} from '../../common/math.js';
-import {drawTransformed} from '../../diagram/drawing/paint.js';
-import {fillBox, fillEllipse, fillPath, strokePath} from './shapes.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 
 // Foliage colors run from shadow to highlight.
 export const SUMMER_FOLIAGE = ['#1c4a42', '#27624b', '#3c7f52', '#62a058', '#93bf62', '#c4d97e'];

@@ -1,10 +1,10 @@
 // Flat shapes in pixel coordinates. A box is [x, y, width, height, cornerRadius]; pathData is SVG path syntax.
 import {createCanvas, Path2D} from '@napi-rs/canvas';
-import {TAU} from '../../common/math.js';
-import {createRandom} from '../../common/random.js';
-import {createLinearGradient} from '../../diagram/drawing/paint.js';
+import {TAU} from '../common/math.js';
+import {createRandom} from '../common/random.js';
+import {createLinearGradient} from './paint.js';
 
-/** Creates a transparent canvas with one unit per pixel, for use with the diagram drawing functions. */
+/** Creates a transparent canvas with one unit per pixel. */
 export function createPixelScene(id, width, height) {
   const canvas = createCanvas(width, height);
   const context = Object.assign(canvas.getContext('2d'), {

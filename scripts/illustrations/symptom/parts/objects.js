@@ -1,8 +1,8 @@
 import range from 'lodash/range.js';
 import {drawChartText} from '../../common/chartText.js';
 import {getPolarPoint, TAU} from '../../common/math.js';
-import {drawTransformed} from '../../diagram/drawing/paint.js';
-import {drawWithShadow, fillEllipse, fillPath, strokePath} from './shapes.js';
+import {drawTransformed} from '../../drawing/paint.js';
+import {drawWithShadow, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 
 export const INK_COLOR = '#1f3038';
 

@@ -1,4 +1,4 @@
-import {transformPoint} from './curves.js';
+import {transformPoint} from '../drawing/curves.js';
 
 /** point is in scene units; index.js converts it to fractions of the image. */
 export const createLabel = (text, {x, y}, description) => ({text, description, x, y});

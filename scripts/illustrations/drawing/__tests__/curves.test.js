@@ -1,4 +1,4 @@
-import {createCurve, getCurvePoint, parsePoints} from '../drawing/curves.js';
+import {createCurve, getCurvePoint, parsePoints} from '../curves.js';
 
 test('keeps the segment before a corner straight', () => {
   const point = getCurvePoint(createCurve('0,0 100,0! 100,100'), 0.25);

@@ -1,6 +1,6 @@
 import {createCanvas} from '@napi-rs/canvas';
 import {Delaunay} from 'd3-delaunay';
-import {getAngle, getDistance} from '../../common/math.js';
+import {getAngle, getDistance} from '../common/math.js';
 import {getCurvePoint} from './curves.js';
 
 const HIGHLIGHT = {color: [255, 252, 240], maxAlpha: 130};

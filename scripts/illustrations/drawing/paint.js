@@ -1,6 +1,6 @@
 import {createCanvas, Path2D} from '@napi-rs/canvas';
 import {formatRgb, parse} from 'culori';
-import {createRandom} from '../../common/random.js';
+import {createRandom} from '../common/random.js';
 import {createEllipse, createSuperellipse, parsePoints} from './curves.js';
 import {BLACK} from './palette.js';
 

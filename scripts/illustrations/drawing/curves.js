@@ -1,16 +1,7 @@
 // A curve is an array of evenly spaced {x, y} points. An outline is a curve that is filled as a closed polygon.
 import {curveCatmullRom, curveCatmullRomClosed, line} from 'd3-shape';
-import {
-  clamp,
-  getAngle,
-  getDistance,
-  lerp,
-  lerpPoint,
-  movePoint,
-  sampleCurve,
-  TAU,
-  toRadians,
-} from '../../common/math.js';
+import meanBy from 'lodash/meanBy.js';
+import {clamp, getAngle, getDistance, lerp, lerpPoint, movePoint, sampleCurve, TAU, toRadians} from '../common/math.js';
 
 const POINT_SPACING = 2;
 const MIN_POINT_COUNT = 12;
@@ -134,4 +125,14 @@ export function distortCurve(random, curve, amplitude, wavelength) {
     x: x + amplitude * random.sampleNoise(x / wavelength, y / wavelength),
     y: y + amplitude * random.sampleNoise(y / wavelength + 40, x / wavelength),
   }));
+}
+
+export const closeOutline = (outline) => [...outline, outline[0]];
+
+export const getCentroid = (points) => ({x: meanBy(points, 'x'), y: meanBy(points, 'y')});
+
+export function getBounds(outline) {
+  const xValues = outline.map(({x}) => x);
+  const yValues = outline.map(({y}) => y);
+  return [Math.min(...xValues), Math.min(...yValues), Math.max(...xValues), Math.max(...yValues)];
 }

@@ -1,6 +1,6 @@
 // A band is the region between two curves of the same direction. Textures follow its (along, across) coordinates.
 import {interpolateBasis} from 'd3-interpolate';
-import {getAngle, lerp, lerpPoint, sampleCurve} from '../../common/math.js';
+import {getAngle, lerp, lerpPoint, sampleCurve} from '../common/math.js';
 import {createCurve, getCurvePoint, offsetCurve} from './curves.js';
 
 const TANGENT_STEP = 0.004;
