@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy.js';
+import times from 'lodash/times.js';
 
 export const TAU = 2 * Math.PI;
 
@@ -36,11 +37,23 @@ export const getPolarPoint = (angle, radius) => movePoint({x: 0, y: 0}, angle, r
 
 export const lerpPoint = (from, to, fraction) => ({x: lerp(from.x, to.x, fraction), y: lerp(from.y, to.y, fraction)});
 
-export const createList = (length, createItem) => Array.from({length}, (_, index) => createItem(index));
-
 /** Calls getSample at sampleCount evenly spaced fractions from 0 to 1 inclusive. */
 export function sampleCurve(sampleCount, getSample) {
-  return createList(sampleCount, (index) => getSample(index / (sampleCount - 1)));
+  return times(sampleCount, (index) => getSample(index / (sampleCount - 1)));
 }
 
 export const findNearest = (points, target) => minBy(points, (point) => getDistance(point, target));
+
+/** 1 within `span` and 0 outside it, with ramps of half-width edgeWidth. */
+export function getSpanWeight([start, end], edgeWidth, x) {
+  return smoothstep(-edgeWidth, edgeWidth, Math.min(x - start, end - x));
+}
+
+/** Distance from (x, y) to the line segment between start and end. */
+export function getSegmentDistance(start, end, x, y) {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const projection = ((x - start.x) * deltaX + (y - start.y) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
+  const nearest = lerpPoint(start, end, clamp(projection));
+  return getLength(x - nearest.x, y - nearest.y);
+}

@@ -1,19 +1,13 @@
 // Annotations that are not anatomy: arrows, letters and inset frames.
-import {GlobalFonts} from '@napi-rs/canvas';
+import {SEMIBOLD_FONT_FAMILY} from '../common/text.js';
 import {createEllipse, getCurveLength, getCurvePoint, parsePoints, sliceCurve, transformCurve} from './curves.js';
 import {drawClipped, fillOutline, strokeCurve} from './paint.js';
 import {ACCENT, BLACK, MARK_COLOR, SLATE} from './palette.js';
 
-const FONT_PATH = 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
-const FONT_FAMILY = 'Inter SemiBold';
 const ARROWHEAD = parsePoints('0,0 -3.8,2 -3,0 -3.8,-2 0,0');
 
-if (!GlobalFonts.registerFromPath(FONT_PATH, FONT_FAMILY)) {
-  throw new Error(`cannot load the font ${FONT_PATH}`);
-}
-
 export function drawText({context}, text, {x, y}, {size = 30, color = MARK_COLOR} = {}) {
-  context.font = `${size}px "${FONT_FAMILY}"`;
+  context.font = `${size}px "${SEMIBOLD_FONT_FAMILY}"`;
   context.textAlign = 'center';
   context.fillStyle = color;
   context.fillText(text, x, y + context.measureText(text).actualBoundingBoxAscent / 2);

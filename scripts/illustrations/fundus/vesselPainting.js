@@ -1,7 +1,16 @@
-import {clamp, findNearest, getGaussian, getDistance, getLength, lerp, lerpPoint, smoothstep} from '../common/math.js';
+import {
+  clamp,
+  findNearest,
+  getDistance,
+  getGaussian,
+  getLength,
+  getSegmentDistance,
+  lerp,
+  smoothstep,
+} from '../common/math.js';
+import {strokePolyline} from '../common/polyline.js';
 import {createStriationNoise} from './nerveFibers.js';
 import {absorbLight, blendColor, createMask, drawMask, modulateMask} from './raster.js';
-import {strokePolyline} from './shapes.js';
 import {findTrunkNode, listCrossings, listNodes} from './vesselTree.js';
 import {forEachPixel} from './view.js';
 
@@ -89,12 +98,4 @@ export function computeTreeMasks(view, random, nodes) {
     });
   }
   return {bloodMask, reflexMask};
-}
-
-function getSegmentDistance(start, end, x, y) {
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const projection = ((x - start.x) * deltaX + (y - start.y) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-  const nearest = lerpPoint(start, end, clamp(projection));
-  return getLength(x - nearest.x, y - nearest.y);
 }

@@ -1,9 +1,10 @@
 // An unrolled circular scan around the optic disc, above its thickness profile and the normative bands.
 import {createCanvas} from '@napi-rs/canvas';
 import range from 'lodash/range.js';
-import {drawChartText} from '../common/chartText.js';
 import {lerp, toRadians} from '../common/math.js';
+import {fillPolygon, strokePolyline} from '../common/polyline.js';
 import {createRandom} from '../common/random.js';
+import {fillTextLine} from '../common/text.js';
 import {requireEntry} from '../common/validation.js';
 import {createScan} from './createScan.js';
 import {createRnflProfile, getMeanMicrons, PERCENTILE_RATIOS, PERIPAPILLARY_VESSELS} from './rnflProfile.js';
@@ -64,15 +65,9 @@ function createCircularScan(id, getMicrons) {
   });
 }
 
-function tracePolyline(context, points) {
-  context.beginPath();
-  points.forEach(({x, y}) => context.lineTo(x, y));
-}
-
-function strokePolyline(context, points, strokeStyle, lineWidth) {
-  tracePolyline(context, points);
-  Object.assign(context, {strokeStyle, lineWidth, lineJoin: 'round'});
-  context.stroke();
+function drawLine(context, points, strokeStyle, lineWidth) {
+  Object.assign(context, {strokeStyle, lineJoin: 'round'});
+  strokePolyline(context, points, lineWidth);
 }
 
 function drawScanPanel(context, scan, random) {
@@ -82,7 +77,7 @@ function drawScanPanel(context, scan, random) {
   context.drawImage(acquireImage(scan, random), ...sourceRectangle, ...targetRectangle);
   for (const {fraction, color} of SEGMENTATION_LINES) {
     const points = ANGLES.map((angle) => getScanPanelPoint(scan.layers.nerveFiber, angle, fraction));
-    strokePolyline(context, points, color, 3);
+    drawLine(context, points, color, 3);
   }
 }
 
@@ -91,23 +86,22 @@ function drawChart(context, getMicrons) {
   context.fillRect(PLOT_LEFT, CHART.bottom - CHART.height, PLOT_WIDTH, CHART.height);
   for (const {ratio, color} of NORMATIVE_BANDS) {
     const limitPoints = ANGLES.map((angle) => getChartPoint(angle, ratio * getMeanMicrons(angle)));
-    tracePolyline(context, [getChartPoint(0, 0), ...limitPoints, getChartPoint(360, 0)]);
     context.fillStyle = color;
-    context.fill();
+    fillPolygon(context, [getChartPoint(0, 0), ...limitPoints, getChartPoint(360, 0)]);
   }
   SECTOR_NAMES.forEach((name, index) => {
     const angle = 90 * index;
-    strokePolyline(context, [getChartPoint(angle, 0), getChartPoint(angle, CHART.maxMicrons)], '#00000022', 2);
-    drawChartText(context, name, {...TEXT_STYLE, x: getPlotX(angle), y: CHART.bottom + 42});
+    drawLine(context, [getChartPoint(angle, 0), getChartPoint(angle, CHART.maxMicrons)], '#00000022', 2);
+    fillTextLine(context, name, {...TEXT_STYLE, x: getPlotX(angle), y: CHART.bottom + 42});
   });
   const tickStyle = {...TEXT_STYLE, x: PLOT_LEFT - 18, align: 'right'};
   for (const microns of CHART.tickMicrons) {
-    strokePolyline(context, [getChartPoint(0, microns), getChartPoint(360, microns)], '#00000022', 2);
-    drawChartText(context, String(microns), {...tickStyle, y: getChartPoint(0, microns).y});
+    drawLine(context, [getChartPoint(0, microns), getChartPoint(360, microns)], '#00000022', 2);
+    fillTextLine(context, String(microns), {...tickStyle, y: getChartPoint(0, microns).y});
   }
-  drawChartText(context, 'µm', {...tickStyle, y: CHART.bottom - CHART.height + 16});
+  fillTextLine(context, 'µm', {...tickStyle, y: CHART.bottom - CHART.height + 16});
   const profilePoints = ANGLES.map((angle) => getChartPoint(angle, getMicrons(angle)));
-  strokePolyline(context, profilePoints, '#111111', 7);
+  drawLine(context, profilePoints, '#111111', 7);
 }
 
 /** A label is at `angle`: in the scan's layer layerName, or on the profile if it has no layerName. */

@@ -2,9 +2,8 @@
 // and 270 inferior. The normal values and limits are approximations, not an instrument's normative data.
 import {interpolateBasisClosed} from 'd3-interpolate';
 import sumBy from 'lodash/sumBy.js';
-import {getGaussian, lerp} from '../common/math.js';
+import {getGaussian, getSpanWeight, lerp} from '../common/math.js';
 import {createRandom} from '../common/random.js';
-import {getSpanWeight} from './lesions/profiles.js';
 
 /** Every 15 degrees. */
 const MEAN_MICRONS = [

@@ -1,6 +1,6 @@
 // A defect is `({x, y, temporalX}) => loss` in decibels. temporalX is x with the eye's temporal field positive.
 // `side` is 1 for the right or superior hemifield and -1 for the left or inferior one.
-import {getLength, lerp, smoothstep, toRadians} from '../common/math.js';
+import {getLength, getSpanWeight, lerp, smoothstep, toRadians} from '../common/math.js';
 
 /** Bundles converge just temporal to the center of the blind spot. */
 const BUNDLE_ORIGIN_X = 18;
@@ -8,11 +8,6 @@ const BUNDLE_ASPECT_RATIO = 0.75;
 const BUNDLE_EDGE_DEGREES = 2.5;
 
 const isInHemifield = (coordinate, side) => Math.sign(coordinate) === side;
-
-/** 1 between start and end, with ramps of half-width edgeWidth. */
-function getBandWeight([start, end], edgeWidth, value) {
-  return smoothstep(-edgeWidth, edgeWidth, Math.min(value - start, end - value));
-}
 
 /**
  * Models each nerve fiber bundle as half an ellipse from the blind spot to the nasal horizontal meridian. Returns the
@@ -36,7 +31,7 @@ export function createBundleDefect({side, endEccentricities, arcDegrees = Infini
     }
     const {endEccentricity, angle} = locateOnBundle(point);
     const taper = smoothstep(1.4, 0.4, angle / toRadians(arcDegrees));
-    return loss * taper * getBandWeight(endEccentricities, BUNDLE_EDGE_DEGREES, endEccentricity);
+    return loss * taper * getSpanWeight(endEccentricities, BUNDLE_EDGE_DEGREES, endEccentricity);
   };
 }
 
@@ -57,7 +52,7 @@ export function createRingScotoma({eccentricities, superiorLoss, inferiorLoss}) 
   return ({x, y}) => {
     const eccentricity = getLength(x, y);
     const loss = lerp(inferiorLoss, superiorLoss, smoothstep(-1, 1, y / eccentricity));
-    return loss * getBandWeight(eccentricities, 1.2, eccentricity);
+    return loss * getSpanWeight(eccentricities, 1.2, eccentricity);
   };
 }
 

@@ -1,6 +1,6 @@
 import {createCanvas} from '@napi-rs/canvas';
 import round from 'lodash/round.js';
-import {drawChartText} from '../common/chartText.js';
+import {fillTextLine} from '../common/text.js';
 import {requireEntry} from '../common/validation.js';
 import {drawGrayscalePlot, drawProbabilityPlot, projectPoint} from './plots.js';
 import {measureField} from './sensitivity.js';
@@ -55,8 +55,8 @@ function formatDecibels(value) {
 function drawIndices(context, field, {x, y}) {
   Object.entries({MD: field.meanDeviation, PSD: field.patternStandardDeviation}).forEach(([name, value], index) => {
     const style = {...CAPTION_STYLE, y: y + index * LINE_HEIGHT};
-    drawChartText(context, name, {...style, x, align: 'left'});
-    drawChartText(context, formatDecibels(value), {...style, x: x + INDICES_WIDTH, align: 'right', color: INK_COLOR});
+    fillTextLine(context, name, {...style, x, align: 'left'});
+    fillTextLine(context, formatDecibels(value), {...style, x: x + INDICES_WIDTH, align: 'right', color: INK_COLOR});
   });
 }
 
@@ -65,7 +65,7 @@ function drawLegend(context, origin) {
     const x = origin.x + Math.floor(index / 2) * LEGEND_COLUMN_WIDTH;
     const y = origin.y + (index % 2) * LINE_HEIGHT;
     drawBitmap(context, bitmap, {x, y});
-    drawChartText(context, `< ${percent}%`, {...CAPTION_STYLE, x: x + 32, y, align: 'left'});
+    fillTextLine(context, `< ${percent}%`, {...CAPTION_STYLE, x: x + 32, y, align: 'left'});
   });
 }
 
@@ -75,22 +75,22 @@ function drawField(context, field, patternName, layout) {
     field.meanDeviation < MIN_MEAN_DEVIATION_FOR_PATTERN_PLOT
       ? ['totalDeviation', 'Total deviation']
       : ['patternDeviation', 'Pattern deviation'];
-  drawChartText(context, EYE_NAMES[field.eye], {...HEADING_STYLE, ...layout.heading});
-  drawChartText(context, patternName, {
+  fillTextLine(context, EYE_NAMES[field.eye], {...HEADING_STYLE, ...layout.heading});
+  fillTextLine(context, patternName, {
     ...CAPTION_STYLE,
     x: layout.heading.x,
     y: layout.heading.y + LINE_HEIGHT,
     align: 'left',
   });
   drawGrayscalePlot(context, field, grayscale);
-  drawChartText(context, `${field.pattern.extent}°`, {
+  fillTextLine(context, `${field.pattern.extent}°`, {
     ...CAPTION_STYLE,
     x: grayscale.x + 10,
     y: grayscale.y - grayscale.radius - 32,
   });
   drawProbabilityPlot(context, field, layout.probability, deviationKey);
   if (layout.legend) {
-    drawChartText(context, caption, {...CAPTION_STYLE, ...layout.probabilityCaption});
+    fillTextLine(context, caption, {...CAPTION_STYLE, ...layout.probabilityCaption});
     drawLegend(context, layout.legend);
   }
   if (layout.indices) {

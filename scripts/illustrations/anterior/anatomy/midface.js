@@ -1,7 +1,8 @@
 // The nose and the eyebrow, which show only in a view of both eyes.
-import {clamp, createList, getFalloff, lerp, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {clamp, getFalloff, lerp, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
-import {BLOOD_ABSORBANCE, SHADOW_ABSORBANCE, parseColor} from '../core/color.js';
+import {BLOOD_ABSORBANCE, parseColor, SHADOW_ABSORBANCE} from '../core/color.js';
 import {blurField} from '../core/field.js';
 import {absorbLight, paintMask} from '../core/layer.js';
 import {drawStrokes} from '../core/mask.js';
@@ -14,7 +15,7 @@ const BROW_HAIR_COUNT = 1500;
 /** browDensity and smoothness (0..1) set the apparent age. */
 export function addMidface({view, seed, lids, skin}, {browColor, browDensity = 1, smoothness = 0}) {
   const random = createRandom(`${seed}:midface`);
-  const hairs = createList(Math.round(browDensity * BROW_HAIR_COUNT), () => createBrowHair(random));
+  const hairs = times(Math.round(browDensity * BROW_HAIR_COUNT), () => createBrowHair(random));
   const brow = drawStrokes(view, hairs, 0.03);
   const browShadow = blurField(view, brow, 0.7);
   const smoothHeight = blurField(view, skin.height, 0.6);

@@ -1,4 +1,5 @@
 import {getDistance, movePoint, sampleCurve} from '../../common/math.js';
+import {packShapes} from '../../common/packing.js';
 
 const MEANDER_STEP = 0.04;
 
@@ -16,11 +17,6 @@ export function createMeander(random, {start, heading, length, width, tortuosity
 }
 
 /** Keeps each dot that is clear of the dots kept before it. */
-export function removeOverlaps(candidates) {
-  const dots = [];
-  for (const candidate of candidates) {
-    const isSeparate = (dot) => getDistance(dot, candidate) > 1.25 * (dot.radius + candidate.radius);
-    if (dots.every(isSeparate)) dots.push(candidate);
-  }
-  return dots;
+export function removeOverlaps(dots) {
+  return packShapes(dots, (dot, other) => getDistance(dot, other) > 1.25 * (dot.radius + other.radius));
 }

@@ -1,4 +1,5 @@
-import {createList, findNearest, getLength, lerp, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {findNearest, getLength, lerp, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {CORNEA_RADIUS, getLimbusDistance} from '../anatomy/dimensions.js';
 import {parseColor} from '../core/color.js';
@@ -43,14 +44,14 @@ export function addBandKeratopathy({view, seed, cornea}) {
     x: random.sampleUniform(-4.7, 4.7),
     y: BAND.centerY + BAND.halfHeight * random.sampleUniform(-0.8, 0.8),
   });
-  const holes = createList(HOLE_COUNT, () => ({
+  const holes = times(HOLE_COUNT, () => ({
     ...sampleBandPoint(),
     radius: random.sampleSkewed(0.035, 0.19),
     aspect: random.sampleUniform(1, 1.4),
     rotation: random.sampleAngle(),
     opacity: random.sampleUniform(0.7, 1),
   }));
-  const cracks = createList(CRACK_COUNT, () => ({
+  const cracks = times(CRACK_COUNT, () => ({
     points: createMeander(random, {
       start: sampleBandPoint(),
       heading: random.sampleAngle(),

@@ -1,4 +1,5 @@
-import {clamp, createList, findNearest, getFalloff, getLength, lerp, movePoint, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {clamp, findNearest, getFalloff, getLength, lerp, movePoint, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {getClockAngle, getLimbusDistance} from '../anatomy/dimensions.js';
 import {mixColors, parseColor} from '../core/color.js';
@@ -87,7 +88,7 @@ export function addRingInfiltrate({view, seed, cornea}, {center, radius, nerveCl
 export function addKeraticPrecipitates({view, seed, cornea}, {count}) {
   const random = createRandom(`${seed}:precipitates`);
   const precipitates = removeOverlaps(
-    createList(count, () => {
+    times(count, () => {
       const descent = Math.sqrt(random.sampleUniform());
       return {
         x: 2.5 * descent * random.sampleUniform(-1, 1),

@@ -1,14 +1,6 @@
 // Lesions that show under cobalt-blue light.
-import {
-  clamp,
-  createList,
-  findNearest,
-  getFalloff,
-  getLength,
-  getPolarPoint,
-  sampleCurve,
-  smoothstep,
-} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {clamp, findNearest, getFalloff, getLength, getPolarPoint, sampleCurve, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {getLimbusDistance} from '../anatomy/dimensions.js';
 import {blurField} from '../core/field.js';
@@ -47,7 +39,7 @@ export function addAbrasion({view, seed, fluoresceinStain}, {center, heading, ha
 /** Near-vertical scratches that a foreign body under the upper lid leaves around centerX with each blink. */
 export function addForeignBodyTracks({view, seed, lids, fluoresceinStain}, {centerX, count}) {
   const random = createRandom(`${seed}:foreignBodyTracks`);
-  const tracks = createList(count, () => ({
+  const tracks = times(count, () => ({
     points: createMeander(random, {
       start: {x: centerX + random.sampleNormal(0.85), y: random.sampleSkewed(-5.4, -2.5)},
       heading: Math.PI / 2 + random.sampleNormal(0.15),
@@ -75,7 +67,7 @@ export function addPseudodendrites({view, seed, fluoresceinStain, tearFilm}, {pl
   const random = createRandom(`${seed}:pseudodendrites`);
   const trunks = plaques.map((plaque) => createMeander(random, {...plaque, width: 0.27, tortuosity: 1.5}));
   const branches = trunks.flatMap((points, plaqueIndex) =>
-    createList(PLAQUE_BRANCH_COUNT, (index) =>
+    times(PLAQUE_BRANCH_COUNT, (index) =>
       createMeander(random, {
         start: points[Math.floor(points.length * random.sampleUniform(0.25, 0.7))],
         heading: plaques[plaqueIndex].heading + (-1) ** index * random.sampleUniform(0.8, 1.4),

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
-import {createList, getFalloff, getLength, getPolarPoint, lerp, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {getFalloff, getLength, getPolarPoint, lerp, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {getPupilDistance} from '../anatomy/dimensions.js';
 import {parseColor} from '../core/color.js';
@@ -38,7 +39,7 @@ export function addPseudoexfoliation({view, seed, pupil, lens, chamber}) {
     paintPixel(lens, index, LENS_COLOR, 0.45 + 0.5 * getFalloff(getLength(x - 0.8, y - 0.6), 2.6));
     paintPixel(lens, index, MATERIAL_COLOR, (disc + zone + edges * granules) * (1 - 0.09 * x));
   });
-  const flakes = createList(FLAKE_COUNT, () => createFlake(random, pupil));
+  const flakes = times(FLAKE_COUNT, () => createFlake(random, pupil));
   paintMask(chamber, drawDots(view, flakes, 0.012), MATERIAL_COLOR, 0.9);
   return {
     centralDisc: {x: 0.2, y: -0.4},

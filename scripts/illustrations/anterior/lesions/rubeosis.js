@@ -1,6 +1,7 @@
-import {TAU, createList, findNearest, getLength, getPolarPoint, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {findNearest, getLength, getPolarPoint, smoothstep, TAU} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
-import {IRIS_RADIUS, getPupilDistance} from '../anatomy/dimensions.js';
+import {getPupilDistance, IRIS_RADIUS} from '../anatomy/dimensions.js';
 import {growVessel} from '../anatomy/vessels.js';
 import {mixColors, parseColor} from '../core/color.js';
 import {blurField} from '../core/field.js';
@@ -21,7 +22,7 @@ export function addRubeosis({view, seed, pupil, chamber}) {
   const random = createRandom(`${seed}:rubeosis`);
   const getMarginPoint = (angle, offset) => getPolarPoint(angle, pupil.getRadius(angle) + offset);
   const isAllowed = (x, y) => getPupilDistance(pupil, x, y) > 0.06 && getLength(x, y) < IRIS_RADIUS;
-  const tufts = createList(TUFT_COUNT, () =>
+  const tufts = times(TUFT_COUNT, () =>
     growVessel(random, {
       ...getMarginPoint(random.sampleAngle(), random.sampleSkewed(0.1, 1)),
       heading: random.sampleAngle(),
@@ -32,7 +33,7 @@ export function addRubeosis({view, seed, pupil, chamber}) {
       isAllowed,
     }),
   );
-  const trunks = createList(TRUNK_COUNT, (index) => {
+  const trunks = times(TRUNK_COUNT, (index) => {
     const angle = (TAU * (index + random.sampleUniform())) / TRUNK_COUNT;
     return growVessel(random, {
       ...getMarginPoint(angle, 0.4),

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
-import {createList, findNearest, getDistance, getFalloff, lerp, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {findNearest, getDistance, getFalloff, lerp, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {requireEntry} from '../../common/validation.js';
 import {CORNEA_RADIUS, getLimbusDistance} from '../anatomy/dimensions.js';
@@ -101,7 +102,7 @@ function getWedgeDensity(x, y) {
 /** Each dot is drawn with a few faint neighboring cells, which roughens its outline. */
 function drawCellClusters(view, random, dots, spread) {
   const neighbors = dots.flatMap(({x, y, radius}) =>
-    createList(NEIGHBOR_CELL_COUNT, () => ({
+    times(NEIGHBOR_CELL_COUNT, () => ({
       x: x + random.sampleNormal(spread * radius),
       y: y + random.sampleNormal(spread * radius),
       radius: radius * random.sampleUniform(0.4, 0.8),

@@ -1,4 +1,5 @@
-import {createList, findNearest, getDistance, getLength, movePoint, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {findNearest, getDistance, getLength, movePoint, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {getGradient} from '../core/field.js';
 import {absorbLight} from '../core/layer.js';
@@ -12,7 +13,7 @@ const VACUOLE_COUNT = 900;
 export function addSubcapsularCataract({view, seed, backscatter}, {center, radius}) {
   const random = createRandom(`${seed}:subcapsularCataract`);
   const getExtent = (x, y) => getDistance(center, {x, y}) / radius + 0.3 * random.sampleFractal(x * 0.55, y * 0.55, 4);
-  const vacuoles = createList(VACUOLE_COUNT, () => ({
+  const vacuoles = times(VACUOLE_COUNT, () => ({
     ...movePoint(center, random.sampleAngle(), 1.5 * radius * Math.sqrt(random.sampleUniform())),
     radius: random.sampleSkewed(0.02, 0.095),
     aspect: random.sampleUniform(1, 1.3),

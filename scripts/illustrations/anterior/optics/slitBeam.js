@@ -1,10 +1,11 @@
 // A vertical sheet of light from the temporal side. Depth is in mm behind the corneal apex; the deeper a structure
 // lies, the farther nasally the beam crosses it.
-import {clamp, createList, getFalloff, getLength, lerp, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {clamp, getFalloff, getLength, lerp, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {getPupilDistance} from '../anatomy/dimensions.js';
 import {mixColors, parseColor} from '../core/color.js';
-import {COLOR_CHANNELS, addLight, scaleLight} from '../core/layer.js';
+import {addLight, COLOR_CHANNELS, scaleLight} from '../core/layer.js';
 import {drawDots} from '../core/mask.js';
 import {forEachPixel} from '../core/view.js';
 
@@ -121,7 +122,7 @@ function addLensSection({pupil, backscatter}, {entryX, chamber}, random, x, y, i
 }
 
 function createCells(random, count) {
-  return createList(count, () => ({
+  return times(count, () => ({
     x: random.sampleUniform(-3, 3),
     y: random.sampleUniform(-3, 3),
     radius: random.sampleSkewed(0.011, 0.024),

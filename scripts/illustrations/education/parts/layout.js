@@ -1,4 +1,4 @@
-import {drawChartText} from '../../common/chartText.js';
+import {fillTextLine} from '../../common/text.js';
 import {createSuperellipse, parsePoints} from '../../drawing/curves.js';
 import {drawClipped, fillOutline, strokeCurve} from '../../drawing/paint.js';
 import {WHITE} from '../../drawing/palette.js';
@@ -17,7 +17,7 @@ const PAIR_CAPTION_Y = 700;
 /** Draws text centered on (x, y). A newline starts another line. */
 export function drawCaption({context}, text, {x, y}) {
   text.split('\n').forEach((line, index, lines) =>
-    drawChartText(context, line, {
+    fillTextLine(context, line, {
       x,
       y: y + (index - (lines.length - 1) / 2) * LINE_HEIGHT,
       size: TEXT_SIZE,

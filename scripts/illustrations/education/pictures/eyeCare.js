@@ -1,5 +1,5 @@
 import range from 'lodash/range.js';
-import {drawChartText} from '../../common/chartText.js';
+import {fillTextLine} from '../../common/text.js';
 import {createFrontalEye} from '../../diagram/anatomy/frontalEye.js';
 import {createCurve, createEllipse, transformPoint} from '../../drawing/curves.js';
 import {drawArrow} from '../../drawing/marks.js';
@@ -87,7 +87,7 @@ function drawLensCase(scene) {
   fillBox(scene, [8, -18, 132, 62, [0, 0, 26, 26]], PRIMARY_COLOR);
   range(22, 134, 13).forEach((x) => strokePath(scene, `M${x} 0v32`, '#ffffff38', 3));
   fillEllipse(scene, [74, -18, 66, 24], '#2fb0b0');
-  drawChartText(scene.context, 'R', {x: 74, y: -18, size: 30, color: WHITE});
+  fillTextLine(scene.context, 'R', {x: 74, y: -18, size: 30, color: WHITE});
 }
 
 function drawLensSupplies(scene) {

@@ -1,13 +1,14 @@
 // The normal fluorescein angiogram: choroidal flush, capillary net, disc and large vessels.
 import {Delaunay} from 'd3-delaunay';
-import {getGaussian, getLength, getAngle, lerpPoint, movePoint, sampleCurve, smoothstep} from '../../common/math.js';
+import {getAngle, getGaussian, getLength, lerpPoint, movePoint, sampleCurve, smoothstep} from '../../common/math.js';
+import {strokePolyline} from '../../common/polyline.js';
 import {requireEntry} from '../../common/validation.js';
 import {DISC, FOVEA, getCupDistance, getDiscDistance} from '../anatomy.js';
 import {drawChoroidalVesselMask} from '../background.js';
 import {createStriationNoise, getFiberThickness} from '../nerveFibers.js';
 import {computeMask, createMask, drawMask, modulateMask} from '../raster.js';
 import {sampleRegion} from '../regions.js';
-import {createWarp, strokePolyline} from '../shapes.js';
+import {createWarp} from '../shapes.js';
 import {computeTreeMasks, findVesselLandmarks} from '../vesselPainting.js';
 import {blendFluorescence, blockFluorescence} from './fluorescence.js';
 

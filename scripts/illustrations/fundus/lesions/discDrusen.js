@@ -1,4 +1,5 @@
-import {createList, getGaussian, movePoint, smoothstep, TAU} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {getGaussian, movePoint, smoothstep, TAU} from '../../common/math.js';
 import {DISC} from '../anatomy.js';
 import {createPatch} from '../patch.js';
 import {absorbLight, blendColor, drawMask, erodeMask} from '../raster.js';
@@ -18,7 +19,7 @@ const INNER_DRUSEN = {
 
 /** Refractile nodules that fill the cup and scallop the disc margin. The vessels over them stay sharp. */
 export function drawDiscDrusen({view, image, vessels}, random) {
-  const marginalDrusen = createList(MARGINAL_DRUSEN_COUNT, (index) => ({
+  const marginalDrusen = times(MARGINAL_DRUSEN_COUNT, (index) => ({
     ...movePoint(
       DISC,
       (TAU * (index + random.sampleUniform(0, 0.7))) / MARGINAL_DRUSEN_COUNT,

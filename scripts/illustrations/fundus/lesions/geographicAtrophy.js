@@ -1,9 +1,10 @@
 import {smoothstep, toRadians} from '../../common/math.js';
+import {strokePolyline} from '../../common/polyline.js';
+import {MELANIN_ABSORBANCE} from '../absorbance.js';
 import {drawChoroidalVesselMask} from '../background.js';
 import {createPatch} from '../patch.js';
 import {absorbLight, blendColor, drawMask, findMaskPeak, modulateMask, multiplyMasks} from '../raster.js';
-import {sampleWalk, strokePolyline} from '../shapes.js';
-import {MELANIN_ABSORBANCE} from './drusen.js';
+import {sampleWalk} from '../shapes.js';
 
 const BARE_CHOROID_COLOR = [246, 180, 104];
 const CHOROIDAL_VESSEL_COLOR = [208, 92, 48];

@@ -1,10 +1,12 @@
 import {sampleSpline} from '../../common/curve.js';
 import {getAngle, getGaussian, movePoint, smoothstep} from '../../common/math.js';
+import {fillPolygon} from '../../common/polyline.js';
+import {CAST_SHADOW_ABSORBANCE} from '../absorbance.js';
 import {DISC} from '../anatomy.js';
 import {drawChoroidalVesselMask} from '../background.js';
 import {addDefocus, createPatch} from '../patch.js';
 import {absorbLight, blendColor, drawMask, modulateMask, multiplyMasks} from '../raster.js';
-import {createWarp, fillPolygon, fillTaperedStroke} from '../shapes.js';
+import {createWarp, fillTaperedStroke} from '../shapes.js';
 import {listNodes} from '../vesselTree.js';
 import {getPixelIndex} from '../view.js';
 
@@ -12,7 +14,6 @@ const ROLLED_EDGE_COLOR = [240, 220, 188];
 const OPAQUE_RETINA_COLOR = [208, 176, 140];
 const BARE_RPE_COLOR = [182, 70, 42];
 const CHOROIDAL_VESSEL_COLOR = [216, 92, 52];
-const SHADOW_ABSORBANCE = [0.4, 0.46, 0.44];
 /** Narrower vessels tear with the retina; wider ones bridge the break. */
 const MIN_BRIDGING_DIAMETER = 0.045;
 
@@ -72,20 +73,20 @@ function drawBreak({view, image}, random, tear) {
   absorbLight(
     image,
     modulateMask(view, breakMask, (x, y) => textureNoise(5 * x, 5 * y)),
-    SHADOW_ABSORBANCE,
+    CAST_SHADOW_ABSORBANCE,
     0.1,
   );
   absorbLight(
     image,
     multiplyMasks(drawEdgeMask(view, tear, outerEdge, 0.08, 0.025), breakMask),
-    SHADOW_ABSORBANCE,
+    CAST_SHADOW_ABSORBANCE,
     0.9,
   );
   const shadowEdge = flapEdge.map((point) => movePoint(point, Math.PI / 2, 0.05 * size));
   absorbLight(
     image,
     multiplyMasks(drawEdgeMask(view, tear, shadowEdge, 0.15, 0.035), breakMask),
-    SHADOW_ABSORBANCE,
+    CAST_SHADOW_ABSORBANCE,
     1.5,
   );
   return breakMask;
@@ -105,7 +106,7 @@ function drawFlap(scene, tear) {
     liftMask,
     (x, y) => 0.4 + textureNoise(0.25 * getAnterior(x, y), 1.3 * (y * cosine - x * sine)),
   );
-  absorbLight(image, creaseMask, SHADOW_ABSORBANCE, 0.2);
+  absorbLight(image, creaseMask, CAST_SHADOW_ABSORBANCE, 0.2);
   blendColor(image, drawEdgeMask(view, tear, flapEdge, 0.06, 0.012), ROLLED_EDGE_COLOR, 0.9);
   addDefocus(scene, liftMask, 0.8);
 }

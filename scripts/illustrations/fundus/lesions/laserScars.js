@@ -1,8 +1,8 @@
 import {getLength, movePoint} from '../../common/math.js';
+import {MELANIN_ABSORBANCE} from '../absorbance.js';
 import {absorbLight, blendColor, drawMask, erodeMask, modulateMask} from '../raster.js';
 import {removeOverlaps, sampleSpots, selectLabelPoint} from '../regions.js';
 import {fillBlob} from '../shapes.js';
-import {MELANIN_ABSORBANCE} from './drusen.js';
 
 const ATROPHY_COLOR = [238, 196, 138];
 const PIGMENT_COLOR = [52, 36, 28];

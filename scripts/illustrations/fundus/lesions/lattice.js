@@ -8,9 +8,10 @@ import {
   smoothstep,
   toRadians,
 } from '../../common/math.js';
+import {strokePolyline} from '../../common/polyline.js';
 import {createPatch} from '../patch.js';
 import {absorbLight, blendColor, drawMask, findMaskPeak, multiplyMasks} from '../raster.js';
-import {sampleWalk, strokePolyline} from '../shapes.js';
+import {sampleWalk} from '../shapes.js';
 import {drawVesselMask} from '../vesselPainting.js';
 import {listNodes} from '../vesselTree.js';
 

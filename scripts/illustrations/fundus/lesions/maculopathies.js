@@ -1,10 +1,10 @@
 import {clamp, getAngle, getGaussian, getLength, movePoint, smoothstep} from '../../common/math.js';
+import {MELANIN_ABSORBANCE} from '../absorbance.js';
 import {FOVEA} from '../anatomy.js';
 import {createPatch, shadeRelief} from '../patch.js';
 import {absorbLight, blendColor, computeMask, drawMask, erodeMask} from '../raster.js';
 import {removeOverlaps, sampleSpots, selectLabelPoint} from '../regions.js';
 import {fillTaperedStroke, sampleWalk} from '../shapes.js';
-import {MELANIN_ABSORBANCE} from './drusen.js';
 
 const DEPIGMENTED_RPE_COLOR = [240, 164, 92];
 const FLECK_COLOR = [246, 196, 104];

@@ -1,7 +1,7 @@
 import {clamp, getGaussian, getLength, smoothstep} from '../../common/math.js';
+import {THIN_BLOOD_ABSORBANCE} from '../absorbance.js';
 import {addDefocus} from '../patch.js';
 import {absorbLight, blendColor, computeMask} from '../raster.js';
-import {THIN_BLOOD_ABSORBANCE} from './hemorrhages.js';
 
 const FRESH_BLOOD_COLOR = [158, 46, 32];
 const SETTLED_BLOOD_COLOR = [104, 28, 26];
@@ -55,5 +55,5 @@ export function drawPreretinalHemorrhage(scene, random, {center, width, height})
   });
   blendColor(image, trailMask, SETTLED_BLOOD_COLOR, 0.55);
   addDefocus(scene, trailMask, 1.5);
-  return {pool: {x: center.x, y: center.y + height / 2}, fluidLevel: center};
+  return {pool: {x: center.x, y: center.y + height / 2}};
 }

@@ -1,10 +1,10 @@
 import {getDistance, getGaussian, movePoint, smoothstep} from '../../common/math.js';
+import {MELANIN_ABSORBANCE, THIN_BLOOD_ABSORBANCE} from '../absorbance.js';
+import {createStriationNoise} from '../nerveFibers.js';
 import {addDefocus, createPatch} from '../patch.js';
 import {absorbLight, blendColor, computeMask, findMaskPeak} from '../raster.js';
-import {createStriationNoise} from '../nerveFibers.js';
 import {listNodes} from '../vesselTree.js';
-import {MELANIN_ABSORBANCE} from './drusen.js';
-import {paintBlood, THIN_BLOOD_ABSORBANCE} from './hemorrhages.js';
+import {paintBlood} from './hemorrhages.js';
 
 const SCLERA_COLOR = [240, 212, 164];
 const SCAR_PIGMENT_COLOR = [22, 10, 8];

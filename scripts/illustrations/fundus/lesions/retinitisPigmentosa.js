@@ -1,5 +1,6 @@
 import {Delaunay} from 'd3-delaunay';
-import {findNearest, getGaussian, getDistance, getLength, lerpPoint, movePoint, smoothstep} from '../../common/math.js';
+import times from 'lodash/times.js';
+import {findNearest, getDistance, getGaussian, getLength, lerpPoint, movePoint, smoothstep} from '../../common/math.js';
 import {FOVEA} from '../anatomy.js';
 import {drawChoroidalVesselMask} from '../background.js';
 import {absorbLight, blendColor, computeMask, drawMask, erodeMask, modulateMask, multiplyMasks} from '../raster.js';
@@ -71,7 +72,7 @@ function sampleCapillaryJunctions(random, {center, radius}) {
   const delaunay = Delaunay.from(cellCenters.map(({x, y}) => [x, y]));
   const {circumcenters} = delaunay.voronoi();
   const getVertex = (triangle) => ({x: circumcenters[2 * triangle], y: circumcenters[2 * triangle + 1]});
-  return Array.from({length: circumcenters.length / 2}, (_, triangle) => {
+  return times(circumcenters.length / 2, (triangle) => {
     const sharedEdges = [...delaunay.halfedges.subarray(3 * triangle, 3 * triangle + 3)].filter((edge) => edge >= 0);
     return {...getVertex(triangle), neighbors: sharedEdges.map((edge) => getVertex(Math.floor(edge / 3)))};
   });

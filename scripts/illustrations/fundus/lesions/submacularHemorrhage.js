@@ -1,10 +1,10 @@
 import maxBy from 'lodash/maxBy.js';
 import {getGaussian, smoothstep} from '../../common/math.js';
+import {THIN_BLOOD_ABSORBANCE} from '../absorbance.js';
 import {createPatch} from '../patch.js';
 import {absorbLight, blendColor} from '../raster.js';
 import {drawVesselMask} from '../vesselPainting.js';
 import {listNodes} from '../vesselTree.js';
-import {THIN_BLOOD_ABSORBANCE} from './hemorrhages.js';
 
 const THICK_BLOOD_COLOR = [140, 46, 32];
 const SUB_RPE_BLOOD_COLOR = [80, 32, 26];

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy.js';
 import {clamp, getAngle, getDistance, getGaussian, lerp, movePoint, smoothstep} from '../../common/math.js';
+import {CAST_SHADOW_ABSORBANCE} from '../absorbance.js';
 import {DISC} from '../anatomy.js';
 import {addDefocus, createPatch, shadeRelief} from '../patch.js';
 import {absorbLight, blendColor, drawMask, erodeMask, findMaskPeak, multiplyMasks} from '../raster.js';
@@ -14,7 +15,6 @@ const LIPOFUSCIN_COLOR = [240, 130, 52];
 const SUBRETINAL_FLUID_COLOR = [214, 176, 138];
 const RETINOBLASTOMA_COLOR = [248, 220, 176];
 const CALCIUM_COLOR = [268, 264, 250];
-const SHADOW_ABSORBANCE = [0.4, 0.46, 0.44];
 const TUMOR_VESSEL_ABSORBANCE = [0.12, 0.62, 0.62];
 const TUMOR_VESSELS_PER_LOBE = 9;
 
@@ -59,7 +59,7 @@ export function drawChoroidalMelanoma(scene, random, {lobes, fluidLobes}) {
   absorbLight(
     image,
     fluid.computeMask((offset) => getGaussian(offset - 0.15, 0.16)),
-    SHADOW_ABSORBANCE,
+    CAST_SHADOW_ABSORBANCE,
     0.2,
   );
   blendColor(
@@ -73,7 +73,7 @@ export function drawChoroidalMelanoma(scene, random, {lobes, fluidLobes}) {
   const melaninMask = patch.computeMask(
     (offset, x, y) => smoothstep(0, -1, offset) * smoothstep(0.5, -1.3, mottleNoise(0.7 * x, 0.7 * y)),
   );
-  absorbLight(image, melaninMask, SHADOW_ABSORBANCE, 0.85);
+  absorbLight(image, melaninMask, CAST_SHADOW_ABSORBANCE, 0.85);
   const lipofuscinMask = patch.computeMask(
     (offset, x, y) =>
       smoothstep(-0.3, -0.9, offset) *
@@ -106,7 +106,7 @@ export function drawRetinoblastoma(scene, random, {lobes}) {
   absorbLight(
     image,
     patch.computeMask((offset) => getGaussian(offset, 0.42)),
-    SHADOW_ABSORBANCE,
+    CAST_SHADOW_ABSORBANCE,
     0.45,
   );
   const massMask = patch.computeMask(

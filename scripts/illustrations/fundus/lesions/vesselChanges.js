@@ -1,9 +1,10 @@
 // Changes of the vessel wall and caliber. These run before the vessels are painted.
 import maxBy from 'lodash/maxBy.js';
 import {findNearest, getDistance, getGaussian, lerp, smoothstep, TAU} from '../../common/math.js';
+import {strokePolyline} from '../../common/polyline.js';
 import {getDiscDistance} from '../anatomy.js';
 import {blendColor, drawMask, modulateMask} from '../raster.js';
-import {sampleWalk, strokePolyline} from '../shapes.js';
+import {sampleWalk} from '../shapes.js';
 import {drawVesselMask} from '../vesselPainting.js';
 import {findTrunkNode, listCrossings, listNodes} from '../vesselTree.js';
 import {paintBlood} from './hemorrhages.js';
@@ -47,7 +48,6 @@ export function addFocalNarrowing({vessels}, random, {target}) {
   for (const node of vessels.arteries) {
     node.diameter *= lerp(1, 0.45, smoothstep(0.55, 0.25, getDistance(node, constriction)));
   }
-  return {constriction};
 }
 
 /** Intraretinal microvascular abnormalities: short, kinked shunt vessels around each of `centers`. */

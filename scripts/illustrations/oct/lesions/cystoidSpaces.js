@@ -1,7 +1,9 @@
 // Intraretinal cysts within `span` of one layer, which swells by `height` at peakX. Distances are lateral millimeters,
 // with depth multiplied by DEPTH_STRETCH.
 import maxBy from 'lodash/maxBy.js';
+import times from 'lodash/times.js';
 import {getGaussian, getLength, lerp, smoothstep} from '../../common/math.js';
+import {packShapes} from '../../common/packing.js';
 import {addThickness, blendColumns, DEPTH_STRETCH, getColumn, getLayerPoint, updatePixels} from '../scan.js';
 
 const CYST_BRIGHTNESS_RANGE = [0.04, 0.08];
@@ -44,16 +46,13 @@ function getSeparation(first, second) {
 
 /** Packs large cysts first and smaller ones into the gaps. */
 function sampleCysts(random, lesion) {
-  const cysts = [sampleCyst(random, lesion, lesion.peakX, 1)];
+  const peakCyst = sampleCyst(random, lesion, lesion.peakX, 1);
   const attemptCount = ATTEMPTS_PER_MILLIMETER * (lesion.span[1] - lesion.span[0]);
-  for (let attempt = 0; attempt < attemptCount; attempt++) {
+  const candidates = times(Math.ceil(attemptCount), (attempt) => {
     const scale = lerp(1, 0.25, attempt / attemptCount) * random.sampleUniform(0.7, 1);
-    const cyst = sampleCyst(random, lesion, random.sampleUniform(...lesion.span), scale);
-    if (cysts.every((other) => getSeparation(cyst, other) > MIN_SEPARATION)) {
-      cysts.push(cyst);
-    }
-  }
-  return cysts;
+    return sampleCyst(random, lesion, random.sampleUniform(...lesion.span), scale);
+  });
+  return packShapes([peakCyst, ...candidates], (cyst, other) => getSeparation(cyst, other) > MIN_SEPARATION);
 }
 
 /** First-order signed distance to the cyst's elliptical outline; negative inside. */

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
-import {createList} from '../../common/math.js';
+import times from 'lodash/times.js';
 import {DEPTH_STRETCH, getLayerPoint} from '../scan.js';
 import {paintEllipse, paintShadow} from '../tissue.js';
 
@@ -10,7 +10,7 @@ const SHADOW_STRENGTH = 0.17;
 export function addDeposits(layers, random, {layerName, span, fractions, count, radii}) {
   return (pixels) => {
     const noise = random.createNoise(0.05, 2);
-    const deposits = createList(count, () => {
+    const deposits = times(count, () => {
       const radiusX = random.sampleSkewed(...radii);
       return {
         center: getLayerPoint(layers[layerName], random.sampleUniform(...span), random.sampleUniform(...fractions)),

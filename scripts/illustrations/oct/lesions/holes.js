@@ -1,6 +1,6 @@
 import {createCanvas} from '@napi-rs/canvas';
 import {sampleSpline} from '../../common/curve.js';
-import {clamp, getGaussian, lerp, smoothstep} from '../../common/math.js';
+import {clamp, getGaussian, getSpanWeight, lerp, smoothstep} from '../../common/math.js';
 import {listLayerNames} from '../layers.js';
 import {
   addThickness,
@@ -19,7 +19,7 @@ import {
 } from '../scan.js';
 import {paintEllipse, paintMembrane, VITREOUS_BRIGHTNESS} from '../tissue.js';
 import {paintHypertransmission} from './outerAtrophy.js';
-import {getDome, getSpanWeight} from './profiles.js';
+import {getDome} from './profiles.js';
 
 const LIP_WIDTH = 0.47;
 const LIP_HEIGHT = 0.25;

@@ -1,7 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
+import {getSpanWeight} from '../../common/math.js';
 import {listLayerNames} from '../layers.js';
 import {blendColumns, FULL_X_RANGE, getLayerPoint, SCAN_DEPTH, updateColumns, updatePixels} from '../scan.js';
-import {getSpanWeight, smoothRetinalSurface} from './profiles.js';
+import {smoothRetinalSurface} from './profiles.js';
 
 const HYPERTRANSMISSION_GAIN = 0.5;
 const ATROPHIC_BRIGHTNESS = 0.3;

@@ -1,5 +1,5 @@
 // Lateral profiles that lesions share.
-import {clamp, smoothstep} from '../../common/math.js';
+import {clamp} from '../../common/math.js';
 import {listLayerNames} from '../layers.js';
 import {mapColumns, smoothColumns, sumThicknesses, updateColumns} from '../scan.js';
 
@@ -18,11 +18,6 @@ const INNER_LAYERS_THICKNESS = 0.135;
 /** 1 at centerX and 0 from `radius` outward. An exponent below 1 gives steep sides, and above 1 tapered ones. */
 export function getDome({centerX, radius}, exponent, x) {
   return clamp(1 - ((x - centerX) / radius) ** 2) ** exponent;
-}
-
-/** 1 within `span` and 0 outside it, with ramps of half-width edgeWidth. */
-export function getSpanWeight([start, end], edgeWidth, x) {
-  return smoothstep(-edgeWidth, edgeWidth, Math.min(x - start, end - x));
 }
 
 /** Thins the retina over the peaks of an elevation and thickens it between them, so that its surface stays smooth. */

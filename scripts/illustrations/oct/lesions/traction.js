@@ -1,10 +1,9 @@
 // Traction at the vitreoretinal interface.
 import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
-import {getGaussian, lerp} from '../../common/math.js';
+import {getGaussian, getSpanWeight, lerp} from '../../common/math.js';
 import {addThickness, getColumn, getLayerPoint, mapColumns, sumThicknesses, updateColumns} from '../scan.js';
 import {paintMembrane} from '../tissue.js';
-import {getSpanWeight} from './profiles.js';
 
 /** Foveal thickness in millimeters under a contracted membrane, which drags the inner layers across the pit. */
 const PUCKERED_THICKNESS = {

@@ -1,6 +1,6 @@
 import range from 'lodash/range.js';
-import {drawChartText} from '../../common/chartText.js';
 import {getPolarPoint, TAU} from '../../common/math.js';
+import {fillTextLine} from '../../common/text.js';
 import {drawTransformed} from '../../drawing/paint.js';
 import {drawWithShadow, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 
@@ -12,7 +12,7 @@ export function drawClock(scene, transform) {
     drawWithShadow(scene, 7, () => fillEllipse(scene, [0, 0, 100], INK_COLOR));
     fillEllipse(scene, [0, 0, 91], ['#ebe5d8', '#fffdf7', '#fffdf7']);
     for (const hour of range(1, 13)) {
-      drawChartText(scene.context, String(hour), {
+      fillTextLine(scene.context, String(hour), {
         ...getPolarPoint(((hour - 3) / 12) * TAU, 72),
         size: 22,
         color: INK_COLOR,

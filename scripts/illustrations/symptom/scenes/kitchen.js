@@ -1,5 +1,5 @@
 import range from 'lodash/range.js';
-import {drawChartText} from '../../common/chartText.js';
+import {fillTextLine} from '../../common/text.js';
 import {drawGlow} from '../../drawing/lighting.js';
 import {drawTransformed, setAlpha} from '../../drawing/paint.js';
 import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
@@ -46,7 +46,7 @@ function drawShelves(scene) {
       fillBox(scene, [4, 26, 58, 80, 7], color);
       fillBox(scene, [4, -12, 58, 15, 4], '#a86f40');
       fillBox(scene, [8, 50, 50, 28, 3], '#ffffff');
-      drawChartText(scene.context, name, {x: 33, y: 64, size: 18, color: INK_COLOR});
+      fillTextLine(scene.context, name, {x: 33, y: 64, size: 18, color: INK_COLOR});
     }),
   );
 }

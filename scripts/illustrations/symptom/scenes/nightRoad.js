@@ -1,6 +1,6 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
-import {drawChartText} from '../../common/chartText.js';
+import {fillTextLine} from '../../common/text.js';
 import {transformPoint} from '../../drawing/curves.js';
 import {drawGlow} from '../../drawing/lighting.js';
 import {drawTransformed, fillOutline, setAlpha} from '../../drawing/paint.js';
@@ -119,7 +119,7 @@ export function drawNightRoad(scene) {
   fillBox(scene, [950, 470, 170, 96, 9], '#dfe8e4');
   fillBox(scene, [954, 474, 162, 88, 6], ['#14795a', '#0d5a45']);
   ['Main Street', 'Next right'].forEach((text, index) =>
-    drawChartText(scene.context, text, {x: 1035, y: 501 + index * 34, size: 25, color: '#ffffff'}),
+    fillTextLine(scene.context, text, {x: 1035, y: 501 + index * 34, size: 25, color: '#ffffff'}),
   );
   CARS.forEach(({view}) => drawTransformed(scene, view, () => drawCar(scene)));
   ROAD_LIGHTS.forEach((light) => drawLight(scene, light));

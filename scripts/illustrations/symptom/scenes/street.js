@@ -1,6 +1,6 @@
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
-import {drawChartText} from '../../common/chartText.js';
+import {fillTextLine} from '../../common/text.js';
 import {drawTransformed} from '../../drawing/paint.js';
 import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
 import {AUTUMN_FOLIAGE, drawCloud, drawFoliage, drawTree} from '../parts/nature.js';
@@ -33,7 +33,7 @@ function drawWindow(scene, x, y) {
 
 function drawShop(scene, {name, shopColor}) {
   fillBox(scene, [12, 436, 260, 224], shopColor);
-  drawChartText(scene.context, name, {x: 142, y: 463, size: 31, color: TRIM_COLOR});
+  fillTextLine(scene.context, name, {x: 142, y: 463, size: 31, color: TRIM_COLOR});
   fillBox(scene, [28, 510, 154, 120], ['#8a6644', '#ffe2a4', '#f7cf8a']);
   for (const shelfY of [578, 622]) {
     times(10, (index) => {

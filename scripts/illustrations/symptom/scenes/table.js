@@ -1,8 +1,8 @@
 // A kitchen table from above.
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
-import {drawChartText} from '../../common/chartText.js';
 import {TAU} from '../../common/math.js';
+import {fillTextLine} from '../../common/text.js';
 import {drawGlow} from '../../drawing/lighting.js';
 import {drawTransformed, strokeCurve} from '../../drawing/paint.js';
 import {drawWithShadow, fillBox, fillEllipse, fillPath, strokePath} from '../../drawing/shapes.js';
@@ -45,8 +45,8 @@ function drawLemonSlice(scene, transform) {
 
 function drawRecipe(scene) {
   drawWithShadow(scene, 9, () => fillBox(scene, [-275, -370, 550, 740, 6], '#fffaf0'));
-  drawChartText(scene.context, 'Lemon pancakes', {x: -232, y: -285, size: 54, color: '#0d6b6b', align: 'left'});
-  drawChartText(scene.context, 'Serves 4  ·  20 minutes', {
+  fillTextLine(scene.context, 'Lemon pancakes', {x: -232, y: -285, size: 54, color: '#0d6b6b', align: 'left'});
+  fillTextLine(scene.context, 'Serves 4  ·  20 minutes', {
     x: -232,
     y: -226,
     size: 25,
@@ -55,7 +55,7 @@ function drawRecipe(scene) {
   });
   fillBox(scene, [-232, -190, 464, 2], '#dccfb8');
   RECIPE_LINES.forEach((text, index) =>
-    drawChartText(scene.context, text, {x: -232, y: -142 + index * 49, size: 31, color: INK_COLOR, align: 'left'}),
+    fillTextLine(scene.context, text, {x: -232, y: -142 + index * 49, size: 31, color: INK_COLOR, align: 'left'}),
   );
   [-90, 0, 90].forEach((x) => drawLemonSlice(scene, {x, y: 295, scale: 0.68, angle: x}));
 }
