@@ -11,13 +11,13 @@ import {addCornealReflex, addSurfaceReflections} from './optics/reflections.js';
 
 /**
  * Renders {base, lesions} as a right eye of imageSize ({columnCount, rowCount}).
- * Returns the canvas and getAnchorPoint(name), which locates a landmark or a finding in fractions of the image.
+ * Returns the canvas and getLandmarkPoint(name), which locates a landmark in fractions of the image.
  */
 export function renderEye({base, lesions = []}, imageSize) {
   const applyIllumination = requireEntry(ILLUMINATIONS, 'illumination', base.illumination ?? 'white');
   const eye = createEye(base, imageSize);
-  const lesionAnchors = lesions.map(([addLesion, parameters]) => addLesion(eye, parameters));
-  const anchors = Object.assign(getLandmarks(eye), ...lesionAnchors);
+  const lesionLandmarks = lesions.map(([addLesion, parameters]) => addLesion(eye, parameters));
+  const landmarks = Object.assign(getLandmarks(eye), ...lesionLandmarks);
 
   const image = renderGlobe(eye, base.focus);
   renderLids(eye, image);
@@ -28,6 +28,6 @@ export function renderEye({base, lesions = []}, imageSize) {
   if (image.green.includes(NaN)) throw new RangeError('image contains NaN; check for a missing lesion parameter');
   return {
     canvas: captureImage(eye, image, base),
-    getAnchorPoint: (name) => getImagePoint(eye.view, requireEntry(anchors, 'anchor', name)),
+    getLandmarkPoint: (name) => getImagePoint(eye.view, requireEntry(landmarks, 'landmark', name)),
   };
 }

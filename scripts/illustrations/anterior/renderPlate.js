@@ -57,13 +57,13 @@ function fadeLeftEdge(canvas, fadeWidth) {
 }
 
 function renderLabeledEye({isLeftEye, labels = {}, ...scene}, imageSize) {
-  const {canvas, getAnchorPoint} = renderEye(scene, imageSize);
+  const {canvas, getLandmarkPoint} = renderEye(scene, imageSize);
   const image = {
     canvas,
-    labels: Object.entries(labels).map(([anchor, [text, description]]) => ({
+    labels: Object.entries(labels).map(([landmark, [text, description]]) => ({
       text,
       description,
-      ...getAnchorPoint(anchor),
+      ...getLandmarkPoint(landmark),
     })),
   };
   return isLeftEye ? mirrorImage(image) : image;

@@ -87,10 +87,10 @@ export function createEllipse({x, y}, radiusX, radiusY = radiusX, angle = 0) {
 
 /** An exponent of 2 gives an ellipse; larger exponents approach a rectangle. */
 export function createSuperellipse(center, radiusX, radiusY, exponent) {
-  const flatten = (value) => Math.sign(value) * Math.abs(value) ** (2 / exponent);
+  const getSignedPower = (value) => Math.sign(value) * Math.abs(value) ** (2 / exponent);
   return createArc(ORIGIN, 1, 0, 360).map(({x, y}) => ({
-    x: center.x + radiusX * flatten(x),
-    y: center.y + radiusY * flatten(y),
+    x: center.x + radiusX * getSignedPower(x),
+    y: center.y + radiusY * getSignedPower(y),
   }));
 }
 

@@ -1,7 +1,8 @@
 // Reflections from the inner retinal surface: nerve fiber striations and the foveal reflex.
 import {getGaussian, getLength, smoothstep, toRadians} from '../common/math.js';
 import {DISC, FOVEA, getDiscDistance, getFiberAngle} from './anatomy.js';
-import {absorbLight, blendColor, computeMask, createMask, findMaskPeak} from './raster.js';
+import {findMaskPeak} from './labelPoints.js';
+import {absorbLight, blendColor, computeMask, createMask} from './raster.js';
 
 const NERVE_FIBER_COLOR = [232, 190, 160];
 const FOVEAL_REFLEX_COLOR = [255, 220, 170];

@@ -1,9 +1,10 @@
 import {getAngle, getGaussian, lerp, movePoint, smoothstep, toRadians} from '../common/math.js';
 import {strokePolyline} from '../common/polyline.js';
 import {DISC, getCupDistance, getDiscDistance} from './anatomy.js';
+import {selectLabelPoint} from './labelPoints.js';
 import {createStriationNoise} from './nerveFibers.js';
 import {absorbLight, blendColor, computeMask, drawMask, multiplyMasks} from './raster.js';
-import {removeOverlaps, sampleSpots, selectLabelPoint} from './regions.js';
+import {removeOverlaps, sampleSpots} from './regions.js';
 import {fillBlob, sampleWalk} from './shapes.js';
 
 const RIM_COLOR = [256, 158, 102];

@@ -1,11 +1,10 @@
-// Irregular areas and elevations, which most large lesions are built from.
+// Irregular areas, which most large lesions are built from.
 import meanBy from 'lodash/meanBy.js';
 import {getDistance, getLength} from '../common/math.js';
-import {absorbLight, computeMask} from './raster.js';
+import {computeMask} from './raster.js';
 
 /** A patch paints nothing farther than this outside its border. */
 const PATCH_MARGIN = 2;
-const SHADOW_ABSORBANCE = [0.85, 1, 1];
 
 /**
  * Creates the union of `lobes` (`{x, y, radius}`). Noise of amplitude `roughness` shifts its border, and `fillet` rounds
@@ -36,21 +35,4 @@ export function createPatch(view, random, {lobes, roughness = 0.08, wavelength =
     computeMask: (getWeight) =>
       computeMask(view, bounds, (x, y, index) => (offsets[index] < PATCH_MARGIN ? getWeight(offsets[index], x, y) : 0)),
   };
-}
-
-/** Shades a mask of `heights` in millimeters. Steep slopes return less light, and those that face upward return more. */
-export function shadeRelief({view, image}, heights, strength) {
-  const shadowMask = heights.map((height, index) => {
-    const slopeX = (height - (heights[index - 1] ?? height)) * view.pixelsPerMm;
-    const slopeY = (height - (heights[index - view.imageSize] ?? height)) * view.pixelsPerMm;
-    return 1 - (1 + 0.25 * slopeX + 0.45 * slopeY) / Math.sqrt(1 + slopeX ** 2 + slopeY ** 2);
-  });
-  absorbLight(image, shadowMask, SHADOW_ABSORBANCE, strength);
-}
-
-/** Marks tissue that lies in front of the focal plane. The camera blurs it in proportion to `mask`. */
-export function addDefocus({defocusMask}, mask, strength) {
-  mask.forEach((weight, index) => {
-    defocusMask[index] = Math.max(defocusMask[index], strength * weight);
-  });
 }

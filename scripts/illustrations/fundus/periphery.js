@@ -14,7 +14,7 @@ import {
   toRadians,
 } from '../common/math.js';
 import {FOVEA, ORA_SERRATA_RADIUS, VORTEX_AMPULLAE} from './anatomy.js';
-import {addDefocus} from './patch.js';
+import {addDefocus} from './elevation.js';
 import {blendColor, computeMask, drawMask, modulateMask} from './raster.js';
 import {createWarp, fillBlob, fillTaperedStroke} from './shapes.js';
 

@@ -1,17 +1,9 @@
-import {
-  clamp,
-  findNearest,
-  getDistance,
-  getGaussian,
-  getLength,
-  getSegmentDistance,
-  lerp,
-  smoothstep,
-} from '../common/math.js';
+import {clamp, getDistance, getGaussian, getLength, getSegmentDistance, lerp, smoothstep} from '../common/math.js';
 import {strokePolyline} from '../common/polyline.js';
+import {findVesselLandmarks} from './labelPoints.js';
 import {createStriationNoise} from './nerveFibers.js';
 import {absorbLight, blendColor, createMask, drawMask, modulateMask} from './raster.js';
-import {findTrunkNode, listCrossings, listNodes} from './vesselTree.js';
+import {listNodes} from './vesselTree.js';
 import {forEachPixel} from './view.js';
 
 const VEIN_STYLE = {absorbance: [0.2, 0.75, 0.85], color: [118, 40, 36], opacity: 0.48, reflexOpacity: 0.1};
@@ -22,10 +14,6 @@ const REFLEX_COLOR = [250, 176, 136];
 const EDGE_SOFTNESS = 0.024;
 /** Diameter at which the blood column reaches 63% of full contrast. */
 const SATURATION_DIAMETER = 0.058;
-const ARTERY_LABEL_TARGET = {x: 2.8, y: 2.3};
-const CROSSING_LABEL_TARGET = {x: 4.2, y: -2.2};
-const MARGINAL_VEIN_LABEL_TARGET = {x: 4.6, y: 0.7};
-const VEIN_LABEL_TARGET = {x: 2.6, y: -3.6};
 
 export function drawVessels(scene, random) {
   const {arteries, veins} = scene.vessels;
@@ -34,15 +22,6 @@ export function drawVessels(scene, random) {
   drawTree(scene, random, veins, VEIN_STYLE);
   drawTree(scene, random, arteries, ARTERY_STYLE);
   return findVesselLandmarks(scene.vessels);
-}
-
-export function findVesselLandmarks(vessels) {
-  return {
-    artery: findTrunkNode(vessels.arteries, ARTERY_LABEL_TARGET),
-    vein: findTrunkNode(vessels.veins, VEIN_LABEL_TARGET),
-    marginalVein: findTrunkNode(vessels.veins, MARGINAL_VEIN_LABEL_TARGET),
-    crossing: findNearest(listCrossings(vessels), CROSSING_LABEL_TARGET),
-  };
 }
 
 /** Builds a mask of strokes along `nodes`, each `getWidth(node)` wide. */

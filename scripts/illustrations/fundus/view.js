@@ -19,18 +19,18 @@ export function normalizePoint(view, point) {
   return {x: view.isMirrored ? 1 - x : x, y: (point.y - view.top) * scale};
 }
 
-const toPixel = (view, offset) => clamp(Math.round(offset * view.pixelsPerMm), 0, view.imageSize - 1);
+const getPixelCoordinate = (view, offset) => clamp(Math.round(offset * view.pixelsPerMm), 0, view.imageSize - 1);
 
 /** Returns the mask index of the pixel nearest to a retinal point. */
 export const getPixelIndex = (view, {x, y}) =>
-  toPixel(view, y - view.top) * view.imageSize + toPixel(view, x - view.left);
+  getPixelCoordinate(view, y - view.top) * view.imageSize + getPixelCoordinate(view, x - view.left);
 
 /** Calls `visitPixel(index, x, y)` for each pixel in the square that encloses the circle `{center, radius}`. */
 export function forEachPixel(view, {center, radius}, visitPixel) {
-  const firstColumn = toPixel(view, center.x - radius - view.left);
-  const lastColumn = toPixel(view, center.x + radius - view.left);
-  const lastRow = toPixel(view, center.y + radius - view.top);
-  for (let row = toPixel(view, center.y - radius - view.top); row <= lastRow; row++) {
+  const firstColumn = getPixelCoordinate(view, center.x - radius - view.left);
+  const lastColumn = getPixelCoordinate(view, center.x + radius - view.left);
+  const lastRow = getPixelCoordinate(view, center.y + radius - view.top);
+  for (let row = getPixelCoordinate(view, center.y - radius - view.top); row <= lastRow; row++) {
     const y = view.top + (row + 0.5) / view.pixelsPerMm;
     for (let column = firstColumn; column <= lastColumn; column++) {
       visitPixel(row * view.imageSize + column, view.left + (column + 0.5) / view.pixelsPerMm, y);

@@ -59,9 +59,9 @@ export function addThickness(layer, getChange) {
   updateColumns(layer.thickness, (value, x) => Math.max(0, value + getChange(x)));
 }
 
-/** Returns the per-column thickness of the layers from firstName to lastName inclusive. */
-export function sumThicknesses(layers, firstName, lastName) {
-  const names = listLayerNames(firstName, lastName);
+/** Returns the per-column thickness of the layers from firstLayerName to lastLayerName inclusive. */
+export function sumThicknesses(layers, firstLayerName, lastLayerName) {
+  const names = listLayerNames(firstLayerName, lastLayerName);
   return mapColumns((x) => sumBy(names, (name) => layers[name].thickness[getColumn(x)]));
 }
 

@@ -1,8 +1,8 @@
 import {createRandom} from '../../common/random.js';
 import {createLidGeometry} from '../anatomy/lidGeometry.js';
 import {createView} from '../core/view.js';
+import {createGradedDots} from '../lesions/cornealStaining.js';
 import {createAcini} from '../lesions/meibomianGlands.js';
-import {createGradedDots} from '../lesions/staining.js';
 import {GRADED_PLATES} from '../plates/graded.js';
 
 function getGlandLossFraction(grade) {

@@ -33,7 +33,7 @@ test('the left eye is on the right of a view of both eyes', () => {
   expect(label.x).toBeGreaterThan(0.5);
 });
 
-test('an anchor outside the view is rejected', () => {
+test('a landmark outside the view is rejected', () => {
   const view = createView({centerX: 0, centerY: 0, width: 10}, {columnCount: 40, rowCount: 30});
 
   expect(() => getImagePoint(view, {x: 13, y: 0})).toThrow('point is outside the view: x=13, y=0');

@@ -2,7 +2,7 @@ import {lerp, movePoint} from '../../common/math.js';
 import {CORNEA_RADIUS, IRIS_RADIUS} from './dimensions.js';
 import {CARUNCLE} from './medialCanthus.js';
 
-/** Returns the label anchors of the normal anatomy, by name. */
+/** Returns the landmarks of the normal anatomy, by name. */
 export function getLandmarks({lids, pupil, gaze, meniscusHeight}) {
   return {
     pupil: movePoint(gaze, 1.2, 0.5 * pupil.getRadius(1.2)),

@@ -37,7 +37,7 @@ export function addMeibomianGlands(eye, parameters) {
     scaleLight(skin.color, index, 1 - tarsus[index] * (0.72 - 0.07 * mottling));
     paintPixel(skin.color, index, GLAND_COLOR, visibility * (0.46 * glands[index] + 0.1 * scatter[index]));
   });
-  return findGlandAnchors(lids, acini);
+  return findGlandLandmarks(lids, acini);
 }
 
 /** Returns the acini of every gland. remainingLength is negative in an acinus that has atrophied. */
@@ -50,7 +50,7 @@ export function createAcini({seed, lids}, {grade, tortuosity = 0}) {
   }).flat();
 }
 
-function findGlandAnchors(lids, acini) {
+function findGlandLandmarks(lids, acini) {
   const intactAcini = acini.filter(({remainingLength}) => remainingLength > 0);
   const centralAcini = acini.filter(({x, y}) => Math.abs(x) < 7 && y < lids.aperture.getUpperY(x) - 2);
   const getGlandDistance = (acinus) => getDistance(acinus, findNearest(intactAcini, acinus));

@@ -53,7 +53,7 @@ export function addSlitBeam(eye, parameters) {
     addCornealSection(eye, beam, random, x, y, index);
     scaleLight(backscatter, index, clarity);
   });
-  return getBeamAnchors(beam);
+  return getBeamLandmarks(beam);
 }
 
 function getSurfaceDepth(x, y) {
@@ -130,7 +130,7 @@ function createCells(random, count) {
   }));
 }
 
-function getBeamAnchors({entryX, chamber}) {
+function getBeamLandmarks({entryX, chamber}) {
   // Fixed-point iteration, because the depth at which the beam meets a surface depends on x.
   const findCrossing = (getDepth, y) => {
     let x = entryX;

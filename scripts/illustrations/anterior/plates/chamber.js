@@ -1,5 +1,5 @@
 import {addHyphema} from '../lesions/anteriorChamber.js';
-import {addCornealEdema} from '../lesions/cornealOpacity.js';
+import {addCornealEdema} from '../lesions/cornealEdema.js';
 import {addSubconjunctivalHemorrhage} from '../lesions/hemorrhage.js';
 import {addCiliaryFlush, addConjunctivalInjection} from '../lesions/hyperemia.js';
 import {addIrisProlapse} from '../lesions/irisProlapse.js';

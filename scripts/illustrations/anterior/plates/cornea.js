@@ -1,12 +1,9 @@
 import {addHypopyon} from '../lesions/anteriorChamber.js';
 import {addArcus, addBandKeratopathy} from '../lesions/cornealDeposits.js';
-import {
-  addCornealEdema,
-  addCornealUlcer,
-  addKeraticPrecipitates,
-  addRingInfiltrate,
-} from '../lesions/cornealOpacity.js';
+import {addCornealEdema} from '../lesions/cornealEdema.js';
 import {addCiliaryFlush, addConjunctivalInjection} from '../lesions/hyperemia.js';
+import {addKeraticPrecipitates} from '../lesions/keraticPrecipitates.js';
+import {addCornealUlcer, addRingInfiltrate} from '../lesions/keratitis.js';
 import {addLidErythema} from '../lesions/lidErythema.js';
 import {addSlitBeam} from '../optics/slitBeam.js';
 import {CORNEA, HELD_OPEN, SLIT_LAMP} from './presets.js';

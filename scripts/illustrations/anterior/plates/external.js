@@ -4,8 +4,8 @@ import {addFollicles} from '../lesions/follicles.js';
 import {addSubconjunctivalHemorrhage} from '../lesions/hemorrhage.js';
 import {addConjunctivalInjection} from '../lesions/hyperemia.js';
 import {addLidErythema} from '../lesions/lidErythema.js';
+import {addLissamineStaining} from '../lesions/lissamineStaining.js';
 import {addPterygium} from '../lesions/pterygium.js';
-import {addLissamineStaining} from '../lesions/staining.js';
 import {addWateryDischarge} from '../lesions/tearFilm.js';
 import {HELD_OPEN, LID_MARGINS, NASAL_EYE, WHOLE_EYE} from './presets.js';
 

@@ -1,8 +1,8 @@
 import {addAqueousLeak} from '../lesions/aqueousLeak.js';
+import {addPunctateErosions} from '../lesions/cornealStaining.js';
 import {addDendrite} from '../lesions/dendrite.js';
 import {addAbrasion, addForeignBodyTracks, addPseudodendrites} from '../lesions/epithelialDefects.js';
 import {addConjunctivalInjection} from '../lesions/hyperemia.js';
-import {addPunctateErosions} from '../lesions/staining.js';
 import {addTearBreakUp, addWateryDischarge} from '../lesions/tearFilm.js';
 import {CORNEA, FLUORESCEIN, HELD_OPEN} from './presets.js';
 

@@ -1,5 +1,5 @@
+import {addGradedStaining} from '../lesions/cornealStaining.js';
 import {addMeibomianGlands} from '../lesions/meibomianGlands.js';
-import {addGradedStaining} from '../lesions/staining.js';
 import {FLUORESCEIN, HELD_OPEN, UPPER_TARSUS} from './presets.js';
 
 const STAINING_BASE = {

@@ -20,8 +20,8 @@ import {LENS_PLATES} from './lens.js';
  * base.lids           {upperRetraction, lowerRetraction, upperEversion, lowerEversion, skew, creaseDepth,
  *                     upperMarginWidth, upperLashPose}
  * lesions             [addLesion, parameters] pairs, applied in order. addLesion(eye, parameters) modifies the unlit
- *                     eye and returns its anchors: the scene points of what it drew, by name.
- * labels              {anchorName: [text, description]}; anatomy/landmarks.js has the anchors of every eye.
+ *                     eye and returns its landmarks: the scene points of what it drew, by name.
+ * labels              {landmarkName: [text, description]}; anatomy/landmarks.js has the landmarks of every eye.
  *
  * A plate of both eyes is {id, rows}. A row is {rightEye, leftEye}, each {base, lesions, labels} without base.view.
  */

@@ -1,4 +1,4 @@
-import {addCorticalCataract} from '../lesions/cataract.js';
+import {addCorticalCataract} from '../lesions/corticalCataract.js';
 import {addPseudoexfoliation} from '../lesions/pseudoexfoliation.js';
 import {addSubcapsularCataract} from '../lesions/subcapsularCataract.js';
 import {setAmbientLight} from '../optics/illumination.js';

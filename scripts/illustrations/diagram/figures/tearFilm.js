@@ -113,9 +113,9 @@ function drawMucin(scene, core, material) {
 
 function drawSolutes(scene) {
   const {random} = scene;
-  const placeInRow = (index, count, across) =>
+  const sampleRowPoint = (index, count, across) =>
     AQUEOUS_LAYER.getPoint((index + random.sampleUniform(0.2, 0.8)) / count, across + random.sampleNormal(0.025));
-  const proteins = [0.1, 0.2, 0.32].flatMap((across) => times(7, (index) => placeInRow(index, 7, across)));
+  const proteins = [0.1, 0.2, 0.32].flatMap((across) => times(7, (index) => sampleRowPoint(index, 7, across)));
   for (const protein of proteins) {
     const angle = random.sampleAngle();
     times(3, (index) => drawCell(scene, createEllipse(movePoint(protein, angle + index * 2, 4.5), 6 - index), CORNEA));
@@ -127,7 +127,7 @@ function drawSolutes(scene) {
     [0.64, 9],
   ].flatMap(([across, count]) =>
     times(count, (index) =>
-      createRandomWalk(random, placeInRow(index - 0.4, count, across), random.sampleNormal(0.25), 92, 0.45),
+      createRandomWalk(random, sampleRowPoint(index - 0.4, count, across), random.sampleNormal(0.25), 92, 0.45),
     ),
   );
   mucins.forEach((core) => drawMucin(scene, core, GREEN));

@@ -15,7 +15,7 @@ import {
 } from '../../drawing/curves.js';
 import {drawText} from '../../drawing/marks.js';
 import {drawTransformed, fillOutline, strokeCurve} from '../../drawing/paint.js';
-import {BLACK, CORAL, MARK_COLOR, SLATE, TEAL, WHITE} from '../../drawing/palette.js';
+import {BLACK, CORAL, TEAL, WHITE} from '../../drawing/palette.js';
 import {drawTubes} from '../../drawing/tissue.js';
 import {
   CROSSED_FIBERS,
@@ -29,10 +29,18 @@ import {
 import {drawBrainSection} from '../anatomy/brain.js';
 import {drawMidbrain} from '../anatomy/midbrain.js';
 import {createLabel, transformLabels} from '../labels.js';
+import {
+  createSector,
+  drawFieldCharts,
+  drawFieldGrid,
+  FIELD_RADIUS,
+  getFieldCenter,
+  LEFT_HALF,
+  LESIONS,
+  RIGHT_HALF,
+} from './fieldDefects.js';
 
 const VIEW = {x: 335, y: 400};
-const FIELD_RADIUS = 56;
-const FIELD_COLUMNS = {letter: 706, left: 790, right: 918};
 const GENICULATE_NUCLEUS = {x: 118, y: 176};
 const TEMPORAL_RADIATION = createBand(
   createCurve('124,170 150,120 184,116 196,200 186,330 130,450 44,510'),
@@ -43,67 +51,6 @@ const PARIETAL_RADIATION = createBand(
   createCurve('128,182 156,250 146,340 100,430 38,490'),
 );
 
-// A sector is [startDegrees, endDegrees], clockwise from the patient's right.
-const LEFT_HALF = [90, 270];
-const RIGHT_HALF = [-90, 90];
-const UPPER_LEFT = [180, 270];
-const LOWER_LEFT = [90, 180];
-
-// cut is the bar across the pathway; the lesion's letter is at its end.
-const LESIONS = [
-  {
-    letter: 'A',
-    cut: '52,-92 112,-60',
-    right: [0, 360],
-    text: 'Right monocular loss',
-    description: 'Right optic nerve lesion, with a right afferent pupillary defect.',
-  },
-  {
-    letter: 'B',
-    cut: '0,26 0,-52',
-    left: LEFT_HALF,
-    right: RIGHT_HALF,
-    text: 'Bitemporal hemianopia',
-    description: 'Chiasmal lesion of the crossing nasal fibers, such as a pituitary adenoma.',
-  },
-  {
-    letter: 'C',
-    cut: '52,78 104,38',
-    left: LEFT_HALF,
-    right: LEFT_HALF,
-    text: 'Left homonymous hemianopia',
-    description: 'Right optic tract lesion; incongruous when partial, with a left afferent defect.',
-  },
-  {
-    letter: 'D',
-    cut: '176,132 264,82',
-    left: UPPER_LEFT,
-    right: UPPER_LEFT,
-    text: 'Left superior quadrantanopia',
-    description: 'Right temporal lobe lesion of the Meyer loop.',
-  },
-  {
-    letter: 'E',
-    cut: '166,306 78,292',
-    left: LOWER_LEFT,
-    right: LOWER_LEFT,
-    text: 'Left inferior quadrantanopia',
-    description: 'Right parietal lobe lesion of the upper radiations.',
-  },
-  {
-    letter: 'F',
-    cut: '48,526 26,394',
-    left: LEFT_HALF,
-    right: LEFT_HALF,
-    hasMacularSparing: true,
-    text: 'Left hemianopia with macular sparing',
-    description: 'Right occipital lesion, usually a posterior cerebral artery stroke.',
-  },
-];
-
-export const getFieldCenter = (column, rowIndex) => ({x: FIELD_COLUMNS[column], y: 160 + rowIndex * 146});
-
-const createSector = (center, radius, sector) => [center, ...createArc(center, radius, ...sector)];
 const mirrorPoint = (point) => transformPoint(point, {scaleX: -1});
 
 function drawHemisphere(scene) {
@@ -136,39 +83,6 @@ function drawHemifieldKey(scene, side) {
   fillOutline(scene, createSector(center, 42, RIGHT_HALF), CORAL.base);
   drawFieldGrid(scene, center, 42);
   drawText(scene, side > 0 ? 'R' : 'L', {x: side * 226, y: RIGHT_EYE_VIEW.y}, {size: 34});
-}
-
-function drawFieldGrid(scene, center, radius) {
-  for (const angle of [0, Math.PI / 2]) {
-    strokeCurve(
-      scene,
-      [-radius, radius].map((distance) => movePoint(center, angle, distance)),
-      SLATE.light,
-      1.2,
-    );
-  }
-  strokeCurve(scene, createEllipse(center, radius), MARK_COLOR, 2);
-}
-
-function drawFieldDefect(scene, lesion, rowIndex) {
-  drawText(scene, lesion.letter, getFieldCenter('letter', rowIndex));
-  for (const eye of ['left', 'right']) {
-    const center = getFieldCenter(eye, rowIndex);
-    fillOutline(scene, createEllipse(center, FIELD_RADIUS), MARK_COLOR);
-    if (lesion[eye]) {
-      fillOutline(scene, createSector(center, FIELD_RADIUS, lesion[eye]), SLATE.dark);
-    }
-    if (lesion.hasMacularSparing) {
-      fillOutline(scene, createEllipse(center, 13), MARK_COLOR);
-    }
-    drawFieldGrid(scene, center, FIELD_RADIUS);
-  }
-}
-
-export function drawFieldCharts(scene) {
-  drawText(scene, 'L', {x: FIELD_COLUMNS.left, y: 66}, {size: 34});
-  drawText(scene, 'R', {x: FIELD_COLUMNS.right, y: 66}, {size: 34});
-  LESIONS.forEach((lesion, index) => drawFieldDefect(scene, lesion, index));
 }
 
 function drawLesion(scene, {letter, cut}) {

@@ -82,8 +82,8 @@ export function drawGlaucoma(scene) {
 
 function createNarrowAngleGlobe() {
   const globe = createGlobeSection();
-  const bowForward = ({x, y}) => ({x: x - 31 * getGaussian(y + 124, 40) * smoothstep(-192, -150, y), y});
-  return {...globe, iris: createBand(...[0, 1].map((across) => globe.iris.getCurve(across).map(bowForward)))};
+  const displaceIrisPoint = ({x, y}) => ({x: x - 31 * getGaussian(y + 124, 40) * smoothstep(-192, -150, y), y});
+  return {...globe, iris: createBand(...[0, 1].map((across) => globe.iris.getCurve(across).map(displaceIrisPoint)))};
 }
 
 export function drawNarrowAngle(scene) {

@@ -107,9 +107,9 @@ function drawGasBubble(scene) {
 export function drawRetinalDetachment(scene) {
   drawPair(scene, ['Retina lifts away', 'Bubble holds it flat'], (center, isRepaired) =>
     drawTransformed(scene, {x: center.x - 16, y: center.y, scale: 0.64}, () => {
-      const drawState = isRepaired ? drawGasBubble : drawDetachedRetina;
+      const drawRetinaState = isRepaired ? drawGasBubble : drawDetachedRetina;
       drawEyeSection(scene);
-      drawState(scene);
+      drawRetinaState(scene);
     }),
   );
 }

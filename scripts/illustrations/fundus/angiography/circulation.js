@@ -5,11 +5,12 @@ import {strokePolyline} from '../../common/polyline.js';
 import {requireEntry} from '../../common/validation.js';
 import {DISC, FOVEA, getCupDistance, getDiscDistance} from '../anatomy.js';
 import {drawChoroidalVesselMask} from '../background.js';
+import {findVesselLandmarks} from '../labelPoints.js';
 import {createStriationNoise, getFiberThickness} from '../nerveFibers.js';
 import {computeMask, createMask, drawMask, modulateMask} from '../raster.js';
 import {sampleRegion} from '../regions.js';
 import {createWarp} from '../shapes.js';
-import {computeTreeMasks, findVesselLandmarks} from '../vesselPainting.js';
+import {computeTreeMasks} from '../vesselPainting.js';
 import {blendFluorescence, blockFluorescence} from './fluorescence.js';
 
 /** Gray levels at about 30 seconds (venous) and 5 to 10 minutes (late) after the injection. */

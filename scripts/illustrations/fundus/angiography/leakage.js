@@ -12,9 +12,10 @@ import {
   toRadians,
 } from '../../common/math.js';
 import {DISC, FOVEA} from '../anatomy.js';
+import {findMaskPeak} from '../labelPoints.js';
 import {buildFronds, drawStrandMask} from '../lesions/neovascularization.js';
 import {createPatch} from '../patch.js';
-import {computeMask, drawMask, erodeMask, findMaskPeak, modulateMask} from '../raster.js';
+import {computeMask, drawMask, erodeMask, modulateMask} from '../raster.js';
 import {removeOverlaps, sampleSpots} from '../regions.js';
 import {createWarp, fillBlob, fillTaperedStroke} from '../shapes.js';
 import {blendFluorescence} from './fluorescence.js';

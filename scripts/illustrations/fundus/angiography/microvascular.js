@@ -1,9 +1,10 @@
 import {getGaussian, smoothstep} from '../../common/math.js';
 import {strokePolyline} from '../../common/polyline.js';
+import {selectLabelPoint} from '../labelPoints.js';
 import {drawBlotMask} from '../lesions/hemorrhages.js';
 import {createPatch} from '../patch.js';
 import {drawMask, modulateMask} from '../raster.js';
-import {sampleRegion, sampleSpots, selectLabelPoint} from '../regions.js';
+import {sampleRegion, sampleSpots} from '../regions.js';
 import {fillBlob, sampleWalk} from '../shapes.js';
 import {listNodes} from '../vesselTree.js';
 import {getPixelIndex} from '../view.js';

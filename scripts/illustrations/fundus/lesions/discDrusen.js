@@ -1,9 +1,10 @@
 import times from 'lodash/times.js';
 import {getGaussian, movePoint, smoothstep, TAU} from '../../common/math.js';
 import {DISC} from '../anatomy.js';
+import {selectLabelPoint} from '../labelPoints.js';
 import {createPatch} from '../patch.js';
 import {absorbLight, blendColor, drawMask, erodeMask} from '../raster.js';
-import {removeOverlaps, sampleSpots, selectLabelPoint} from '../regions.js';
+import {removeOverlaps, sampleSpots} from '../regions.js';
 import {fillBlob} from '../shapes.js';
 
 const CROWDED_DISC_COLOR = [244, 164, 100];

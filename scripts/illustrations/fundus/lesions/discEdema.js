@@ -1,9 +1,10 @@
 import minBy from 'lodash/minBy.js';
 import {getGaussian, lerp, movePoint, smoothstep, TAU, toRadians} from '../../common/math.js';
 import {DISC, getDiscDistance} from '../anatomy.js';
+import {addDefocus, shadeRelief} from '../elevation.js';
+import {findMaskPeak} from '../labelPoints.js';
 import {createStriationNoise} from '../nerveFibers.js';
-import {addDefocus, shadeRelief} from '../patch.js';
-import {absorbLight, blendColor, computeMask, findMaskPeak} from '../raster.js';
+import {absorbLight, blendColor, computeMask} from '../raster.js';
 import {listNodes} from '../vesselTree.js';
 
 const SWOLLEN_FIBER_COLOR = [246, 192, 144];

@@ -2,8 +2,9 @@ import {smoothstep, toRadians} from '../../common/math.js';
 import {strokePolyline} from '../../common/polyline.js';
 import {MELANIN_ABSORBANCE} from '../absorbance.js';
 import {drawChoroidalVesselMask} from '../background.js';
+import {findMaskPeak} from '../labelPoints.js';
 import {createPatch} from '../patch.js';
-import {absorbLight, blendColor, drawMask, findMaskPeak, modulateMask, multiplyMasks} from '../raster.js';
+import {absorbLight, blendColor, drawMask, modulateMask, multiplyMasks} from '../raster.js';
 import {sampleWalk} from '../shapes.js';
 
 const BARE_CHOROID_COLOR = [246, 180, 104];

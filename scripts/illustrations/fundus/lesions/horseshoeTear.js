@@ -4,7 +4,8 @@ import {fillPolygon} from '../../common/polyline.js';
 import {CAST_SHADOW_ABSORBANCE} from '../absorbance.js';
 import {DISC} from '../anatomy.js';
 import {drawChoroidalVesselMask} from '../background.js';
-import {addDefocus, createPatch} from '../patch.js';
+import {addDefocus} from '../elevation.js';
+import {createPatch} from '../patch.js';
 import {absorbLight, blendColor, drawMask, modulateMask, multiplyMasks} from '../raster.js';
 import {createWarp, fillTaperedStroke} from '../shapes.js';
 import {listNodes} from '../vesselTree.js';
@@ -27,11 +28,11 @@ const FLAP_EDGE = [[0.4, 0.4], [0.14, 0.27], [-0.14, 0.23], [-0.32, 0.04], [-0.1
 export function drawHorseshoeTear(scene, random, {center, size, cuffOpacity = 0}) {
   const {view, image, vessels} = scene;
   const anteriorDirection = getAngle(DISC, center);
-  const toRetina = ([anterior, lateral]) =>
+  const getRetinalPoint = ([anterior, lateral]) =>
     movePoint(movePoint(center, anteriorDirection, anterior * size), anteriorDirection + Math.PI / 2, lateral * size);
   const warpPoint = createWarp(random, 0.35 * size, 0.014 * size);
   const [outerEdge, flapEdge] = [OUTER_EDGE, FLAP_EDGE].map((outline) =>
-    sampleSpline(outline.map(toRetina), 0.03).map(warpPoint),
+    sampleSpline(outline.map(getRetinalPoint), 0.03).map(warpPoint),
   );
   const tear = {center, size, anteriorDirection, outerEdge, flapEdge, textureNoise: random.createNoise(0.25 * size, 3)};
 
@@ -53,7 +54,7 @@ export function drawHorseshoeTear(scene, random, {center, size, cuffOpacity = 0}
   for (const node of exposedNodes.filter(({diameter}) => diameter < MIN_BRIDGING_DIAMETER)) {
     node.opacity = 0;
   }
-  return {tear: toRetina([-0.42, -0.1]), flap: toRetina([0.05, 0.02]), cuff: toRetina([0, 0.58])};
+  return {tear: getRetinalPoint([-0.42, -0.1]), flap: getRetinalPoint([0.05, 0.02]), cuff: getRetinalPoint([0, 0.58])};
 }
 
 function drawEdgeMask(view, {size, textureNoise}, edge, width, blur) {

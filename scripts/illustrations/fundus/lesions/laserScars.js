@@ -1,7 +1,8 @@
 import {getLength, movePoint} from '../../common/math.js';
 import {MELANIN_ABSORBANCE} from '../absorbance.js';
+import {selectLabelPoint} from '../labelPoints.js';
 import {absorbLight, blendColor, drawMask, erodeMask, modulateMask} from '../raster.js';
-import {removeOverlaps, sampleSpots, selectLabelPoint} from '../regions.js';
+import {removeOverlaps, sampleSpots} from '../regions.js';
 import {fillBlob} from '../shapes.js';
 
 const ATROPHY_COLOR = [238, 196, 138];

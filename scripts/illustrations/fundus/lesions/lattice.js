@@ -9,8 +9,9 @@ import {
   toRadians,
 } from '../../common/math.js';
 import {strokePolyline} from '../../common/polyline.js';
+import {findMaskPeak} from '../labelPoints.js';
 import {createPatch} from '../patch.js';
-import {absorbLight, blendColor, drawMask, findMaskPeak, multiplyMasks} from '../raster.js';
+import {absorbLight, blendColor, drawMask, multiplyMasks} from '../raster.js';
 import {sampleWalk} from '../shapes.js';
 import {drawVesselMask} from '../vesselPainting.js';
 import {listNodes} from '../vesselTree.js';

@@ -1,9 +1,11 @@
 import {clamp, getAngle, getGaussian, getLength, movePoint, smoothstep} from '../../common/math.js';
 import {MELANIN_ABSORBANCE} from '../absorbance.js';
 import {FOVEA} from '../anatomy.js';
-import {createPatch, shadeRelief} from '../patch.js';
+import {shadeRelief} from '../elevation.js';
+import {selectLabelPoint} from '../labelPoints.js';
+import {createPatch} from '../patch.js';
 import {absorbLight, blendColor, computeMask, drawMask, erodeMask} from '../raster.js';
-import {removeOverlaps, sampleSpots, selectLabelPoint} from '../regions.js';
+import {removeOverlaps, sampleSpots} from '../regions.js';
 import {fillTaperedStroke, sampleWalk} from '../shapes.js';
 
 const DEPIGMENTED_RPE_COLOR = [240, 164, 92];

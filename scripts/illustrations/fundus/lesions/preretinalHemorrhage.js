@@ -1,6 +1,6 @@
 import {clamp, getGaussian, getLength, smoothstep} from '../../common/math.js';
 import {THIN_BLOOD_ABSORBANCE} from '../absorbance.js';
-import {addDefocus} from '../patch.js';
+import {addDefocus} from '../elevation.js';
 import {absorbLight, blendColor, computeMask} from '../raster.js';
 
 const FRESH_BLOOD_COLOR = [158, 46, 32];

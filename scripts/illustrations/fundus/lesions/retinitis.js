@@ -1,8 +1,10 @@
 import {getDistance, getGaussian, movePoint, smoothstep} from '../../common/math.js';
 import {MELANIN_ABSORBANCE, THIN_BLOOD_ABSORBANCE} from '../absorbance.js';
+import {addDefocus} from '../elevation.js';
+import {findMaskPeak} from '../labelPoints.js';
 import {createStriationNoise} from '../nerveFibers.js';
-import {addDefocus, createPatch} from '../patch.js';
-import {absorbLight, blendColor, computeMask, findMaskPeak} from '../raster.js';
+import {createPatch} from '../patch.js';
+import {absorbLight, blendColor, computeMask} from '../raster.js';
 import {listNodes} from '../vesselTree.js';
 import {paintBlood} from './hemorrhages.js';
 

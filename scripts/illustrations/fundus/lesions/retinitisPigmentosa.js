@@ -3,8 +3,9 @@ import times from 'lodash/times.js';
 import {findNearest, getDistance, getGaussian, getLength, lerpPoint, movePoint, smoothstep} from '../../common/math.js';
 import {FOVEA} from '../anatomy.js';
 import {drawChoroidalVesselMask} from '../background.js';
+import {selectLabelPoint} from '../labelPoints.js';
 import {absorbLight, blendColor, computeMask, drawMask, erodeMask, modulateMask, multiplyMasks} from '../raster.js';
-import {sampleRegion, selectLabelPoint} from '../regions.js';
+import {sampleRegion} from '../regions.js';
 import {createWarp, fillTaperedStroke} from '../shapes.js';
 
 const ATROPHIC_RPE_COLOR = [142, 110, 80];

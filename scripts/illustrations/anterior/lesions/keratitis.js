@@ -1,19 +1,15 @@
-import times from 'lodash/times.js';
-import {clamp, findNearest, getFalloff, getLength, lerp, movePoint, smoothstep} from '../../common/math.js';
+import {getFalloff, getLength, movePoint, smoothstep} from '../../common/math.js';
 import {createRandom} from '../../common/random.js';
 import {getClockAngle, getLimbusDistance} from '../anatomy/dimensions.js';
 import {mixColors, parseColor} from '../core/color.js';
-import {getGradient} from '../core/field.js';
 import {paintPixel} from '../core/layer.js';
-import {drawDots, drawStrokes} from '../core/mask.js';
-import {createMeander, removeOverlaps} from '../core/shapes.js';
+import {drawStrokes} from '../core/mask.js';
+import {createMeander} from '../core/shapes.js';
 import {forEachPixel} from '../core/view.js';
+import {HAZE_COLOR} from './cornealEdema.js';
 
-const HAZE_COLOR = parseColor('#a4adb3');
 const INFILTRATE_COLOR = parseColor('#d8d3c2');
 const NECROSIS_COLOR = parseColor('#d3c6a4');
-const PRECIPITATE_COLOR = parseColor('#c9bd9f');
-const PRECIPITATE_SHADE_COLOR = parseColor('#94805c');
 
 /** A suppurative stromal infiltrate with an excavated epithelial defect and a halo of edema. */
 export function addCornealUlcer({view, seed, cornea, conjunctiva}, {center, radius}) {
@@ -32,19 +28,6 @@ export function addCornealUlcer({view, seed, cornea, conjunctiva}, {center, radi
     conjunctiva.height[index] += crater * (0.03 * granularity - 0.018);
   });
   return {infiltrate: center, infiltrateHalo: movePoint(center, -2.3, 1.2 * radius)};
-}
-
-/** Diffuse ground-glass haze that also blurs the iris and the corneal reflex. severity is 0..1. */
-export function addCornealEdema(eye, {severity}) {
-  const random = createRandom(`${eye.seed}:edema`);
-  eye.cornealEdema = severity;
-  forEachPixel(eye.view, (x, y, index) => {
-    const extent = smoothstep(0.4, -0.8, getLimbusDistance(x, y));
-    if (extent === 0) return;
-    const texture = 1 + 0.25 * random.sampleFractal(x / 3, y / 3) + 0.07 * random.sampleNoise(x * 9, y * 9);
-    const backscatter = 0.12 + 0.14 * getFalloff(getLength(x + 1.2, y + 0.6), 3.6);
-    paintPixel(eye.cornea, index, HAZE_COLOR, severity * backscatter * extent * texture);
-  });
 }
 
 /** A ring-shaped stromal infiltrate around a hazy center, with infiltrates along the radial corneal nerves. */
@@ -81,41 +64,5 @@ export function addRingInfiltrate({view, seed, cornea}, {center, radius, nerveCl
     ring: movePoint(center, 2.6, radius),
     ringCenter: center,
     perineuritis: points[Math.floor(0.6 * points.length)],
-  };
-}
-
-/** Mutton-fat endothelial deposits in the inferior, base-down triangle of Arlt. */
-export function addKeraticPrecipitates({view, seed, cornea}, {count}) {
-  const random = createRandom(`${seed}:precipitates`);
-  const precipitates = removeOverlaps(
-    times(count, () => {
-      const descent = Math.sqrt(random.sampleUniform());
-      return {
-        x: 2.5 * descent * random.sampleUniform(-1, 1),
-        y: 0.1 + 4 * descent + random.sampleNormal(0.15),
-        radius: random.sampleSkewed(0.025, lerp(0.1, 0.22, descent)),
-        aspect: random.sampleUniform(1, 1.25),
-        rotation: random.sampleAngle(),
-        opacity: random.sampleUniform(0.65, 1),
-      };
-    }),
-  );
-  const thickness = drawDots(view, precipitates, 0.045);
-  forEachPixel(view, (x, y, index) => {
-    if (thickness[index] < 0.001) return;
-    const clumping = random.sampleFractal(x * 5, y * 5);
-    const light = clamp(0.65 + 0.06 * getGradient(view, thickness, index).x + 0.25 * clumping);
-    paintPixel(
-      cornea,
-      index,
-      mixColors(PRECIPITATE_SHADE_COLOR, PRECIPITATE_COLOR, light),
-      0.62 * smoothstep(0.1, 1, thickness[index] * (1 + 0.3 * clumping)),
-    );
-  });
-  return {
-    precipitate: findNearest(
-      precipitates.filter(({radius}) => radius > 0.11),
-      {x: 0, y: 3.2},
-    ),
   };
 }

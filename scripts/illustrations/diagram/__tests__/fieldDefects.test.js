@@ -1,5 +1,5 @@
 import {createScene} from '../../drawing/paint.js';
-import {drawFieldCharts, getFieldCenter} from '../figures/visualPathway.js';
+import {drawFieldCharts, getFieldCenter} from '../figures/fieldDefects.js';
 
 const QUADRANT_OFFSETS = {upperLeft: [-25, -25], upperRight: [25, -25], lowerLeft: [-25, 25], lowerRight: [25, 25]};
 const LEFT_HALF = ['upperLeft', 'lowerLeft'];
