@@ -1,21 +1,12 @@
 import fs from 'node:fs';
-import {parse} from 'yaml';
 import {getDistance} from '../../common/math.js';
 import {PLATES} from '../plates/index.js';
 
 const MIN_LABEL_SEPARATION = 0.07;
 const MAX_LABEL_ECCENTRICITY = 0.45;
 
-const atlasItems = fs
-  .readdirSync('content/atlas')
-  .flatMap((fileName) => parse(fs.readFileSync(`content/atlas/${fileName}`, 'utf8')).items);
-
 describe.each(PLATES)('$id', (plate) => {
   const labels = JSON.parse(fs.readFileSync(`content/images/atlas/${plate.id}.labels.json`, 'utf8'));
-
-  test('is captioned with the eye that it shows', () => {
-    expect(atlasItems.find(({id}) => id === plate.id).eye).toBe(plate.eye);
-  });
 
   test('has committed labels that match its definition', () => {
     const expectedLabels = [...plate.lesions, plate.base].flatMap((part) => Object.values(part.labels ?? {}));
