@@ -31,6 +31,7 @@ items:
       - Check the blood pressure, then obtain same-day brain imaging with venography before lumbar puncture.
 
   - id: plate-disc-hemorrhage
+    version: 2
     title: Disc hemorrhage
     summary: A splinter of blood crosses the inferotemporal disc margin at the edge of a nerve fiber layer defect.
     aliases: [Drance hemorrhage, splinter hemorrhage, disc haemorrhage]

@@ -3,7 +3,7 @@ import {getGaussian, movePoint, smoothstep, TAU} from '../../common/math.js';
 import {DISC} from '../anatomy.js';
 import {selectLabelPoint} from '../labelPoints.js';
 import {createPatch} from '../patch.js';
-import {absorbLight, blendColor, drawMask, erodeMask} from '../raster.js';
+import {absorbLight, blendColor, drawMask, erodeMask, multiplyMasks} from '../raster.js';
 import {removeOverlaps, sampleSpots} from '../regions.js';
 import {fillBlob} from '../shapes.js';
 
@@ -17,6 +17,7 @@ const INNER_DRUSEN = {
   count: 60,
   sizeRange: [0.14, 0.32],
 };
+const LOBULES = {region: {center: DISC, radius: 1.15, minDiscDistance: 0}, count: 900, sizeRange: [0.1, 0.2]};
 
 /** Refractile nodules that fill the cup and scallop the disc margin. The vessels over them stay sharp. */
 export function drawDiscDrusen({view, image, vessels}, random) {
@@ -52,9 +53,11 @@ export function drawDiscDrusen({view, image, vessels}, random) {
         fillBlob(context, random, movePoint(spot, 1, shift * spot.size), (scale * spot.size) / 2, 0.4);
       }
     });
-  absorbLight(image, drawNoduleMask(0.03, 1.1, 0.1), SHADOW_ABSORBANCE, 0.95);
-  blendColor(image, erodeMask(view, drawNoduleMask(0.022, 0.92, 0), textureNoise, 0.3), DRUSEN_COLOR, 0.8);
-  blendColor(image, erodeMask(view, drawNoduleMask(0.028, 0.42, -0.1), textureNoise, 0.6), GLINT_COLOR, 0.8);
+  absorbLight(image, drawNoduleMask(0.03, 1.1, 0.1), SHADOW_ABSORBANCE, 1.15);
+  const noduleMask = erodeMask(view, drawNoduleMask(0.018, 0.92, 0), textureNoise, 0.6);
+  blendColor(image, noduleMask, DRUSEN_COLOR, 0.8);
+  blendColor(image, drawNoduleMask(0.035, 0.5, -0.1), GLINT_COLOR, 0.5);
+  drawCalcifiedLobules({view, image}, random, noduleMask);
   return {
     nodule: selectLabelPoint(
       view,
@@ -63,4 +66,22 @@ export function drawDiscDrusen({view, image, vessels}, random) {
     ),
     margin: movePoint(marginalDrusen[5], 2.5, 0.5 * marginalDrusen[5].size),
   };
+}
+
+/** Each nodule is a cluster of calcified spheres, with a glint on one side of each and a shadow on the other. */
+function drawCalcifiedLobules({view, image}, random, noduleMask) {
+  const lobules = removeOverlaps(sampleSpots(random, LOBULES), 0.8);
+  const drawLobuleMask = (blur, scale, shift) =>
+    multiplyMasks(
+      noduleMask,
+      drawMask(view, blur, (context) => {
+        for (const lobule of lobules) {
+          context.globalAlpha = random.sampleUniform(0.3, 1);
+          fillBlob(context, random, movePoint(lobule, 1, shift * lobule.size), (scale * lobule.size) / 2, 0.4);
+        }
+      }),
+    );
+  absorbLight(image, drawLobuleMask(0.014, 1, 0.2), SHADOW_ABSORBANCE, 0.5);
+  blendColor(image, drawLobuleMask(0.014, 0.8, -0.05), GLINT_COLOR, 0.5);
+  blendColor(image, drawLobuleMask(0.01, 0.3, -0.15), GLINT_COLOR, 0.7);
 }

@@ -15,8 +15,6 @@ const ROLLED_EDGE_COLOR = [240, 220, 188];
 const OPAQUE_RETINA_COLOR = [208, 176, 140];
 const BARE_RPE_COLOR = [182, 70, 42];
 const CHOROIDAL_VESSEL_COLOR = [216, 92, 52];
-/** Narrower vessels tear with the retina; wider ones bridge the break. */
-const MIN_BRIDGING_DIAMETER = 0.045;
 
 // Outlines as [anterior, lateral] fractions of the tear size. The apex of the horseshoe points at the disc.
 // prettier-ignore
@@ -50,8 +48,8 @@ export function drawHorseshoeTear(scene, random, {center, size, cuffOpacity = 0}
   const breakMask = drawBreak(scene, random, tear);
   drawFlap(scene, tear);
 
-  const exposedNodes = listNodes(vessels).filter((node) => breakMask[getPixelIndex(view, node)] > 0.9);
-  for (const node of exposedNodes.filter(({diameter}) => diameter < MIN_BRIDGING_DIAMETER)) {
+  const tornNodes = listNodes(vessels).filter((node) => breakMask[getPixelIndex(view, node)] > 0.9);
+  for (const node of tornNodes) {
     node.opacity = 0;
   }
   return {tear: getRetinalPoint([-0.42, -0.1]), flap: getRetinalPoint([0.05, 0.02]), cuff: getRetinalPoint([0, 0.58])};

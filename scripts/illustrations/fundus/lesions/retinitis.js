@@ -4,7 +4,7 @@ import {addDefocus} from '../elevation.js';
 import {findMaskPeak} from '../labelPoints.js';
 import {createStriationNoise} from '../nerveFibers.js';
 import {createPatch} from '../patch.js';
-import {absorbLight, blendColor, computeMask} from '../raster.js';
+import {absorbLight, blendColor, computeMask, multiplyMasks} from '../raster.js';
 import {listNodes} from '../vesselTree.js';
 import {paintBlood} from './hemorrhages.js';
 
@@ -47,7 +47,7 @@ export function drawFocalRetinitis(scene, random, {lobes}) {
     view,
     (x, y) => (0.45 + 0.55 * getGaussian(getDistance(patch.center, {x, y}), 2.4)) * (1 + 0.14 * cloudNoise(x, y)),
   );
-  blendColor(image, hazeMask, VITREOUS_HAZE_COLOR, 0.22);
+  blendColor(image, multiplyMasks(hazeMask, hazeMask), VITREOUS_HAZE_COLOR, 0.55);
   addDefocus(scene, hazeMask, 1);
   const focusMask = patch.computeMask(
     (offset) => 0.62 * smoothstep(0.28, -0.35, offset) + 0.4 * smoothstep(1.2, -0.5, offset),

@@ -1,5 +1,6 @@
 import {DISC} from '../anatomy.js';
 import {DISC_CLOSE_UP_FIELD} from './fields.js';
+import {FLAME_HEMORRHAGE_LABEL} from './labels.js';
 
 export const OPTIC_NERVE_PLATES = [
   {
@@ -37,6 +38,7 @@ export const OPTIC_NERVE_PLATES = [
         width: 0.32,
         labels: {crescent: {text: 'Peripapillary atrophy', description: 'A pale crescent with a pigmented edge'}},
       },
+      {type: 'backlitVessels'},
     ],
   },
   {
@@ -71,7 +73,7 @@ export const OPTIC_NERVE_PLATES = [
         count: 18,
         labelTarget: {x: 5.8, y: 0.4},
         sizeRange: [0.4, 1.1],
-        labels: {spot: {text: 'Flame hemorrhage', description: 'A feathered streak that follows the nerve fibers'}},
+        labels: {spot: FLAME_HEMORRHAGE_LABEL},
       },
       {type: 'cottonWoolSpots', region: {center: DISC, radius: 1.5}, count: 3, sizeRange: [0.28, 0.45]},
     ],
@@ -88,7 +90,7 @@ export const OPTIC_NERVE_PLATES = [
       nerveFiberDefectDegrees: [46, 64],
       disc: {cup: {horizontalRatio: 0.52, verticalRatio: 0.64, depth: 0.72, offset: {x: -0.1, y: 0.12}}},
       labels: {
-        cup: {text: 'Vertically enlarged cup', description: 'It extends toward the thinner inferior rim'},
+        cup: {text: 'Early glaucomatous cupping', description: 'The cup extends toward the thinner inferior rim'},
         nerveFiberDefect: {
           text: 'Nerve fiber layer defect',
           description: 'The hemorrhage sits at the edge of this darker wedge',
@@ -106,6 +108,7 @@ export const OPTIC_NERVE_PLATES = [
           spot: {text: 'Splinter hemorrhage', description: 'A thin radial streak across the inferotemporal margin'},
         },
       },
+      {type: 'backlitVessels'},
     ],
   },
   {
@@ -132,7 +135,7 @@ export const OPTIC_NERVE_PLATES = [
         artery: {text: 'Mildly narrowed artery', description: 'Vessels thin as the inner retina is lost'},
       },
     },
-    lesions: [],
+    lesions: [{type: 'atrophicRim'}, {type: 'backlitVessels'}],
   },
   {
     id: 'plate-disc-drusen',
@@ -156,6 +159,7 @@ export const OPTIC_NERVE_PLATES = [
           margin: {text: 'Lumpy margin', description: 'A scalloped outline without hyperemia or a gray halo'},
         },
       },
+      {type: 'backlitVessels'},
     ],
   },
   {
