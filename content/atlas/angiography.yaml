@@ -30,6 +30,7 @@ items:
       - Ask about corticosteroids by any route. Most acute episodes resolve within 3 to 4 months.
 
   - id: plate-petaloid-leak
+    version: 2
     title: Petaloid leak
     summary: In the late phase, dye pools in a flower pattern at the fovea and the disc leaks, in cystoid macular edema after cataract surgery.
     aliases: [petalloid leakage, flower-petal pattern, Irvine-Gass syndrome, CME angiogram]

@@ -19,6 +19,7 @@ items:
       - Without macular edema, reexamine in 6 to 12 months and reinforce control of glucose and blood pressure.
 
   - id: plate-moderate-npdr
+    version: 2
     title: Moderate NPDR
     summary: Microaneurysms, blot hemorrhages, hard exudates and a cotton-wool spot in moderate nonproliferative diabetic retinopathy.
     aliases: [moderate nonproliferative diabetic retinopathy, background diabetic retinopathy, dot and blot hemorrhages]
@@ -64,9 +65,10 @@ items:
       - Preretinal blood hides the retinal vessels and settles to a level. Vessels stay visible over subretinal blood.
 
   - id: plate-circinate-exudates
+    version: 2
     title: Circinate exudates
     summary: A ring of hard exudates surrounds a cluster of leaking microaneurysms beside the fovea in diabetic macular edema.
-    aliases: [circinate ring, hard exudates, focal diabetic macular edema, CSME]
+    aliases: [circinate ring, hard exudates, focal diabetic macular edema, CSME, macular edema in moderate NPDR]
     tags: [diabetes, exudate, macular edema]
     region: macula
     eye: OS

@@ -17,6 +17,7 @@ items:
       - It is bilateral and symmetric. If one eye is affected, consider old trauma, detachment, inflammation or syphilis.
 
   - id: plate-retinal-detachment
+    version: 2
     title: Rhegmatogenous retinal detachment
     summary: Wide-field view of a bullous, corrugated superotemporal detachment from a horseshoe tear. The fovea is still attached.
     aliases: [RRD, RD, detached retina, macula-on detachment]
@@ -26,10 +27,11 @@ items:
     lookAlikeIds: [plate-choroidal-melanoma, plate-brao]
     body: |
       - Freshly detached retina is opaque, corrugated and mobile. Retinoschisis is smooth, transparent and immobile.
-      - In a superotemporal or superonasal detachment, the break usually lies within 1.5 clock hours of the higher border.
+      - If the fluid crosses 12 o'clock, as here, the break usually lies within 1.5 clock hours of 12, on the side where the fluid reaches lower. In other upper detachments it lies within 1.5 clock hours of the higher border.
       - Superior fluid spreads quickly. With the fovea still attached, refer to a retina surgeon the same day.
 
   - id: plate-horseshoe-tear
+    version: 2
     title: Horseshoe tear
     summary: Superotemporal peripheral view of a flap tear with a cuff of fluid, between the equator and the ora serrata.
     aliases: [flap tear, retinal tear, U-tear, retinal break]

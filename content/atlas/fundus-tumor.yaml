@@ -17,6 +17,7 @@ items:
       - A nevus fades in red-free light. Congenital hypertrophy of the RPE stays dark and has a sharp edge.
 
   - id: plate-choroidal-melanoma
+    version: 2
     title: Choroidal melanoma
     summary: A raised, mottled brown mass with orange pigment lies superotemporal to the fovea, with subretinal fluid below it.
     aliases: [uveal melanoma, ocular melanoma]

@@ -55,6 +55,7 @@ items:
       - Subretinal hyperreflective material with an indistinct edge suggests active exudation; dense, sharply outlined material suggests fibrosis.
 
   - id: plate-oct-geographic-atrophy
+    version: 2
     title: Geographic atrophy
     summary: The RPE and photoreceptors are lost across the fovea, and a sharply bordered column of light passes into a thin choroid.
     aliases: [GA, cRORA, complete RPE and outer retinal atrophy, advanced dry AMD]
@@ -68,9 +69,10 @@ items:
       - Atrophy usually starts beside the fovea, so reading can fail while acuity is still good. Here the center is involved.
 
   - id: plate-oct-diabetic-macular-edema
+    version: 2
     title: Diabetic macular edema
     summary: Asymmetric, center-involving thickening with cysts of mixed size, hyperreflective foci and a clump of hard exudate at the temporal edge.
-    aliases: [DME, DMO, diabetic macular oedema, center-involved DME]
+    aliases: [DME, DMO, diabetic macular oedema, center-involved DME, diabetic cystoid macular edema]
     tags: [diabetes, macular edema, fluid]
     conditionIds: [diabetic-macular-edema]
     calculatorIds: [diabeticRetinopathy]
@@ -95,6 +97,7 @@ items:
       - Cysts that do not leak on angiography suggest taxanes, niacin or X-linked retinoschisis.
 
   - id: plate-oct-central-serous
+    version: 2
     title: Central serous chorioretinopathy
     summary: A clear dome of subretinal fluid lifts the fovea, over a small pigment epithelial detachment and a thick choroid.
     aliases: [CSC, CSCR, CSR, central serous retinopathy, pachychoroid]

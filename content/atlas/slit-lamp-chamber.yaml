@@ -17,6 +17,7 @@ items:
       - Stain the cornea, look for cells in the anterior chamber and measure the pressure to separate the three causes.
 
   - id: plate-hyphema
+    version: 2
     title: Hyphema
     summary: Blood layered in the bottom 3 mm of the anterior chamber after blunt trauma.
     aliases: [hyphaema, blood in the anterior chamber, traumatic hyphema]
@@ -47,6 +48,7 @@ items:
       - Pigment on the lens capsule of a quiet eye is a clue to past uveitis or trauma.
 
   - id: plate-acute-angle-closure
+    version: 2
     title: Acute angle closure
     summary: A red eye with a hazy cornea and a mid-dilated oval pupil. The slit beam shows a very shallow anterior chamber.
     aliases: [AACG, acute angle-closure crisis, acute glaucoma, shallow anterior chamber]
@@ -62,6 +64,7 @@ items:
       - The fellow eye should have a narrow angle too. If it is deep, look for a secondary cause such as a swollen or displaced lens.
 
   - id: plate-iris-neovascularization
+    version: 2
     title: Iris neovascularization
     summary: Florid new vessels spread from the pupil margin across the iris, with early ectropion uveae.
     aliases: [rubeosis iridis, NVI, rubeosis, iris neovascularisation]
@@ -75,7 +78,7 @@ items:
         central-retinal-vein-occlusion,
         ocular-ischemic-syndrome,
       ]
-    lookAlikeIds: [plate-hyphema, plate-ciliary-flush, plate-acute-angle-closure]
+    lookAlikeIds: [plate-hyphema, plate-acute-angle-closure]
     normalPlateId: plate-normal-eye
     body: |
       - Examine the pupil margin at high magnification and perform gonioscopy before dilating. Early tufts are easy to miss afterward.

@@ -3,6 +3,7 @@ modality: slitLamp
 region: cornea
 items:
   - id: plate-corneal-ulcer
+    version: 2
     title: Corneal ulcer with hypopyon
     summary: Bacterial keratitis with a dense paracentral infiltrate, surrounding edema and a 1.5 mm hypopyon.
     aliases: [bacterial corneal ulcer, microbial keratitis, hypopyon, corneal infiltrate]
@@ -17,6 +18,7 @@ items:
       - The hypopyon of bacterial keratitis is usually sterile while Descemet membrane is intact. Record its height to follow the response.
 
   - id: plate-ring-infiltrate
+    version: 2
     title: Ring infiltrate
     summary: A gray-white stromal ring with radial perineuritis in Acanthamoeba keratitis.
     aliases: [corneal ring, Acanthamoeba ring, radial keratoneuritis]

@@ -16,6 +16,7 @@ items:
       - Sharp iris detail and a crisp light reflex show that the cornea is clear and its surface smooth.
 
   - id: plate-normal-eye-dark-iris
+    version: 2
     title: Normal eye with a dark iris
     summary: A healthy left eye with a dark brown iris and faint complexion-associated pigment around the limbus.
     aliases: [brown eye, complexion-associated melanosis, benign epithelial melanosis]
@@ -30,6 +31,7 @@ items:
       - Melanin binds dilating drops, so a dark iris dilates more slowly than a light one.
 
   - id: plate-conjunctival-injection
+    version: 2
     title: Conjunctival injection with follicles
     summary: Viral conjunctivitis with diffuse superficial redness, watery discharge and follicles on the everted lower lid.
     aliases: [pink eye, follicular conjunctivitis, conjunctival hyperemia, conjunctival hyperaemia]

@@ -242,6 +242,7 @@ items:
       - The trochlear nerve runs outside the muscle cone, so intorsion often survives a retrobulbar block.
 
   - id: diagram-visual-pathway-with-field-defects
+    version: 2
     title: Visual pathway with field defects
     summary: The pathway from above, with the patient's right on the right. Teal fibers carry the left half of the field and orange fibers the right. The fields for lesions A to F are drawn as the patient sees them, with loss in black.
     aliases: [optic pathway, visual field localization, visual field defects, optic radiations]

@@ -4,7 +4,7 @@ import {absorbLight} from './raster.js';
 
 const SLOPE_ABSORBANCE = [0.85, 1, 1];
 
-/** Shades a mask of `heights` in millimeters. Steep slopes return less light, and those that face upward return more. */
+/** Shades a mask of `heights` in millimeters. Steep slopes return less light, and upward-facing ones more. */
 export function shadeRelief({view, image}, heights, strength) {
   const shadowMask = heights.map((height, index) => {
     const slopeX = (height - (heights[index - 1] ?? height)) * view.pixelsPerMm;

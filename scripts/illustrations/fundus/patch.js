@@ -7,8 +7,8 @@ import {computeMask} from './raster.js';
 const PATCH_MARGIN = 2;
 
 /**
- * Creates the union of `lobes` (`{x, y, radius}`). Noise of amplitude `roughness` shifts its border, and `fillet` rounds
- * the creases between lobes. `offset` below is the signed distance to the border, negative inside.
+ * Creates the union of `lobes` (`{x, y, radius}`). Noise of amplitude `roughness` shifts its border, and `fillet`
+ * rounds the creases between lobes. `offset` below is the signed distance to the border, negative inside.
  */
 export function createPatch(view, random, {lobes, roughness = 0.08, wavelength = 1, fillet = 0.1}) {
   const outlineNoise = random.createNoise(wavelength, 4);

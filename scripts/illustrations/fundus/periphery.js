@@ -34,7 +34,8 @@ export function drawPeriphery(scene, random) {
     drawOraSerrata(scene, random);
   }
   return {
-    vortexVein: findNearest(VORTEX_AMPULLAE, view.center),
+    // Off center, clear of the retinal vessels that cross the ampulla.
+    vortexVein: movePoint(findNearest(VORTEX_AMPULLAE, view.center), 2.1, 0.5),
     oraSerrata: getPolarPoint(getAngle(FOVEA, view.center), ORA_SERRATA_RADIUS),
   };
 }

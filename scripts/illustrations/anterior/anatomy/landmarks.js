@@ -10,6 +10,7 @@ export function getLandmarks({lids, pupil, gaze, meniscusHeight}) {
     superiorCornea: movePoint(gaze, -1.1, 3.4),
     inferiorCornea: movePoint(gaze, 1.7, 3.4),
     limbus: movePoint(gaze, 2.7, CORNEA_RADIUS - 0.1),
+    perilimbalConjunctiva: movePoint(gaze, 2.45, CORNEA_RADIUS + 0.35),
     peripheralConjunctiva: {x: -10.6, y: 1.2},
     nasalConjunctiva: {x: 8.3, y: 1 + gaze.y},
     caruncle: CARUNCLE,

@@ -95,7 +95,7 @@ export const CHAMBER_PLATES = [
       pupil: ['Mid-dilated pupil', 'Vertically oval and unreactive to light'],
       iris: ['Corneal edema', 'A steamy haze blurs the iris and the light reflex'],
       peripheralChamber: ['Shallow chamber', 'The beams on the cornea and the iris meet in the periphery'],
-      ciliaryFlush: ['Ciliary injection', 'Congested vessels all around the limbus'],
+      ciliaryFlush: ['Ciliary flush', 'Congested vessels all around the limbus'],
     },
   },
   {

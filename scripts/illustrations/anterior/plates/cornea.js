@@ -49,7 +49,7 @@ export const CORNEA_PLATES = [
       ring: ['Ring infiltrate', 'A gray-white circle of inflammatory cells in the stroma'],
       ringCenter: ['Hazy center', 'Less dense than the ring around it'],
       perineuritis: ['Radial perineuritis', 'A line of infiltrate along a corneal nerve'],
-      ciliaryFlush: ['Limbal inflammation', 'Deep redness all around the cornea'],
+      ciliaryFlush: ['Ciliary flush', 'Deep redness all around the cornea'],
     },
   },
   {

@@ -28,7 +28,7 @@ export const EXTERNAL_PLATES = [
     labels: {
       iris: ['Brown iris', 'Dense pigment hides the fibers and gives a velvety surface'],
       pupil: ['Pupil', 'Round and black, with less contrast against the iris'],
-      limbus: ['Limbal pigment', 'Flat, light brown and normal with a dark complexion'],
+      perilimbalConjunctiva: ['Limbal pigment', 'Flat, light brown and normal with a dark complexion'],
       nasalConjunctiva: ['Quiet conjunctiva', 'A few fine vessels over an off-white sclera'],
     },
   },

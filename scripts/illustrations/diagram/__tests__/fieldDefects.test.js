@@ -1,5 +1,5 @@
 import {createScene} from '../../drawing/paint.js';
-import {drawFieldCharts, getFieldCenter} from '../figures/fieldDefects.js';
+import {createFieldLabels, drawFieldCharts, getFieldCenter} from '../figures/fieldDefects.js';
 
 const QUADRANT_OFFSETS = {upperLeft: [-25, -25], upperRight: [25, -25], lowerLeft: [-25, 25], lowerRight: [25, 25]};
 const LEFT_HALF = ['upperLeft', 'lowerLeft'];
@@ -7,12 +7,16 @@ const RIGHT_HALF = ['upperRight', 'lowerRight'];
 
 const scene = createScene('visual-pathway', 1000);
 
-function findDarkQuadrants({x, y}) {
+function isDark({x, y}) {
   const scale = scene.canvas.width / scene.width;
+  const [red] = scene.context.getImageData(x * scale, y * scale, 1, 1).data;
+  return red < 128;
+}
+
+function findDarkQuadrants({x, y}) {
   return Object.keys(QUADRANT_OFFSETS).filter((quadrant) => {
     const [offsetX, offsetY] = QUADRANT_OFFSETS[quadrant];
-    const [red] = scene.context.getImageData((x + offsetX) * scale, (y + offsetY) * scale, 1, 1).data;
-    return red < 128;
+    return isDark({x: x + offsetX, y: y + offsetY});
   });
 }
 
@@ -30,4 +34,8 @@ test.each([
 ])('darkens the quadrants lost to a lesion of the %s', (_, rowIndex, expectedLeft, expectedRight) => {
   expect(findDarkQuadrants(getFieldCenter('left', rowIndex))).toEqual(expectedLeft);
   expect(findDarkQuadrants(getFieldCenter('right', rowIndex))).toEqual(expectedRight);
+});
+
+test.each(createFieldLabels())('the label "$text" marks lost field', (label) => {
+  expect(isDark(label)).toBe(true);
 });

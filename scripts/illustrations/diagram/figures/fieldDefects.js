@@ -1,11 +1,13 @@
 // The lesions of the visual pathway diagram, and the field of each as the patient sees it.
-import {movePoint} from '../../common/math.js';
+import mean from 'lodash/mean.js';
+import {movePoint, toRadians} from '../../common/math.js';
 import {createArc, createEllipse} from '../../drawing/curves.js';
 import {drawText} from '../../drawing/marks.js';
 import {fillOutline, strokeCurve} from '../../drawing/paint.js';
 import {MARK_COLOR, SLATE} from '../../drawing/palette.js';
+import {createLabel} from '../labels.js';
 
-export const FIELD_RADIUS = 56;
+const FIELD_RADIUS = 56;
 const FIELD_COLUMNS = {letter: 706, left: 790, right: 918};
 // A sector is [startDegrees, endDegrees], clockwise from the patient's right.
 export const LEFT_HALF = [90, 270];
@@ -99,4 +101,12 @@ export function drawFieldCharts(scene) {
   drawText(scene, 'L', {x: FIELD_COLUMNS.left, y: 66}, {size: 34});
   drawText(scene, 'R', {x: FIELD_COLUMNS.right, y: 66}, {size: 34});
   LESIONS.forEach((lesion, index) => drawFieldDefect(scene, lesion, index));
+}
+
+/** Labels the middle of each lesion's loss in the right eye, the eye that all of them affect. */
+export function createFieldLabels() {
+  return LESIONS.map(({letter, text, description, right}, rowIndex) => {
+    const point = movePoint(getFieldCenter('right', rowIndex), toRadians(mean(right)), 0.6 * FIELD_RADIUS);
+    return createLabel(`${text} (${letter})`, point, description);
+  });
 }

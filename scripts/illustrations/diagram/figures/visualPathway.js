@@ -30,11 +30,10 @@ import {drawBrainSection} from '../anatomy/brain.js';
 import {drawMidbrain} from '../anatomy/midbrain.js';
 import {createLabel, transformLabels} from '../labels.js';
 import {
+  createFieldLabels,
   createSector,
   drawFieldCharts,
   drawFieldGrid,
-  FIELD_RADIUS,
-  getFieldCenter,
   LEFT_HALF,
   LESIONS,
   RIGHT_HALF,
@@ -145,8 +144,6 @@ export function drawVisualPathway(scene) {
         'Lines the calcarine fissure, with the macula at the occipital pole.',
       ),
     ]),
-    ...LESIONS.map(({letter, text, description}, index) =>
-      createLabel(`${text} (${letter})`, movePoint(getFieldCenter('left', index), -2.3, FIELD_RADIUS), description),
-    ),
+    ...createFieldLabels(),
   ];
 }

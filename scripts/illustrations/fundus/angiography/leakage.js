@@ -1,4 +1,5 @@
 // Hyperfluorescence from dye that leaves the vessels or crosses the RPE.
+import times from 'lodash/times.js';
 import {sampleSpline} from '../../common/curve.js';
 import {
   getGaussian,
@@ -83,12 +84,15 @@ export function drawPetaloidLeak({view, image}, random) {
   blendFluorescence(image, glowMask, LEAK_BRIGHTNESS, 0.3);
 
   const getSeptum = (x, y) => getGaussian(getLength(x, y) - 0.62 + 0.2 * random.sampleNoise(2 * x, 2 * y), 0.06);
+  const petals = times(PETAL_COUNT, (index) => {
+    const angle = (TAU * (index + random.sampleNormal(0.08))) / PETAL_COUNT;
+    const length = random.sampleUniform(0.75, 1.15);
+    const points = sampleCurve(20, (position) => warpPoint(getPolarPoint(angle, lerp(0.14, length, position))));
+    return {points, length, opacity: random.sampleUniform(0.65, 1)};
+  });
   const petalMask = drawMask(view, 0.036, (context) => {
-    for (let index = 0; index < PETAL_COUNT; index++) {
-      const angle = (TAU * (index + random.sampleNormal(0.08))) / PETAL_COUNT;
-      const length = random.sampleUniform(0.75, 1.15);
-      const points = sampleCurve(20, (position) => warpPoint(getPolarPoint(angle, lerp(0.14, length, position))));
-      context.globalAlpha = random.sampleUniform(0.65, 1);
+    for (const {points, length, opacity} of petals) {
+      context.globalAlpha = opacity;
       fillTaperedStroke(context, points, (position) => 0.35 * length * Math.sin(Math.PI * position ** 1.6) ** 0.5);
     }
   });
@@ -116,7 +120,7 @@ export function drawPetaloidLeak({view, image}, random) {
   });
   blendFluorescence(image, cystMask, LEAK_BRIGHTNESS, 0.66);
   return {
-    petal: getPolarPoint(0, 0.72),
+    petal: petals[2].points.at(-7),
     cyst: findMaskPeak(
       view,
       modulateMask(view, cystMask, (x) => Number(x < 0)),

@@ -77,7 +77,7 @@ export function drawChoroidalMelanoma(scene, random, {lobes, fluidLobes}) {
   }
   return {
     mass: movePoint(dome, 0.8, 0.3 * dome.radius),
-    orangePigment: findMaskPeak(view, lipofuscinMask, movePoint(dome, 2.6, 0.55 * dome.radius)),
+    orangePigment: findMaskPeak(view, lipofuscinMask, movePoint(dome, -2.56, 1.06 * dome.radius)),
     fluid: movePoint(fluidLobes.at(-1), Math.PI / 2, 0.42 * fluidLobes.at(-1).radius),
   };
 }

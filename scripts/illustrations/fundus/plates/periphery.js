@@ -18,6 +18,7 @@ export const PERIPHERY_PLATES = [
           {x: -13, y: -9.5, radius: 12.4},
           {x: -8.5, y: -15, radius: 13.6},
         ],
+        labelTarget: {x: -1.9, y: -11.8},
         labels: {
           fold: {text: 'Corrugations', description: 'Pale ripples in the opaque, elevated retina'},
           border: {

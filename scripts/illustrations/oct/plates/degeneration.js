@@ -150,7 +150,7 @@ export const DEGENERATION_PLATES = [
           {centerX: 1.6, radius: 0.19, height: 0.042},
           {centerX: 2.25, radius: 0.11, height: 0.03},
         ],
-        labels: {content: {text: 'Druse', description: 'Drusen beside the atrophy point to AMD as the cause.'}},
+        labels: {content: {text: 'Soft drusen', description: 'Deposits beside the atrophy point to AMD as the cause.'}},
       },
       {
         apply: addGeographicAtrophy,

@@ -115,7 +115,12 @@ export const VASCULAR_PLATES = [
         apply: addRpeElevation,
         content: 'serous',
         mounds: [{centerX: -0.7, radius: 0.24, height: 0.06}],
-        labels: {content: {text: 'Small serous PED', description: 'A blister of RPE that often marks the leak.'}},
+        labels: {
+          content: {
+            text: 'Small serous pigment epithelial detachment',
+            description: 'A blister of RPE that often marks the leak.',
+          },
+        },
       },
     ],
     layerLabels: [
