@@ -110,7 +110,7 @@ test('a suggestion made on an older version is merged, and the newer edit stays'
   const editor = await openSuggestion(page, 'Practice ointment');
   await expect(page.getByText('The item has changed since this was written.')).toBeVisible();
 
-  await pressButton(page, 'Open in editor');
+  await pressButton(page, 'Edit');
   await pressButton(page, 'Review and merge');
   await confirmDialog(page, 'Merge into the draft');
   await pressButton(page, 'Accept and publish');

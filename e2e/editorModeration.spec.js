@@ -158,6 +158,7 @@ test.describe('a feed', () => {
     await pressButton(page, 'Save');
 
     await expect(getCard(page, 'A failing feed')).toContainText('503');
+    await captureScreen(page, 'editor-feed-failing');
   });
 
   test('has its address checked while it is inactive', async ({page}) => {

@@ -6,7 +6,8 @@ import {ConfirmDialog, Sheet} from '../../components/Sheet';
 import {useOpenTarget} from '../../components/useOpenTarget';
 import {useDiscardEntry, useResendEntry} from '../outbox/useOutbox';
 import {requestSync} from '../sync/syncStore';
-import {ContributionStatus} from './ContributionStatus';
+import {getContributionTypeKey} from './contribution';
+import {ContributionBadge, ContributionNotice} from './ContributionStatus';
 import {ContributionText} from './ContributionText';
 
 function FailureActions({id}) {
@@ -37,7 +38,7 @@ function FailureActions({id}) {
 export function ContributionSheet({contribution, onClose}) {
   const {t} = useTranslation();
   const openTarget = useOpenTarget();
-  const {id, itemId, title, state} = contribution;
+  const {id, itemId, state} = contribution;
 
   function openItem() {
     if (state === 'accepted') {
@@ -52,11 +53,12 @@ export function ContributionSheet({contribution, onClose}) {
   return (
     <Sheet
       isVisible
-      title={title}
+      title={t(getContributionTypeKey(contribution))}
       onClose={onClose}
       footer={state === 'failed' ? <FailureActions id={id} /> : openButton}
     >
-      <ContributionStatus contribution={contribution} />
+      <ContributionBadge state={state} />
+      <ContributionNotice contribution={contribution} />
       <ContributionText values={contribution} />
     </Sheet>
   );

@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Notice} from '../../components/Notice';
-import {spacing} from '../../theme';
 import {BadgeRow} from '../editor/BadgeRow';
 
 const STATE_BADGES = {
@@ -13,20 +11,21 @@ const STATE_BADGES = {
   rejected: {tone: 'neutral', icon: 'close'},
 };
 
-/** The state of a contribution, with the editor's note or the reason that it was not sent. */
-export function ContributionStatus({contribution: {state, editorNote, errorMessage}}) {
+export function ContributionBadge({state}) {
   const {t} = useTranslation();
   return (
-    <View style={styles.status}>
-      <BadgeRow>
-        <Badge {...STATE_BADGES[state]} label={t(`editor.contributions.states.${state}`)} />
-      </BadgeRow>
-      {Boolean(editorNote) && (
-        <Notice icon="message-reply-text-outline" message={t('editor.contributions.editorNote', {note: editorNote})} />
-      )}
-      {state === 'failed' && <Notice tone="error" message={errorMessage} />}
-    </View>
+    <BadgeRow>
+      <Badge {...STATE_BADGES[state]} label={t(`editor.contributions.states.${state}`)} />
+    </BadgeRow>
   );
 }
 
-const styles = StyleSheet.create({status: {gap: spacing.sm}});
+/** The reason that a contribution was not sent, or the editor's note if it has one. */
+export function ContributionNotice({contribution: {state, editorNote, errorMessage}, style}) {
+  const {t} = useTranslation();
+  if (state === 'failed') {
+    return <Notice tone="error" message={errorMessage} style={style} />;
+  }
+  const message = t('editor.contributions.editorNote', {note: editorNote});
+  return Boolean(editorNote) && <Notice icon="message-reply-text-outline" message={message} style={style} />;
+}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
@@ -8,29 +9,32 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ConnectionBanner, ServerDataView} from '../../components/ServerDataView';
 import {formatRelativeTime} from '../../format/dates';
-import {KIND_APPEARANCES} from '../../theme';
+import {KIND_APPEARANCES, spacing} from '../../theme';
 import {SignInRequired} from '../account/SignInRequired';
 import {DraftRow} from '../editor/DraftRow';
 import {useStoredDrafts} from '../editor/useStoredDrafts';
-import {CONTRIBUTION_DRAFT_PREFIX} from './contribution';
+import {CONTRIBUTION_DRAFT_PREFIX, getContributionTypeKey} from './contribution';
 import {ContributionSheet} from './ContributionSheet';
-import {ContributionStatus} from './ContributionStatus';
+import {ContributionBadge, ContributionNotice} from './ContributionStatus';
 import {useContributions} from './useContributions';
 
 const getRowId = ({id}) => id;
 
 function ContributionRow({contribution, onPress}) {
   const {t} = useTranslation();
-  const {kind, title, baseVersion, createdAt} = contribution;
+  const {kind, title, state, createdAt} = contribution;
   return (
-    <ListRow
-      {...KIND_APPEARANCES[kind]}
-      title={title}
-      subtitle={`${t(baseVersion ? 'editor.contributions.edit' : 'editor.items.create')} · ${formatRelativeTime(createdAt)}`}
-      onPress={onPress}
-    >
-      <ContributionStatus contribution={contribution} />
-    </ListRow>
+    <View>
+      <ListRow
+        {...KIND_APPEARANCES[kind]}
+        title={title}
+        subtitle={`${t(getContributionTypeKey(contribution))} · ${formatRelativeTime(createdAt)}`}
+        onPress={onPress}
+      >
+        <ContributionBadge state={state} />
+      </ListRow>
+      <ContributionNotice contribution={contribution} style={styles.notice} />
+    </View>
   );
 }
 
@@ -97,3 +101,5 @@ export function ContributionsScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({notice: {marginHorizontal: 14, marginBottom: spacing.md}});

@@ -10,6 +10,9 @@ export const CONTRIBUTION_FIELD_NAMES = [...TEXT_FIELD_NAMES, 'comment'];
 /** Returns the draft identifier of an edit of itemId or, without one, of a new item. */
 export const getContributionDraftId = (itemId = '') => CONTRIBUTION_DRAFT_PREFIX + itemId;
 
+export const getContributionTypeKey = ({baseVersion}) =>
+  baseVersion ? 'editor.contributions.edit' : 'editor.items.create';
+
 export const contributionSchema = z.looseObject({
   ...createFieldShape(TEXT_FIELD_NAMES),
   comment: createTextSchema({max: 1000}),

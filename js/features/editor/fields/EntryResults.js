@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CardList} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
 import {EntryRow} from '../../../components/EntryRow';
 import {QueryView} from '../../../components/QueryView';
 import {Text} from '../../../components/Text';
@@ -9,6 +10,7 @@ import {MAX_RESULT_COUNT, useEntrySearch} from './useEntrySearch';
 
 export function EntryResults({kinds, text, onSelect}) {
   const {t} = useTranslation();
+  const emptyKey = text.trim() ? 'editor.entries.noMatch' : 'editor.entries.prompt';
   const describeEntry = ({kind, summary}) =>
     kinds.length > 1 ? `${t(`taxonomy.kinds.${kind}.singular`)} · ${summary}` : summary;
   return (
@@ -31,9 +33,10 @@ export function EntryResults({kinds, text, onSelect}) {
             )}
           </CardList>
         ) : (
-          <Text color="muted" align="center" style={styles.message}>
-            {t(text.trim() ? 'editor.entries.noMatch' : 'editor.entries.prompt')}
-          </Text>
+          // Without a parent to fill, it stays above the keyboard.
+          <View>
+            <EmptyState icon="magnify" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
+          </View>
         )
       }
     </QueryView>

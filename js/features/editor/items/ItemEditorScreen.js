@@ -1,5 +1,5 @@
-import {useState} from 'react';
-import {ArticleSkeleton} from '../../../components/Skeleton';
+import {Fragment, useState} from 'react';
+import {Skeleton, SkeletonBlock} from '../../../components/Skeleton';
 import {EditorQueryView} from '../EditorQueryView';
 import {createEditorScreen} from '../EditorScreen';
 import {useContributionReview} from '../review/useContributionReview';
@@ -7,15 +7,32 @@ import {createFormValues, createSuggestedValues, ITEM_DRAFT_PREFIX} from './form
 import {ItemForm} from './ItemForm';
 import {useEditableItem} from './useEditableItem';
 
+const SKELETON_FIELD_HEIGHTS = [48, 92, 240];
+
 // A draft holds the route's params, so that the list of drafts can open it again.
 function createDraftProps(params, values) {
   return {draftId: ITEM_DRAFT_PREFIX + Object.values(params)[0], defaultValues: {...values, params}};
 }
 
+function FormSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={44} />
+      <SkeletonBlock height={60} />
+      {SKELETON_FIELD_HEIGHTS.map((height) => (
+        <Fragment key={height}>
+          <SkeletonBlock width={72} />
+          <SkeletonBlock height={height} />
+        </Fragment>
+      ))}
+    </Skeleton>
+  );
+}
+
 function PublishedItemEditor({itemId}) {
   const [reloadedVersion, setReloadedVersion] = useState(0);
   return (
-    <EditorQueryView query={useEditableItem(itemId)} skeleton={<ArticleSkeleton />}>
+    <EditorQueryView query={useEditableItem(itemId)} skeleton={<FormSkeleton />}>
       {({item, isWithdrawn}) => (
         <ItemForm
           key={reloadedVersion}
@@ -31,7 +48,7 @@ function PublishedItemEditor({itemId}) {
 
 function ContributionEditor({contributionId}) {
   return (
-    <EditorQueryView query={useContributionReview(contributionId)} skeleton={<ArticleSkeleton />}>
+    <EditorQueryView query={useContributionReview(contributionId)} skeleton={<FormSkeleton />}>
       {(review) => (
         <ItemForm
           {...createDraftProps({contributionId}, createSuggestedValues(review))}

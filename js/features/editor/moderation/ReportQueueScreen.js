@@ -115,7 +115,7 @@ function ReportQueue() {
 export const ReportQueueScreen = createEditorScreen('editor.reports.title', ReportQueue);
 
 const useStyles = createThemedStyles((colors) => ({
-  image: {width: '100%', borderRadius: radii.tile, backgroundColor: colors.surfaceVariant},
+  image: {width: '100%', maxWidth: 420, borderRadius: radii.tile, backgroundColor: colors.surfaceVariant},
   context: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import {BottomBar, ScrollContent} from '../../../components/Screen';
 import {ArticleSkeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import {KIND_APPEARANCES} from '../../../theme';
+import {ContributionText} from '../../contributions/ContributionText';
 import {BadgeRow} from '../BadgeRow';
 import {ItemChanges} from '../diff/ItemChanges';
 import {EditorQueryView} from '../EditorQueryView';
@@ -35,7 +36,11 @@ function SuggestedChanges({review: {contribution, base, current}, values}) {
       <MemberCard member={author} createdAt={createdAt}>
         {Boolean(comment) && <Text selectable>{comment}</Text>}
       </MemberCard>
-      <ItemChanges before={current && !base ? createItemValues(current) : values.base} after={values} />
+      {current ? (
+        <ItemChanges before={base ? values.base : createItemValues(current)} after={values} />
+      ) : (
+        <ContributionText values={values} />
+      )}
     </ScrollContent>
   );
 }

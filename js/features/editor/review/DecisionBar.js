@@ -60,12 +60,7 @@ export function DecisionBar({review, values}) {
             />
           )}
         </ConfirmedAction>
-        <Button
-          variant={blocker ? 'filled' : 'tonal'}
-          isCompact
-          label={t(blocker ? 'editor.review.openEditor' : 'editor.edit')}
-          onPress={openEditor}
-        />
+        <Button variant={blocker ? 'filled' : 'tonal'} isCompact label={t('editor.edit')} onPress={openEditor} />
         {!blocker && (
           <ConfirmedAction
             Dialog={NoteDialog}

@@ -4,6 +4,7 @@ import {listFeedback, markFeedbackRead} from '../../../api/moderation';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../theme';
 import {createEditorScreen} from '../EditorScreen';
 import {MemberCard} from '../MemberCard';
 import {QueueCards} from '../QueueList';
@@ -51,5 +52,11 @@ function FeedbackInbox() {
 export const FeedbackInboxScreen = createEditorScreen('editor.feedback.title', FeedbackInbox);
 
 const styles = StyleSheet.create({
-  footer: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between'},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

@@ -54,7 +54,7 @@ function RuleTableForm({definition}) {
           <Text variant="secondary" color="onBrandMuted">
             {t('editor.version', {version: draftVersion})}
           </Text>
-          <Text variant="title" color="onBrand">
+          <Text variant="title" color="onBrand" maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
         </HeroCard>
@@ -72,6 +72,7 @@ function RuleTableForm({definition}) {
           hint={t('editor.ruleTables.tableHint')}
           autoCapitalize="none"
           autoCorrect={false}
+          maxFontSizeMultiplier={1.5}
           inputStyle={styles.table}
         />
         <FormTextField
@@ -85,12 +86,7 @@ function RuleTableForm({definition}) {
       </FormContent>
       <BottomBar>
         <ButtonRow>
-          <Button
-            variant="tonal"
-            icon="content-copy"
-            label={t('editor.ruleTables.copy')}
-            onPress={() => copyText(getValues('text'))}
-          />
+          <Button variant="tonal" label={t('editor.ruleTables.copy')} onPress={() => copyText(getValues('text'))} />
           <Button
             label={t('editor.ruleTables.check')}
             isLoading={check.isPending}
@@ -126,6 +122,6 @@ function RuleTable({calculatorId}) {
 export const RuleTableScreen = createEditorScreen('editor.ruleTables.table', RuleTable);
 
 const styles = StyleSheet.create({
-  table: {height: 240, fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}), fontSize: 14, lineHeight: 20},
+  table: {height: 240, fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}), fontSize: 13, lineHeight: 20},
   sourceNote: {minHeight: 72},
 });

@@ -7,22 +7,27 @@ import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
 import {showSnackbar} from '../../../state/snackbarStore';
 import {spacing} from '../../../theme';
 import {RequestError} from '../../account/RequestError';
-import {DiffPart} from '../diff/TextDiff';
 import {usePublication} from '../useEditorRequests';
 import {FieldRow} from './FieldRow';
 import {describeJsonValue} from './ruleTableText';
 
+// The old value is not struck through, which would hide a minus sign.
 function ValueChange({before, after}) {
   const {t} = useTranslation();
   const [from, to] = [before, after].map(describeJsonValue);
   return (
     <View accessible role="group" aria-label={t('editor.ruleTables.valueChange', {from, to})} style={styles.change}>
-      <DiffPart variant="article" type="removed" text={from} />
+      <Text variant="article" color="muted">
+        {from}
+      </Text>
       <Icon name="arrow-right" size={18} color="muted" />
-      <DiffPart variant="article" type="added" text={to} />
+      <Text variant="article" weight="bold" color="primary">
+        {to}
+      </Text>
     </View>
   );
 }
