@@ -63,6 +63,17 @@ test('a suggestion written offline is sent on reconnection', async ({page}) => {
   await expect(page.getByRole('button', {name: /^Practice syndrome/})).toContainText('In review');
 });
 
+test('the pencil of an item that is being edited returns to the open form', async ({page}) => {
+  await openAppSignedIn(page, await createAccount(), '/suggest/hyphema');
+  await getField(page, 'Text').fill('See the [published text](canthus://item/hyphema).');
+  await selectOption(page, 'Preview');
+  await getArticle(page, 'Hyphema').getByText('published text').click();
+
+  await pressButton(page, 'Suggest edit');
+
+  await expect(page.getByRole('radio', {name: 'Preview'})).toBeChecked();
+});
+
 test('an accepted suggestion reaches its author’s phone by sync', async ({page, secondPage}) => {
   const {author} = await createSuggestedEdit('Practice drops');
   await openSuggestion(page, 'Practice drops');
