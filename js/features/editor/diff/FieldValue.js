@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import keyBy from 'lodash/keyBy';
-import {ContentImage} from '../../../components/ContentImage';
 import {Text} from '../../../components/Text';
 import {useListEntries} from '../../../state/useListEntries';
 import {radii} from '../../../theme';
+import {EditorImage} from '../EditorImage';
 import {describeFieldValue, getImageKey, listTargetIds} from '../items/fieldValues';
 
 /** Returns each of `values` of the field `name` as text, with titles in place of identifiers. */
@@ -19,7 +19,7 @@ export function FieldValue({name, value}) {
   const [text] = useFieldTexts(name, [value]);
   const imageKey = getImageKey(name, value);
   if (imageKey) {
-    return <ContentImage mediaKey={imageKey} label={t(`editor.fields.${name}`)} style={styles.image} />;
+    return <EditorImage mediaKey={imageKey} label={t(`editor.fields.${name}`)} style={styles.image} />;
   }
   return <Text color={text ? 'text' : 'muted'}>{text || t('editor.diff.empty')}</Text>;
 }

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {ContentImage} from '../../../components/ContentImage';
 import {IconBadge} from '../../../components/IconBadge';
 import {IconButton} from '../../../components/IconButton';
 import {radii} from '../../../theme';
+import {EditorImage} from '../EditorImage';
 import {FieldFrame} from './FieldFrame';
 import {useImageUpload} from './useImageUpload';
 
@@ -18,7 +18,7 @@ function ImageUploader({imageKey, onUpload, onRemove, label, hint, error}) {
     <FieldFrame label={label} hint={hint} error={error}>
       <Card style={styles.card}>
         {imageKey ? (
-          <ContentImage mediaKey={imageKey} label={label} style={styles.thumbnail} />
+          <EditorImage mediaKey={imageKey} label={label} style={styles.thumbnail} />
         ) : (
           <IconBadge icon="image-outline" tone="neutral" size={THUMBNAIL_SIZE} />
         )}

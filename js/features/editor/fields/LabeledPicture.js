@@ -2,8 +2,12 @@ import {useRef, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
+import {useImageUri} from '../../../components/ContentImage';
+import {getImageUrl} from '../../../services/images';
+import {useServices} from '../../../services/ServicesContext';
 import {createThemedStyles, radii} from '../../../theme';
 import {PlatePicture} from '../../atlas/PlatePicture';
+import {useAuthorizationHeaders} from '../useAuthorizationHeaders';
 
 const FRACTION_DECIMAL_COUNT = 4;
 const CENTER = 0.5;
@@ -15,6 +19,8 @@ const convertToFraction = (offset, length) =>
 /** A picture with the pins of the atlas viewer. onPressPoint receives {x, y}, as fractions of its width and height. */
 export function LabeledPicture({picture, labels, description, pressLabel, onPressPoint, children, ...pinProps}) {
   const styles = useStyles();
+  const headers = useAuthorizationHeaders();
+  const isOnServer = useImageUri(picture.imageKey) === getImageUrl(useServices(), picture.imageKey);
   const frameRef = useRef(null);
   const [frame, setFrame] = useState(null);
 
@@ -36,6 +42,7 @@ export function LabeledPicture({picture, labels, description, pressLabel, onPres
       <PlatePicture
         plate={{details: {...picture, labels}}}
         description={description}
+        imageHeaders={isOnServer ? headers : undefined}
         showsLabels={frame?.width > 0}
         frame={frame}
         inverseScale={1}

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import dayjs from 'dayjs';
-import {ContentImage} from '../../../components/ContentImage';
 import {Notice} from '../../../components/Notice';
 import {QueryView} from '../../../components/QueryView';
 import {ScrollContent} from '../../../components/Screen';
@@ -16,23 +15,27 @@ import {ArticleView} from '../../article/ArticleView';
 import {LabelList} from '../../atlas/LabelList';
 import {PictureCaption} from '../../atlas/PictureCaption';
 import {listTeachingPoints} from '../../atlas/plateText';
+import {EditorImage} from '../EditorImage';
 import {LabeledPicture} from '../fields/LabeledPicture';
+import {useAuthorizationHeaders} from '../useAuthorizationHeaders';
 import {isPictureKind} from './itemFields';
 import {createPreviewItem} from './itemValues';
 
 const SYMPTOM_IMAGE_NAMES = ['normalImageKey', 'affectedImageKey'];
 
-async function storeImage(services, mediaKey) {
+async function storeImage(services, mediaKey, headers) {
   const path = getSyncedImagePath(mediaKey);
   if (!getBundledImageUri(services, mediaKey) && (await services.files.getSize(path)) === null) {
-    await services.files.downloadFile(getImageUrl(services, mediaKey), path);
+    await services.files.downloadFile(getImageUrl(services, mediaKey), path, headers);
   }
 }
 
 function ArticlePreview({item}) {
   const services = useServices();
+  const headers = useAuthorizationHeaders();
   // An article shows only stored images, and no sync brings those of a draft.
-  const storeImages = () => Promise.allSettled(item.mediaKeys.map((mediaKey) => storeImage(services, mediaKey)));
+  const storeImages = () =>
+    Promise.allSettled(item.mediaKeys.map((mediaKey) => storeImage(services, mediaKey, headers)));
   const query = useReferenceQuery(['draftImages', item.mediaKeys], storeImages, {gcTime: 0});
   return (
     <QueryView query={query} skeleton={<ArticleSkeleton />}>
@@ -71,7 +74,7 @@ function SymptomImages({values}) {
   return (
     <View style={styles.symptomImages}>
       {SYMPTOM_IMAGE_NAMES.filter((name) => values[name]).map((name) => (
-        <ContentImage
+        <EditorImage
           key={name}
           mediaKey={values[name]}
           label={t(`editor.fields.${name}`)}

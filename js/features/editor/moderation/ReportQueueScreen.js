@@ -13,10 +13,10 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useServices} from '../../../services/ServicesContext';
 import {createThemedStyles, MIN_TOUCH_SIZE, radii, spacing} from '../../../theme';
-import {useAccountStore} from '../../account/accountStore';
 import {createEditorScreen} from '../EditorScreen';
 import {MemberCard} from '../MemberCard';
 import {QueueCards} from '../QueueList';
+import {useAuthorizationHeaders} from '../useAuthorizationHeaders';
 import {useEditorQuery} from '../useEditorRequests';
 import {ReportActions} from './ReportActions';
 
@@ -32,11 +32,8 @@ const getPostId = ({post}) => post.id;
 function ReportedImage({image: {key, width, height}}) {
   const {t} = useTranslation();
   const {apiBaseUrl} = useServices();
-  const token = useAccountStore((state) => state.token);
-  const source = useMemo(
-    () => ({uri: getPostImageUrl(apiBaseUrl, key), headers: {Authorization: `Bearer ${token}`}}),
-    [apiBaseUrl, key, token],
-  );
+  const headers = useAuthorizationHeaders();
+  const source = useMemo(() => ({uri: getPostImageUrl(apiBaseUrl, key), headers}), [apiBaseUrl, key, headers]);
   return (
     <Image
       source={source}
