@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {Badge} from '../../components/Badge';
 import {Notice} from '../../components/Notice';
 import {BadgeRow} from '../editor/BadgeRow';
+import {EntryStateBadge} from '../outbox/EntryStateBadge';
 
-const STATE_BADGES = {
-  queued: {tone: 'warning', icon: 'clock-outline'},
-  failed: {tone: 'error', icon: 'alert-circle-outline'},
+const REVIEW_STATE_BADGES = {
   submitted: {tone: 'info', icon: 'progress-clock'},
   accepted: {tone: 'success', icon: 'check'},
   rejected: {tone: 'neutral', icon: 'close'},
@@ -15,7 +14,11 @@ export function ContributionBadge({state}) {
   const {t} = useTranslation();
   return (
     <BadgeRow>
-      <Badge {...STATE_BADGES[state]} label={t(`editor.contributions.states.${state}`)} />
+      {state in REVIEW_STATE_BADGES ? (
+        <Badge {...REVIEW_STATE_BADGES[state]} label={t(`editor.contributions.states.${state}`)} />
+      ) : (
+        <EntryStateBadge state={state} />
+      )}
     </BadgeRow>
   );
 }
