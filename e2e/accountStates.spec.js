@@ -59,6 +59,9 @@ test.describe('account states', {tag: '@screenshots'}, () => {
     await page.getByRole('searchbox').fill('united');
     await expect(page.getByRole('radio', {name: 'United Kingdom'})).toBeVisible();
     await captureScreen(page, 'account-country');
+    await page.getByRole('searchbox').fill('qqq');
+    await expect(page.getByText('No country has that name.')).toBeVisible();
+    await captureScreen(page, 'account-country-no-match');
   });
 
   test("an editor's profile and its discard dialog", async ({page}) => {

@@ -78,6 +78,14 @@ test.describe('directory states', {tag: '@screenshots'}, () => {
     await captureScreen(page, 'directory-signed-out');
   });
 
+  test('an entry that waits for approval', async ({page}) => {
+    const account = await createAccount();
+    await callApi('PUT', '/me/directory-entry', {account, body: ENTRY});
+    await openAppSignedIn(page, account, '/directory-entry');
+    await expect(page.getByText('Waiting for approval')).toBeVisible();
+    await captureScreen(page, 'directory-entry-pending');
+  });
+
   test('an entry that an editor did not list', async ({page}) => {
     const account = await createDecidedEntry({state: 'removed', note: 'Please give the city and the country.'});
     await openAppSignedIn(page, account, '/directory-entry');

@@ -30,6 +30,17 @@ test.describe('feed states', {tag: '@screenshots'}, () => {
     await captureScreen(page, 'feeds-loading');
   });
 
+  test('no headlines', async ({page}) => {
+    const feed = {id: 'empty', title: 'Sample Journal', category: 'journal', isStale: false};
+    await page.route('**/api/feeds', (route) => route.fulfill({json: {items: [feed]}}));
+    await page.route('**/api/feeds/empty/items', (route) => route.fulfill({json: {items: []}}));
+    await openApp(page, '/feeds');
+    await page.getByRole('switch', {name: feed.title}).click();
+    await page.getByRole('radio', {name: 'Headlines'}).click();
+    await expect(getHeading(page, 'No headlines yet')).toBeVisible();
+    await captureScreen(page, 'feeds-no-headlines');
+  });
+
   test('no sources and no subscriptions', async ({page}) => {
     await page.route('**/api/feeds', (route) => route.fulfill({json: {items: []}}));
     await openApp(page, '/feeds');

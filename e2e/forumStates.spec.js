@@ -17,6 +17,7 @@ const {
   test,
 } = require('./support');
 const {
+  attachFile,
   choosePostAction,
   composeThreadWithIdentifier,
   createMember,
@@ -137,6 +138,43 @@ test.describe('forum states', {tag: '@screenshots'}, () => {
     await expect(page.getByText('Image not loaded')).toBeVisible();
     await expect(page.getByText('This thread is locked')).toBeVisible();
     await captureScreen(page, 'community-thread-locked-draft');
+  });
+
+  test('an own hidden reply and the reply of a blocked member', async ({page}) => {
+    const [account, peer] = await Promise.all([createMember(), createMember()]);
+    const thread = await createThread(account);
+    const reply = await createReply(account, thread.id, 'A reply that is reported.');
+    await createReply(peer, thread.id, 'A reply that is blocked.');
+    await callApi('POST', `/posts/${reply.id}/reports`, {account: peer, body: {reason: 'patientData'}});
+    await callApi('PUT', `/blocks/${peer.user.id}`, {account});
+    await openAppSignedIn(page, account, `/thread/${thread.id}`);
+    await expect(page.getByText('This post is by a member you blocked.')).toBeVisible();
+    await captureScreen(page, 'community-thread-placeholders');
+  });
+
+  test('an open image whose post is deleted', async ({page}) => {
+    const account = await createMember();
+    const thread = await createThread(account, {imageKey: await uploadPhoto(account)});
+    await openAppSignedIn(page, account, `/thread/${thread.id}`);
+    await getButton(page, 'Open the attached image').click();
+    await callApi('DELETE', `/posts/${thread.id}`, {account});
+    await expect(page.getByText('This image is no longer available')).toBeVisible();
+    await captureScreen(page, 'community-image-removed');
+  });
+
+  test('an attachment that is not an image', async ({page}) => {
+    await openAppSignedIn(page, await createMember(), '/forum/neuro');
+    await getButton(page, 'New thread').click();
+    await attachFile(page, 'README.md');
+    await expect(page.getByText('That image could not be attached.')).toBeVisible();
+    await captureScreen(page, 'community-attach-failed');
+  });
+
+  test('no forums', async ({page}) => {
+    await page.route('**/api/forums', (route) => route.fulfill({json: {items: []}}));
+    await openApp(page, '/community');
+    await expect(page.getByText('No forums have been opened yet.')).toBeVisible();
+    await captureScreen(page, 'community-no-forums');
   });
 
   test('a suspended member', async ({page}) => {

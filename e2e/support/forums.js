@@ -33,15 +33,19 @@ async function sendReply(page, text) {
   await getButton(page, 'Send reply').click();
 }
 
+async function attachFile(page, filePath) {
+  await getButton(page, 'Attach an image').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from your library').click();
+  await (await fileChooser).setFiles(filePath);
+}
+
 /** Opens the form of a new thread, and fills it with an image and a text that the server refuses. */
 async function composeThreadWithIdentifier(page) {
   await getButton(page, 'New thread').click();
   await getField(page, 'Title').fill('Scleral lens over a pterygium');
   await getField(page, 'Message').fill('MRN 4471823, 20/40 with -2.25 -0.75 x 180.');
-  await getButton(page, 'Attach an image').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from your library').click();
-  await (await fileChooser).setFiles(PLATE_PATH);
+  await attachFile(page, PLATE_PATH);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -51,6 +55,7 @@ async function choosePostAction(page, postText, action) {
 }
 
 module.exports = {
+  attachFile,
   choosePostAction,
   composeThreadWithIdentifier,
   createMember,
