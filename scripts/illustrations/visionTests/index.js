@@ -1,13 +1,21 @@
 // The pictures of the vision tests' patient pages, drawn from the shapes that the app uses.
 import {createCanvas, Path2D} from '@napi-rs/canvas';
 import {require as requireAppModule} from 'tsx/cjs/api';
+import {requireEntry} from '../common/validation.js';
 
-const loadModule = (path) => requireAppModule(`../../../js/${path}`, import.meta.url);
-const {SAMPLE_CHART, SAMPLE_CHART_SIZE} = loadModule('features/visionTests/acuity/sampleChart.js');
-const {FULL_CELL_COUNT} = loadModule('features/visionTests/amsler/grid.js');
-const {drawPlate, PLATE_SIZE} = loadModule('features/visionTests/color/drawPlate.js');
-const {SAMPLE_PLATE} = loadModule('features/visionTests/color/plates.js');
-const {lightPalette} = loadModule('theme/palettes.js');
+/** Throws if the app's module has no such export. */
+function loadAppExport(modulePath, exportName) {
+  const appModule = requireAppModule(`../../../js/${modulePath}`, import.meta.url);
+  return requireEntry(appModule, `export of ${modulePath}`, exportName);
+}
+
+const SAMPLE_CHART = loadAppExport('features/visionTests/acuity/sampleChart.js', 'SAMPLE_CHART');
+const SAMPLE_CHART_SIZE = loadAppExport('features/visionTests/acuity/sampleChart.js', 'SAMPLE_CHART_SIZE');
+const fitField = loadAppExport('features/visionTests/amsler/grid.js', 'fitField');
+const drawPlate = loadAppExport('features/visionTests/color/drawPlate.js', 'drawPlate');
+const PLATE_SIZE = loadAppExport('features/visionTests/color/drawPlate.js', 'PLATE_SIZE');
+const SAMPLE_PLATE = loadAppExport('features/visionTests/color/plates.js', 'SAMPLE_PLATE');
+const lightPalette = loadAppExport('theme/palettes.js', 'lightPalette');
 
 const WIDTH = 960;
 const HEIGHT = 720;
@@ -35,9 +43,10 @@ function paintChart(context) {
 }
 
 function paintGrid(context) {
+  const {columnCount} = fitField({width: Infinity, height: Infinity}, 1);
   const lineWidth = 0.004;
-  for (let index = 0; index <= FULL_CELL_COUNT; index++) {
-    const offset = index / FULL_CELL_COUNT - 0.5 - lineWidth / 2;
+  for (let index = 0; index <= columnCount; index++) {
+    const offset = index / columnCount - 0.5 - lineWidth / 2;
     context.fillRect(offset, -0.5, lineWidth, 1);
     context.fillRect(-0.5, offset, 1, lineWidth);
   }
