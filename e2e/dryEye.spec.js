@@ -43,7 +43,11 @@ async function addTests(page, names) {
 }
 
 async function captureSection(page, heading, name) {
-  await getHeading(page, heading).evaluate((element) => element.scrollIntoView());
+  await getHeading(page, heading).evaluate((element) => {
+    element.scrollIntoView();
+    // captureScreen resizes the window, which moves the content.
+    window.onresize = () => requestAnimationFrame(() => element.scrollIntoView());
+  });
   await expect(getHeading(page, heading)).toBeInViewport();
   await captureScreen(page, name);
 }
@@ -169,7 +173,7 @@ test('an unfinished work-up survives a restart and opens only through Resume', a
   await enterShortPath(page);
 
   await restartApp(page, WORKUP_PATH);
-  await expect(getHeading(page, 'Resume the unfinished work-up?')).toBeVisible();
+  await expect(getHeading(page, 'Resume the last work-up?')).toBeVisible();
   await captureScreen(page, 'dry-eye-resume');
   await getButton(page, 'Resume').click();
 
@@ -198,18 +202,12 @@ test('a plan option opens its article', async ({page}) => {
   await expect(getArticle(page, 'Artificial tears and ointments').getByRole('heading', {level: 1})).toBeVisible();
 });
 
-// The heading to scroll to for each screenshot of a full work-up.
+// The heading to scroll to for each further screenshot of a step.
 const HEADINGS_BY_STEP = {
-  Symptoms: {items: 'OSDI-6', previous: 'Previous score'},
-  Signs: {signs: 'Tear film', staining: 'Corneal staining'},
-  Subtype: {subtype: 'Tear volume', glands: 'Upper lid gland loss', lids: 'Lids and blink'},
-  Result: {
-    result: 'Dry eye disease',
-    criteria: 'Outcome by criteria',
-    plan: 'Suggested plan',
-    drivers: 'Drivers',
-    severity: 'Severity',
-  },
+  Symptoms: {items: 'OSDI-6'},
+  Signs: {staining: 'Corneal staining'},
+  Subtype: {glands: 'Upper lid gland loss', lids: 'Lids and blink'},
+  Result: {plan: 'Suggested plan', drivers: 'Drivers', severity: 'Severity'},
 };
 
 test.describe('screens', {tag: '@screenshots'}, () => {
@@ -218,6 +216,7 @@ test.describe('screens', {tag: '@screenshots'}, () => {
 
     for (const [step, headingsByName] of Object.entries(HEADINGS_BY_STEP)) {
       await openStep(page, step);
+      await captureScreen(page, `dry-eye-full-${step.toLowerCase()}`);
       for (const [name, heading] of Object.entries(headingsByName)) {
         await captureSection(page, heading, `dry-eye-${name}`);
       }
@@ -297,6 +296,7 @@ test.describe('screens', {tag: '@screenshots'}, () => {
     await openShortResult(page);
     await saveRun(page);
     await getButton(page, 'Compare with a previous score').click();
+    await captureScreen(page, 'dry-eye-previous');
 
     await getButton(page, 'Pick a saved run').click();
 

@@ -24,6 +24,7 @@ export function StepTabs({activeStep, onChange}) {
             weight={step === activeStep ? 'bold' : 'medium'}
             color={step === activeStep ? 'primary' : 'muted'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             adjustsFontSizeToFit
           >
             {t(step)}

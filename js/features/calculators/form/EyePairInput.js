@@ -38,14 +38,14 @@ export function EyeHeading({eye, style}) {
 }
 
 /** A CardList row with the control `renderEye(eye)` in the OD and OS columns. */
-export function EyePairRow({renderEye, ...props}) {
+export function EyePairRow({renderEye, hasLabeledCells, ...props}) {
   const isStacked = useStackedLayout();
   return (
     <InputRow {...props}>
       <View style={styles.columns}>
         {EYES.map((eye) => (
           <View key={eye} style={isStacked ? styles.stackedColumn : styles.column}>
-            {isStacked && <EyeHeading eye={eye} />}
+            {isStacked && !hasLabeledCells && <EyeHeading eye={eye} />}
             {renderEye(eye)}
           </View>
         ))}

@@ -4,11 +4,11 @@ import {hasEntry} from '../../calculators/formulas/activeFields';
 import {useWorkup} from '../state/WorkupContext';
 import {CardAction} from './CardAction';
 
-/** "Same for both eyes". It shows only while one eye has a value and the other has none, so it never overwrites. */
+/** "Same for both eyes". It needs a valid value in one eye and no entry in the other, so it never overwrites. */
 export function CopyEyeAction({field: {key, label}, isInFooter}) {
   const {t} = useTranslation();
-  const {inputs, eyes, changeInput} = useWorkup();
-  const sourceEye = eyes.find((eye) => hasEntry(inputs[eye]?.[key]));
+  const {inputs, measurements, eyes, changeInput} = useWorkup();
+  const sourceEye = eyes.find((eye) => measurements[eye][key] !== undefined);
   const targetEye = eyes.find((eye) => !hasEntry(inputs[eye]?.[key]));
   if (!sourceEye || !targetEye) {
     return null;

@@ -55,8 +55,8 @@ export function LiveOutcome({step}) {
             </Text>
           </View>
           <Button
-            label={t(`dryEye.steps.${isStacked ? 'next' : nextStep}`)}
-            trailingIcon="arrow-right"
+            label={t(`dryEye.steps.${nextStep}`)}
+            trailingIcon={isStacked ? undefined : 'arrow-right'}
             isCompact
             onPress={() => openStep(nextStep)}
           />

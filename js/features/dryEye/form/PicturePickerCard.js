@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ContentImage} from '../../../components/ContentImage';
-import {Grid} from '../../../components/Grid';
+import {Grid, useColumnCount} from '../../../components/Grid';
 import {Notice} from '../../../components/Notice';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
@@ -17,6 +17,7 @@ import {TestCard} from './TestCard';
 import {useSelectValue} from './useSelectValue';
 
 const MIN_TILE_WIDTH = 76;
+const MIN_SINGLE_ROW_TILE_WIDTH = 140;
 
 function PictureTile({mediaKey, label, description, selectedTone, onPress}) {
   const {colors} = useTheme();
@@ -52,6 +53,7 @@ export function PicturePickerCard({section, testKey}) {
 
   const field = findField(definition, testKey);
   const options = listOptions(field);
+  const rowCount = useColumnCount(MIN_SINGLE_ROW_TILE_WIDTH) >= options.length ? 1 : 2;
   const eye = eyes.includes(selectedEye) ? selectedEye : eyes[0];
   const grade = measurements[eye][testKey];
   const gradeTone = meetsCutoff(grade, cutoffs[testKey]) ? 'warning' : 'primary';
@@ -76,7 +78,7 @@ export function PicturePickerCard({section, testKey}) {
         onChange={setSelectedEye}
       />
       <View role="radiogroup" aria-label={formatFieldLabel({label: field.label, eye})}>
-        <Grid minCellWidth={MIN_TILE_WIDTH} maxColumnCount={options.length / 2}>
+        <Grid minCellWidth={MIN_TILE_WIDTH} maxColumnCount={options.length / rowCount}>
           {options.map(({value, description}) => (
             <PictureTile
               key={value}

@@ -15,6 +15,7 @@ import {listScores} from '../text/describeResult';
 import {CardAction} from './CardAction';
 import {TestCard} from './TestCard';
 import {TotalField} from './TotalField';
+import {useSelectValue} from './useSelectValue';
 
 const MIN_TILE_WIDTH = 76;
 const MAX_LISTED_RUN_COUNT = 100;
@@ -68,7 +69,8 @@ function SavedRunAction({onSelect}) {
 
 export function PreviousScoreCard() {
   const {t} = useTranslation(undefined, {keyPrefix: 'dryEye.previous'});
-  const {definition, inputs, changeInput} = useWorkup();
+  const {definition, inputs} = useWorkup();
+  const selectValue = useSelectValue();
   const {key, label, options} = findField(definition, 'previous.instrument');
   const instrument = inputs.previous?.instrument;
   const totalField = definition.inputsSchema.find(({when}) => when && when.equals === instrument);
@@ -83,10 +85,10 @@ export function PreviousScoreCard() {
           options={options}
           value={instrument}
           columnCount={columnCount}
-          onChange={(value) => changeInput(key, value)}
+          onChange={(value) => selectValue(key, value)}
         />
       }
-      actions={<SavedRunAction onSelect={(previous) => changeInput('previous', previous)} />}
+      actions={<SavedRunAction onSelect={(previous) => selectValue('previous', previous)} />}
     >
       {totalField && <TotalField field={totalField} />}
     </TestCard>

@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {Badge} from '../../../components/Badge';
-import {useColumnCount} from '../../../components/Grid';
 import {ListRow} from '../../../components/ListRow';
 import {OptionGrid} from '../../../components/OptionGrid';
 import {SegmentedControl} from '../../../components/SegmentedControl';
@@ -18,7 +18,8 @@ import {TotalField} from './TotalField';
 import {useSelectValue} from './useSelectValue';
 
 const ENTRY_MODES = ['total', 'items'];
-const MIN_TILE_WIDTH = 48;
+// A tile with its share of the gaps and margins.
+const WINDOW_WIDTH_PER_TILE = 60;
 
 function ItemRow({label, item, value, onChange}) {
   const {t} = useTranslation();
@@ -26,7 +27,7 @@ function ItemRow({label, item, value, onChange}) {
     value: answer,
     label: answer === NOT_APPLICABLE ? t('dryEye.questionnaire.notApplicable') : String(answer),
   }));
-  const rowCount = Math.ceil(options.length / useColumnCount(MIN_TILE_WIDTH));
+  const rowCount = Math.ceil((options.length * WINDOW_WIDTH_PER_TILE) / useWindowDimensions().width);
   return (
     <InputRow label={label} isStacked>
       <OptionGrid

@@ -44,6 +44,7 @@ export function DriverSection({run: {definition, result}, onOpenTests}) {
           <EyePairRow
             key={driver}
             label={upperFirst(getLabel(driver))}
+            hasLabeledCells
             renderEye={(eye) => <StatusCell eye={eye} status={result.drivers[eye]?.[driver]} />}
           />
         ))}

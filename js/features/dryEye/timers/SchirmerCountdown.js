@@ -52,7 +52,7 @@ export function SchirmerCountdown({startedAt, onDismiss}) {
           {/* Timers stop when the screen locks, and the vibration would come late. */}
           <KeepAwake />
           <Icon name="timer-sand" size={18} color="primary" />
-          <Text role="timer" weight="semibold" color="primary" style={styles.time}>
+          <Text role="timer" weight="semibold" color="primary" maxFontSizeMultiplier={1.4} style={styles.time}>
             {t('dryEye.schirmer.remaining', {time: formatCountdown(DURATION_MS - elapsedMs)})}
           </Text>
           <ProgressBar

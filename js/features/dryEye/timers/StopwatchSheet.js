@@ -2,14 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Chip} from '../../../components/Chip';
+import {Chip, ChipGroup} from '../../../components/Chip';
 import {FieldError} from '../../../components/FieldError';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useServices} from '../../../services/ServicesContext';
 import {useSetting} from '../../../state/settingsStore';
-import {MIN_TOUCH_SIZE, spacing} from '../../../theme';
+import {MIN_TOUCH_SIZE} from '../../../theme';
 import {formatNumber} from '../../calculators/formatNumbers';
 import {hasEntry} from '../../calculators/formulas/activeFields';
 import {meetsCutoff} from '../../calculators/formulas/dryEye/status';
@@ -134,7 +134,7 @@ export function StopwatchSheet({onClose}) {
       ) : (
         <ElapsedTime startedAt={startedAt} />
       )}
-      <View style={styles.readings}>
+      <ChipGroup style={styles.readings}>
         {readings.map((seconds, index) => (
           <Chip
             key={index}
@@ -144,7 +144,7 @@ export function StopwatchSheet({onClose}) {
             onPress={() => changeReadings(readings.filter((_, readingIndex) => readingIndex !== index))}
           />
         ))}
-      </View>
+      </ChipGroup>
       {isOverLimit && <FieldError message={t('overLimit', {max: item.max})} />}
     </Sheet>
   );
@@ -152,13 +152,7 @@ export function StopwatchSheet({onClose}) {
 
 const styles = StyleSheet.create({
   time: {fontSize: 56, lineHeight: 68, fontVariant: ['tabular-nums']},
-  readings: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
+  readings: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   // Large enough to press without looking away from the slit lamp.
   mainAction: {minHeight: 76},
 });
