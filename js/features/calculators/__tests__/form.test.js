@@ -69,10 +69,14 @@ describe('inputs', () => {
     expect(switchVariant({weeklyDosesMg}, weeklyDoses, dailyDose)).toEqual({dailyDoseMg: expected});
   });
 
-  test('copying to OS does not overwrite a value with a blank', () => {
+  test('copying to OS fills a blank input', () => {
+    expect(copyOdToOs([{key: 'iopMmHg'}], {iopMmHg: {od: '24', os: ''}})).toEqual({iopMmHg: {od: '24', os: '24'}});
+  });
+
+  test('copying to OS does not overwrite a typed value', () => {
     const inputs = {iopMmHg: {od: '24', os: '20'}, cctUm: {od: '', os: '550'}};
 
-    expect(copyOdToOs([{key: 'iopMmHg'}, {key: 'cctUm'}], inputs)).toEqual({...inputs, iopMmHg: {od: '24', os: '24'}});
+    expect(copyOdToOs([{key: 'iopMmHg'}, {key: 'cctUm'}], inputs)).toEqual(inputs);
   });
 
   test('a run stores parsed numbers in the unit entered, and nothing outside its fields', () => {

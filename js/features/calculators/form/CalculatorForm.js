@@ -11,7 +11,7 @@ import {useKeypad} from '../keypad/KeypadContext';
 import {EyePairHeader} from './EyePairInput';
 import {classifyErrors} from './fieldErrors';
 import {FormField} from './FormField';
-import {changeInput, copyOdToOs, listInputIds, switchVariant} from './formInputs';
+import {canCopyOdToOs, changeInput, copyOdToOs, listInputIds, switchVariant} from './formInputs';
 
 function SectionHeading({title, field, variants, onSelectVariant}) {
   if (variants.length === 1) {
@@ -60,7 +60,7 @@ function FormSection({title, fields, sectionFields, inputs, onChange, children})
         <CardList>
           {firstField.type === 'eyeMean' && (
             <EyePairHeader
-              canCopy={sectionFields.some(({key}) => hasEntry(inputs[key]?.od))}
+              canCopy={sectionFields.some(({key}) => canCopyOdToOs(inputs[key]))}
               onCopy={() => onChange(copyOdToOs(sectionFields, inputs))}
             />
           )}

@@ -44,9 +44,14 @@ export function switchVariant(inputs, field, variant) {
   return {...omit(inputs, field.key), [variant.key]: value};
 }
 
+/** Returns whether an eye pair has an OD entry and no OS entry that copying would overwrite. */
+export function canCopyOdToOs(pair) {
+  return hasEntry(pair?.od) && !hasEntry(pair.os);
+}
+
 export function copyOdToOs(fields, inputs) {
   const copiedPairs = fields
-    .filter(({key}) => hasEntry(inputs[key]?.od))
+    .filter(({key}) => canCopyOdToOs(inputs[key]))
     .map(({key}) => [key, {od: inputs[key].od, os: inputs[key].od}]);
   return {...inputs, ...Object.fromEntries(copiedPairs)};
 }
