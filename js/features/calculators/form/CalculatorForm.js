@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {CardList} from '../../../components/Card';
 import {GroupLabel} from '../../../components/SectionTitle';
 import {SegmentedControl} from '../../../components/SegmentedControl';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {spacing} from '../../../theme';
 import {hasEntry, listActiveFields, listVariants} from '../formulas/activeFields';
 import {useKeypad} from '../keypad/KeypadContext';
@@ -14,6 +15,7 @@ import {FormField} from './FormField';
 import {canCopyOdToOs, changeInput, copyOdToOs, listInputIds, switchVariant} from './formInputs';
 
 function SectionHeading({title, field, variants, onSelectVariant}) {
+  const isLargeText = useIsLargeText();
   if (variants.length === 1) {
     return <GroupLabel title={title} />;
   }
@@ -25,7 +27,7 @@ function SectionHeading({title, field, variants, onSelectVariant}) {
         options={variants.map(({key, variantLabel}) => ({value: key, label: variantLabel}))}
         value={field.key}
         onChange={(variantKey) => onSelectVariant(variants.find(({key}) => key === variantKey))}
-        style={styles.variants}
+        style={isLargeText ? styles.wideVariants : styles.variants}
       />
     </View>
   );
@@ -111,7 +113,8 @@ export function CalculatorForm({definition, inputs, errors, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.xs},
-  title: {flex: 1},
+  heading: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.xs},
+  title: {flex: 1, minWidth: 110},
   variants: {flex: 1, maxWidth: 200},
+  wideVariants: {width: 220},
 });

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import get from 'lodash/get';
 import xor from 'lodash/xor';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +9,7 @@ import {ChoiceField} from './ChoiceField';
 import {EyePairInput} from './EyePairInput';
 import {NumberListField} from './NumberListField';
 import {NumericField} from './NumericField';
+import {useStackedLayout} from './useStackedLayout';
 
 function NumberField({field, ruleTable, error, ...props}) {
   const {t} = useTranslation();
@@ -43,7 +45,11 @@ function EyeMeanField({field, value, error, onChange}) {
 
 function BooleanField({field, ruleTable, value, onChange}) {
   const points = field.pointsPath && formatSigned(get(ruleTable, field.pointsPath));
-  return <SwitchRow label={field.label} description={field.hint} detail={points} value={value} onChange={onChange} />;
+  // Beside large text, the points would break a word of the label.
+  const texts = useStackedLayout()
+    ? {description: compact([field.hint, points]).join(' · ')}
+    : {description: field.hint, detail: points};
+  return <SwitchRow label={field.label} value={value} onChange={onChange} {...texts} />;
 }
 
 // An optional list distinguishes "not assessed" (absent) from "none of these" (empty).

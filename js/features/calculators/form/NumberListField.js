@@ -36,7 +36,14 @@ export function NumberListField({field, value, error, onChange}) {
           onPress={() => onChange(items.map(() => items[0]))}
           style={[styles.cell, styles.copy]}
         >
-          <Text variant="secondary" weight="semibold" color="primary" align="center" style={styles.copyLabel}>
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="primary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.copyLabel}
+          >
             {t('calculators.form.copyToAll', {label: itemLabels[0]})}
           </Text>
         </Touchable>
@@ -49,5 +56,5 @@ const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: spacing.sm, marginHorizontal: -3},
   cell: {width: '25%', gap: 2, paddingHorizontal: 3},
   copy: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', alignItems: 'center', paddingHorizontal: 0},
-  copyLabel: {maxWidth: 72},
+  copyLabel: {maxWidth: 80},
 });

@@ -2,13 +2,13 @@ import get from 'lodash/get';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconBadge} from '../../../components/IconBadge';
-import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {spacing} from '../../../theme';
 import {classifyErrors} from '../form/fieldErrors';
 import {listInputIds} from '../form/formInputs';
 import {isBlank} from '../formulas/activeFields';
 import {useKeypad} from '../keypad/KeypadContext';
+import {PinnedText} from './PinnedText';
 import {SheetSurface} from './SheetSurface';
 
 /** Takes the place of the result sheet, and names the fields to correct or complete. A tap opens the first number. */
@@ -32,10 +32,10 @@ export function BlockedResult({fields, inputs, errors}) {
           tone={isInvalid ? 'error' : 'neutral'}
         />
         <View style={styles.texts}>
-          <Text variant="section">{t(`${keyPrefix}.title`)}</Text>
-          <Text variant="secondary" color="muted" numberOfLines={2}>
+          <PinnedText variant="section">{t(`${keyPrefix}.title`)}</PinnedText>
+          <PinnedText variant="secondary" color="muted" numberOfLines={2}>
             {t(`${keyPrefix}.message`, {labels})}
-          </Text>
+          </PinnedText>
         </View>
       </Container>
     </SheetSurface>

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components/Text';
+import {PinnedText} from './PinnedText';
 
 export function Disclaimer() {
   const {t} = useTranslation();
   return (
-    <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.4}>
+    <PinnedText variant="caption" color="muted" align="center">
       {t('calculators.disclaimer')}
-    </Text>
+    </PinnedText>
   );
 }

@@ -1,5 +1,5 @@
 import {useWindowDimensions, View} from 'react-native';
-import {Text} from '../../../components/Text';
+import {PinnedText} from './PinnedText';
 
 // Estimates that keep the headline on one line.
 const WIDTH_PER_CHARACTER = {result: 20, largeTitle: 16};
@@ -16,12 +16,12 @@ export function ResultHeadline({presentation: {headline, summary, tone}, isCompa
   const variant = useHeadlineVariant(headline);
   return (
     <View aria-live="polite">
-      <Text variant={isCompact ? 'title' : variant} color={tone} maxFontSizeMultiplier={1.4}>
+      <PinnedText variant={isCompact ? 'title' : variant} color={tone}>
         {headline}
-      </Text>
-      <Text variant="secondary" color="muted" numberOfLines={isCompact ? 2 : undefined}>
+      </PinnedText>
+      <PinnedText variant="secondary" color="muted" numberOfLines={isCompact ? 2 : undefined}>
         {summary}
-      </Text>
+      </PinnedText>
     </View>
   );
 }

@@ -16,5 +16,11 @@ export function SourceBadge({definition, version = definition.version, onPress})
 }
 
 const styles = StyleSheet.create({
-  source: {minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', marginVertical: -10},
+  source: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    marginVertical: -10,
+    paddingVertical: 10,
+  },
 });

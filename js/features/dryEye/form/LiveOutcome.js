@@ -1,20 +1,18 @@
 import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {spacing} from '../../../theme';
 import {useStackedLayout} from '../../calculators/form/useStackedLayout';
 import {useKeypad} from '../../calculators/keypad/KeypadContext';
 import {Disclaimer} from '../../calculators/result/Disclaimer';
+import {PinnedText} from '../../calculators/result/PinnedText';
 import {SheetSurface} from '../../calculators/result/SheetSurface';
 import {STEPS} from '../state/sections';
 import {useFieldErrors} from '../state/useFieldErrors';
 import {useWorkup} from '../state/WorkupContext';
 import {formatFieldLabel} from '../text/describeFields';
 import {formatEvidence, formatOutcome} from '../text/describeResult';
-
-const MAX_FONT_SCALE = 1.4;
 
 function describeProgress(run, {fieldErrors, pendingFields}) {
   if (fieldErrors.length > 0) {
@@ -42,17 +40,12 @@ export function LiveOutcome({step}) {
       <View style={[styles.content, isKeypadOpen && styles.compactContent]}>
         <View style={styles.row}>
           <View accessible aria-live="polite" style={styles.texts}>
-            <Text weight="semibold" color={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <PinnedText weight="semibold" color={tone}>
               {title}
-            </Text>
-            <Text
-              variant="secondary"
-              color="muted"
-              numberOfLines={isKeypadOpen ? 1 : 2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
+            </PinnedText>
+            <PinnedText variant="secondary" color="muted" numberOfLines={isKeypadOpen ? 1 : 2}>
               {detail}
-            </Text>
+            </PinnedText>
           </View>
           <Button
             label={t(`dryEye.steps.${nextStep}`)}

@@ -6,10 +6,10 @@ import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {ContentColumn} from '../../../components/Screen';
-import {Text} from '../../../components/Text';
 import {formatTime} from '../../../format/dates';
 import {useServices} from '../../../services/ServicesContext';
 import {radii, spacing, useTheme} from '../../../theme';
+import {PinnedText} from '../../calculators/result/PinnedText';
 import {useElapsedMs} from './useElapsedMs';
 
 const DURATION_MS = 5 * 60 * 1000;
@@ -52,9 +52,9 @@ export function SchirmerCountdown({startedAt, onDismiss}) {
           {/* Timers stop when the screen locks, and the vibration would come late. */}
           <KeepAwake />
           <Icon name="timer-sand" size={18} color="primary" />
-          <Text role="timer" weight="semibold" color="primary" maxFontSizeMultiplier={1.4} style={styles.time}>
+          <PinnedText role="timer" weight="semibold" color="primary" style={styles.time}>
             {t('dryEye.schirmer.remaining', {time: formatCountdown(DURATION_MS - elapsedMs)})}
-          </Text>
+          </PinnedText>
           <ProgressBar
             fraction={elapsedMs / DURATION_MS}
             style={[styles.progress, {backgroundColor: colors.surface}]}
