@@ -23,6 +23,7 @@ import {ResultActions} from './result/ResultActions';
 import {ResultSheet} from './result/ResultSheet';
 import {SourceBadge} from './result/SourceBadge';
 import {useSaveAction} from './result/useSaveAction';
+import {UsageNote} from './UsageNote';
 import {useCalculatorDefinition} from './useCalculatorDefinition';
 import {useHeaderFit} from './useHeaderFit';
 
@@ -82,6 +83,7 @@ function FormCalculator({definition, initialInputs}) {
       <KeypadLayout key={clearCount} inputIds={listActiveFields(fields, inputs).flatMap(listInputIds)} footer={footer}>
         {!isTitleInHeader && <SectionTitle title={definition.name} />}
         <CalculatorForm definition={definition} inputs={inputs} errors={result.errors} onChange={setInputs} />
+        <UsageNote definition={definition} onOpenInfo={openInfo} />
       </KeypadLayout>
       <CalculatorInfoSheet definition={definition} isVisible={isInfoVisible} onClose={() => setIsInfoVisible(false)} />
     </Screen>
