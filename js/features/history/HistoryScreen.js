@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import {Badge} from '../../components/Badge';
@@ -10,6 +10,7 @@ import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useOpenTab} from '../../components/useOpenTab';
 import {formatDay, formatTime} from '../../format/dates';
 import {getEntryAppearance, KIND_APPEARANCES, spacing} from '../../theme';
@@ -29,20 +30,24 @@ function describeTool({kind, toolId, calculator}, t) {
 function HistoryRow({entry}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const {title, icon, tone} = describeTool(entry, t);
   return (
     <ListRow
-      {...describeTool(entry, t)}
+      title={title}
+      icon={isLargeText ? undefined : icon}
+      tone={tone}
       subtitle={entry.result.headline}
-      trailing={
-        <Text variant="caption" color="muted">
-          {formatTime(entry.createdAt)}
-        </Text>
-      }
       onPress={() => navigation.navigate(ROUTE_NAMES[entry.kind], {entryId: entry.id})}
     >
-      {entry.calculator?.version > entry.version && (
-        <Badge tone="warning" icon="update" label={t('history.updatedRules')} style={styles.badge} />
-      )}
+      <View style={styles.metadata}>
+        <Text variant="caption" weight="medium" color="muted">
+          {formatTime(entry.createdAt)}
+        </Text>
+        {entry.calculator?.version > entry.version && (
+          <Badge tone="warning" icon="update" label={t('history.updatedRules')} style={styles.badge} />
+        )}
+      </View>
     </ListRow>
   );
 }
@@ -83,4 +88,7 @@ export function HistoryScreen() {
   );
 }
 
-const styles = StyleSheet.create({badge: {alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs}});
+const styles = StyleSheet.create({
+  metadata: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: spacing.xs},
+  badge: {maxWidth: '100%'},
+});
