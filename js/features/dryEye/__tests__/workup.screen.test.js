@@ -124,6 +124,14 @@ test('an invalid value blocks the result and links to its field', async () => {
   expect(screen.getByLabelText('Lid wiper length, OD')).toHaveDisplayValue('45');
 });
 
+test('the keypad offers Done at the previous total, the last input of its step', async () => {
+  await renderWorkup({previous: {instrument: 'osdi6'}});
+
+  fireEvent(await screen.findByLabelText(/^Previous total/), 'focus');
+
+  expect(screen.getByRole('button', {name: 'Done'})).toBeOnTheScreen();
+});
+
 describe('the stopwatch', () => {
   async function timeReadings(durationsMs) {
     await renderWorkup();

@@ -1,4 +1,5 @@
 import intersection from 'lodash/intersection';
+import uniq from 'lodash/uniq';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -78,7 +79,8 @@ function StepContent({step}) {
 }
 
 function listStepInputIds(step, fields) {
-  const inputIds = fields.flatMap(listInputIds);
+  // `previous.total` has a field for each questionnaire.
+  const inputIds = uniq(fields.flatMap(listInputIds));
   return listTestKeys(step).flatMap((testKey) =>
     inputIds.filter((inputId) => getInputTarget(inputId).testKeys.includes(testKey)),
   );
