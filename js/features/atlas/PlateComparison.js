@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import uniq from 'lodash/uniq';
 import {ChipRow} from '../../components/Chip';
+import {useBottomInset} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {ZoomPager} from '../../components/ZoomPager';
 import {spacing} from '../../theme';
@@ -17,8 +18,9 @@ export function listComparablePlates({details}, platesById) {
 export function ComparisonPictures({plates}) {
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
+  const paddingBottom = Math.max(useBottomInset(), spacing.sm);
   return (
-    <View style={[styles.pictures, width > height && styles.sideBySide]}>
+    <View style={[styles.pictures, width > height && [styles.sideBySide, {paddingBottom}]]}>
       {plates.map((plate) => (
         <View key={plate.id} style={styles.picture}>
           <ZoomPager renderPage={() => <PlatePicture plate={plate} />} />
