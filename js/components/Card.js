@@ -24,7 +24,7 @@ export function CardList({children, ...props}) {
   );
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles().divider} />;
 }
 

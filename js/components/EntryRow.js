@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {getEntryAppearance, radii} from '../theme';
 import {ContentImage} from './ContentImage';
 import {ListRow} from './ListRow';
+import {useIsLargeText} from './useIsLargeText';
 import {useOpenTarget} from './useOpenTarget';
 
 export const getEntryKey = (entry) => entry.targetId;
@@ -10,11 +11,12 @@ export const getEntryKey = (entry) => entry.targetId;
 export function EntryRow({entry, ...props}) {
   const openTarget = useOpenTarget();
   const {thumbnailKey} = entry.details;
+  const hasThumbnail = !useIsLargeText() && Boolean(thumbnailKey);
   return (
     <ListRow
       title={entry.title}
       subtitle={entry.summary}
-      leading={thumbnailKey ? <ContentImage mediaKey={thumbnailKey} style={styles.thumbnail} /> : undefined}
+      leading={hasThumbnail ? <ContentImage mediaKey={thumbnailKey} style={styles.thumbnail} /> : undefined}
       onPress={() => openTarget(entry.targetId)}
       {...getEntryAppearance(entry)}
       {...props}

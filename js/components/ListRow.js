@@ -8,7 +8,8 @@ import {useIsLargeText} from './useIsLargeText';
 
 /**
  * A row of a CardList or GroupedList. `leading` replaces the icon, `trailing` is shown before the chevron, and
- * `action` is a separate control that replaces the chevron. With large text, a wide one of either moves below the text.
+ * `action` is a separate control that replaces the chevron. With large text, a wide one of either moves below the text,
+ * and the icon is omitted so that a long word fits.
  */
 export function ListRow({
   title,
@@ -30,7 +31,7 @@ export function ListRow({
   return (
     <View style={[styles.row, isLargeText && styles.wrapping]}>
       <Container style={[styles.content, isLargeText && styles.wide]} {...props}>
-        {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+        {leading ?? (icon && !isLargeText && <IconBadge icon={icon} tone={tone} />)}
         <View style={[styles.body, isLargeText && styles.wrapping]}>
           <View style={[styles.texts, isLargeText && styles.wide]}>
             <Text weight="semibold" color={titleColor} numberOfLines={3 * lineFactor}>
