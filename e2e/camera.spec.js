@@ -128,6 +128,18 @@ test.describe('states', {tag: '@screenshots'}, () => {
     await captureScreen(page, 'camera-torch-off');
   });
 
+  test('a camera without a torch', async ({page}) => {
+    await openApp(page, '/tools', {cameraPermission: 'granted'});
+    await page.evaluate(() => {
+      window.preview.services.camera.getCapabilities = async () => ({torch: 'none', minZoom: 1, maxZoom: 10});
+    });
+
+    await getButton(page, /^Camera/).click();
+
+    await expect(page.getByText('has no light')).toBeVisible();
+    await captureScreen(page, 'camera-no-torch');
+  });
+
   test('a torch that has timed out', async ({page}) => {
     await page.clock.install();
     await openCamera(page);

@@ -120,6 +120,7 @@ test('a suggestion made on an older version is merged, and the newer edit stays'
   await publishBody(1, BODY.replace('one month', 'two weeks'));
   const editor = await openSuggestion(page, 'Practice ointment');
   await expect(page.getByText('The item has changed since this was written.')).toBeVisible();
+  await captureScreen(page, 'editor-suggestion-outdated');
 
   await pressButton(page, 'Edit');
   await pressButton(page, 'Review and merge');
@@ -215,6 +216,30 @@ test.describe('contributions', {tag: '@screenshots'}, () => {
 
     await expect(page.getByText('Canthus could not be reached')).toBeVisible();
     await captureScreen(page, 'contributions-error');
+  });
+
+  test('show a suggestion that the editor has changed', async ({page}) => {
+    await createSuggestedEdit('Practice emulsion');
+    await openSuggestion(page, 'Practice emulsion');
+    await pressButton(page, 'Edit');
+    await getField(page, 'Text').fill(BODY);
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Practice emulsion/);
+
+    await expect(page.getByText('You have unpublished changes to this suggestion.')).toBeVisible();
+    await captureScreen(page, 'editor-suggestion-edited');
+  });
+
+  test('show a suggestion that another editor has decided', async ({page}) => {
+    const fields = {kind: 'wiki', title: 'Practice lesion', summary: 'A lesion', bodyMd: BODY};
+    const {id} = await submitContribution(await createAccount(), fields);
+    const editor = await openConsoleLink(page, 'Review queue');
+    await page.getByText(fields.title).waitFor();
+    await callApi('POST', `/editor/contributions/${id}/reject`, {account: editor, body: {note: 'Already covered.'}});
+    await pressButton(page, /^Practice lesion/);
+
+    await expect(page.getByText('This suggestion has been rejected.')).toBeVisible();
+    await captureScreen(page, 'editor-suggestion-decided');
   });
 
   test('show the review queue', async ({page}) => {

@@ -304,6 +304,20 @@ test.describe('screens', {tag: '@screenshots'}, () => {
     await captureScreen(page, 'dry-eye-saved-scores');
   });
 
+  test('a saved run that would replace an unfinished work-up', async ({page}) => {
+    await openShortResult(page);
+    await saveRun(page);
+    await restartApp(page, WORKUP_PATH);
+    await enterNumber(page, 'OSDI-6 total', '7');
+    await restartApp(page, '/history');
+    await page.getByRole('button', {name: 'Dry eye disease · OSDI-6 11'}).click();
+
+    await getButton(page, 'Edit as new').click();
+
+    await expect(getButton(page, 'Use the saved values')).toBeVisible();
+    await captureScreen(page, 'dry-eye-resume-or-copy');
+  });
+
   test('an urgent result', async ({page}) => {
     await openApp(page, WORKUP_PATH);
     await toggleCheckbox(page, 'Severe pain');

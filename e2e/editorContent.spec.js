@@ -242,6 +242,16 @@ test.describe('a new atlas plate', () => {
   });
 });
 
+test('shows the withdrawn items', {tag: '@screenshots'}, async ({page}) => {
+  const account = await createEditor();
+  const {itemId} = await createTerm(account, 'Practice lotion', 'No longer made.');
+  await callApi('POST', `/editor/items/${itemId}/withdraw`, {account, body: {baseVersion: 1}});
+  await openConsoleLink(page, 'Content');
+
+  await expect(page.getByText('Practice lotion')).toBeVisible();
+  await captureScreen(page, 'editor-items-withdrawn');
+});
+
 test('shows that no item matches a search', {tag: '@screenshots'}, async ({page}) => {
   await openConsoleLink(page, 'Content');
   await page.getByRole('searchbox').fill('zzzzzz');
@@ -300,6 +310,29 @@ test.describe('a rule table', () => {
       /extrapolatedAboveM.*This is required.*mmHgPer1000M.*Enter [\d.]+ or less/,
     );
     await captureScreen(page, 'editor-rule-errors');
+  });
+
+  test('warns that a newer version exists', {tag: '@screenshots'}, async ({page}) => {
+    await page.route('**/rule-table/check', async (route) => {
+      const check = await (await route.fetch()).json();
+      await route.fulfill({json: {...check, baseVersion: check.baseVersion + 1}});
+    });
+    await openRuleTable(page, 'Hydroxychloroquine');
+    await getField(page, 'New source (optional)').fill('A practice guideline.');
+    await pressButton(page, 'Check table');
+
+    await expect(page.getByText('is newer than the table that you started from')).toBeVisible();
+    await captureScreen(page, 'editor-rule-outdated');
+  });
+
+  test('is missing after its calculator is deleted', {tag: '@screenshots'}, async ({page}) => {
+    await openConsoleLink(page, 'Calculator tables');
+    await page.getByText('IOP at altitude').waitFor();
+    await page.evaluate(() => window.preview.services.database.executeBatch([['DELETE FROM calculator_definition']]));
+    await pressButton(page, /^IOP at altitude/);
+
+    await expect(page.getByText('This calculator is no longer in the reference.')).toBeVisible();
+    await captureScreen(page, 'editor-rule-missing');
   });
 
   test('is shown, and locked while it is checked', {tag: '@screenshots'}, async ({page}) => {

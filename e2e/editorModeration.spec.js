@@ -174,6 +174,18 @@ test.describe('a feed', () => {
     await captureScreen(page, 'editor-feeds');
   });
 
+  test('shows that it is stale', {tag: '@screenshots'}, async ({page}) => {
+    const account = await createEditor();
+    const feed = {title: 'A dead feed', url: await findFeedUrl('/unavailable'), category: 'news', active: true};
+    const {id} = await callApi('POST', '/editor/feeds', {account, body: feed});
+    await callApi('POST', `/editor/feeds/${id}/fetch`, {account});
+    await callApi('POST', `/editor/feeds/${id}/fetch`, {account});
+    await openConsoleLink(page, 'Feeds');
+
+    await expect(getCard(page, feed.title)).toContainText('Stale');
+    await captureScreen(page, 'editor-feed-stale');
+  });
+
   test('shows its invalid fields', {tag: '@screenshots'}, async ({page}) => {
     await openConsoleLink(page, 'Feeds');
     await pressButton(page, 'Add a feed');

@@ -166,6 +166,15 @@ test.describe('states', {tag: '@screenshots'}, () => {
     await captureScreen(page, 'player-storage-full');
   });
 
+  test('a player whose list request fails', async ({page}) => {
+    await page.route(LIST_URL, (route) => route.abort());
+
+    await openApp(page, `/media/${VIDEO.id}`);
+
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await captureScreen(page, 'player-list-failed');
+  });
+
   test('a withdrawn recording', async ({page}) => {
     await openApp(page, '/media/withdrawn');
 

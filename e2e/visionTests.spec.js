@@ -175,6 +175,20 @@ test.describe('states', {tag: '@screenshots'}, () => {
     await captureScreen(page, 'vision-brightness');
   });
 
+  test('a brightness that can be neither read nor raised', async ({page}) => {
+    await openSetup(page, 'Color vision');
+    await page.evaluate(() => {
+      const rejectCall = () => Promise.reject(new Error('brightness is unavailable'));
+      Object.assign(window.preview.services.brightness, {readLevel: rejectCall, overrideLevel: rejectCall});
+    });
+
+    await pressButton(page, 'Start test');
+    await pressButton(page, 'Raise brightness');
+
+    await expect(page.getByText('The brightness could not be changed.')).toBeVisible();
+    await captureScreen(page, 'vision-brightness-failed');
+  });
+
   test.describe('of a color test', () => {
     test.beforeEach(({page}) => openColorTest(page));
 

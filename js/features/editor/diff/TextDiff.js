@@ -9,7 +9,7 @@ import {useReadableMarkdown} from './useReadableMarkdown';
 const PART_PROPS = {added: {color: 'success', weight: 'medium'}, removed: {color: 'error'}};
 
 /** Added text is underlined and removed text is struck through. */
-export function DiffPart({type, text, variant}) {
+function DiffPart({type, text, variant}) {
   const styles = useStyles();
   return (
     <Text variant={variant} {...PART_PROPS[type]} style={styles[type]}>
