@@ -1,5 +1,6 @@
 const {
   breakDatabaseReads,
+  breakDatabaseWrites,
   captureScreen,
   expect,
   getArticle,
@@ -64,18 +65,38 @@ test.describe('states', {tag: '@screenshots'}, () => {
     }
   });
 
-  test('Home with recent items that could not be read', async ({page}) => {
+  async function openHomeWithRecentsFault(page, faultName) {
     await openApp(page);
     const plateCard = getButton(page, /^Central retinal vein occlusion/);
     await plateCard.waitFor();
-    await breakDatabaseReads(page, 'FROM content_item WHERE id IN', 'reject');
-
+    await breakDatabaseReads(page, 'FROM content_item WHERE id IN', faultName);
     await plateCard.click();
     await page.getByRole('radio', {name: 'Labels'}).waitFor();
     await getButton(page, 'Back').click();
+  }
+
+  test('Home while its recent items load', async ({page}) => {
+    await openHomeWithRecentsFault(page, 'hang');
+
+    await expect(getHeading(page, 'Recent')).toBeVisible();
+    await captureScreen(page, 'home-loading');
+  });
+
+  test('Home with recent items that could not be read', async ({page}) => {
+    await openHomeWithRecentsFault(page, 'reject');
 
     await expect(page.getByText('This could not be loaded.')).toBeVisible();
     await captureScreen(page, 'home-failed');
+  });
+
+  test('a bookmark that could not be saved', async ({page}) => {
+    await openApp(page, PATH);
+    await breakDatabaseWrites(page, 'bookmark');
+
+    await getButton(page, 'Bookmark').click();
+
+    await expect(page.getByText('That was not saved.')).toBeVisible();
+    await captureScreen(page, 'bookmark-failed');
   });
 
   test('no recent items', async ({page}) => {
