@@ -9,7 +9,7 @@ const ACCOUNT_QUERY_FILTER = {
   predicate: ({queryKey}) => ![REFERENCE_QUERY_KEY, STARTUP_QUERY_KEY].includes(queryKey[0]),
 };
 
-function refreshQueries(queryClient, state, previous) {
+function updateAccountQueries(queryClient, state, previous) {
   if (previous.user && previous.user.id !== state.user?.id) {
     queryClient.resetQueries(ACCOUNT_QUERY_FILTER);
   } else if (state.token && state.token !== previous.token) {
@@ -35,7 +35,7 @@ export function useSessionEffects(navigationRef) {
   useEffect(
     () =>
       useAccountStore.subscribe((state, previous) => {
-        refreshQueries(queryClient, state, previous);
+        updateAccountQueries(queryClient, state, previous);
         if (navigationRef.isReady()) {
           updateNavigation(navigationRef, state, previous);
         }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {keepPreviousData, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useServices} from '../../services/ServicesContext';
+import {refreshQueries} from '../../state/refreshQueries';
 import {showSnackbar} from '../../state/snackbarStore';
 import {useListEntries} from '../../state/useListEntries';
 import {addBookmark, BOOKMARKS_QUERY_KEY, listBookmarks, removeBookmark} from './bookmarkRepository';
@@ -23,7 +24,7 @@ export function useBookmark(targetId) {
   const {database} = useServices();
   const queryClient = useQueryClient();
   const bookmark = useBookmarks().data?.find((candidate) => candidate.targetId === targetId);
-  const onSettled = () => queryClient.invalidateQueries({queryKey: BOOKMARKS_QUERY_KEY});
+  const onSettled = () => refreshQueries(queryClient, BOOKMARKS_QUERY_KEY);
   const addition = useMutation({mutationFn: (added) => addBookmark(database, added), onSettled});
   const removal = useMutation({
     mutationFn: (removed) => removeBookmark(database, removed.targetId),

@@ -1,5 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useServices} from '../../services/ServicesContext';
+import {refreshQueries} from '../../state/refreshQueries';
 import {listPhotos} from './photoRepository';
 
 const PHOTOS_QUERY_KEY = ['photos'];
@@ -16,7 +17,7 @@ export function usePhotoMutation(changePhotos, options) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => changePhotos(services, variables),
-    onSettled: () => queryClient.invalidateQueries({queryKey: PHOTOS_QUERY_KEY}),
+    onSettled: () => refreshQueries(queryClient, PHOTOS_QUERY_KEY),
     ...options,
   });
 }

@@ -1,4 +1,5 @@
 import {acceptRules, createPost, createThread} from '../../api/forums';
+import {refreshQueries} from '../../state/refreshQueries';
 import {saveUser} from '../account/session';
 import {requestAndCache} from './cache/forumCache';
 import {writePosts, writeThreads} from './cache/forumRepository';
@@ -41,7 +42,7 @@ export const communitySenders = {
       () => sendWithImage(payload, context, sendThread),
       (database, thread) => writeThreads(database, [thread]),
     );
-    await context.queryClient.invalidateQueries({queryKey: getThreadListQueryKey(forumId)});
+    await refreshQueries(context.queryClient, getThreadListQueryKey(forumId));
     await deleteAttachment(context.services, image);
   },
 

@@ -9,6 +9,7 @@ import {
   unfollowThread,
   updatePost,
 } from '../../api/forums';
+import {refreshQueries} from '../../state/refreshQueries';
 import {showSnackbar} from '../../state/snackbarStore';
 import {useFormMutation} from '../account/useFormMutation';
 import {requestAndCache} from './cache/forumCache';
@@ -24,7 +25,7 @@ function useMutationOptions(change) {
     mutationFn: (variables) => change(context, variables),
     onSuccess(message) {
       showSnackbar(message);
-      context.queryClient.invalidateQueries({queryKey: SERVER_QUERY_KEY});
+      refreshQueries(context.queryClient, SERVER_QUERY_KEY);
     },
   };
 }

@@ -1,10 +1,11 @@
 import {createContribution} from '../../api/contributions';
+import {refreshQueries} from '../../state/refreshQueries';
 
 export const CONTRIBUTIONS_QUERY_KEY = ['contributions'];
 
 export const editorSenders = {
   async contribution({id, payload}, {api, queryClient}) {
     await createContribution(api, {id, ...payload});
-    await queryClient.invalidateQueries({queryKey: CONTRIBUTIONS_QUERY_KEY});
+    await refreshQueries(queryClient, CONTRIBUTIONS_QUERY_KEY);
   },
 };

@@ -1,4 +1,5 @@
 import {useInfiniteQuery, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {refreshQueries} from '../../state/refreshQueries';
 import {CURSOR_PAGING_OPTIONS, useServerQueryOptions} from '../../state/useServerQueryOptions';
 import {useApi} from '../account/useApi';
 import {requestSync} from '../sync/syncStore';
@@ -31,7 +32,7 @@ export function useEditorMutation(request, options) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => request(api, variables),
-    onSettled: () => queryClient.invalidateQueries({queryKey: [EDITOR_QUERY_KEY]}),
+    onSettled: () => refreshQueries(queryClient, [EDITOR_QUERY_KEY]),
     ...options,
   });
 }

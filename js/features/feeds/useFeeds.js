@@ -1,6 +1,7 @@
 import {keepPreviousData, useQuery, useQueryClient} from '@tanstack/react-query';
 import xor from 'lodash/xor';
 import {useServices} from '../../services/ServicesContext';
+import {refreshQueries} from '../../state/refreshQueries';
 import {useSetting} from '../../state/settingsStore';
 import {useServerQueryOptions} from '../../state/useServerQueryOptions';
 import {useApi} from '../account/useApi';
@@ -26,9 +27,7 @@ export function useFeedFetch({isEnabled = true} = {}) {
   return useQuery({
     queryKey: ['feedServer', subscribedIds],
     async queryFn() {
-      await fetchFeeds({api, database}, subscribedIds).finally(() =>
-        queryClient.invalidateQueries({queryKey: CACHE_QUERY_KEY}),
-      );
+      await fetchFeeds({api, database}, subscribedIds).finally(() => refreshQueries(queryClient, CACHE_QUERY_KEY));
       return null;
     },
     staleTime: STALE_TIME_MS,

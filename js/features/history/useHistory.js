@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import uuid from 'react-native-uuid';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useServices} from '../../services/ServicesContext';
+import {refreshQueries} from '../../state/refreshQueries';
 import {showSnackbar} from '../../state/snackbarStore';
 import {
   addHistoryEntry,
@@ -31,7 +32,7 @@ export function useSaveHistoryEntry(options) {
       await addHistoryEntry(database, entry);
       return entry;
     },
-    onSettled: () => queryClient.invalidateQueries({queryKey: HISTORY_QUERY_KEY}),
+    onSettled: () => refreshQueries(queryClient, HISTORY_QUERY_KEY),
     ...options,
   });
 }

@@ -1,4 +1,5 @@
 import {ApiError} from '../../api/ApiError';
+import {refreshQueries} from '../../state/refreshQueries';
 import {useAccountStore} from '../account/accountStore';
 import {createSessionApi} from '../account/session';
 import {createQueueWorker} from './createQueueWorker';
@@ -49,7 +50,7 @@ export function createOutboxWorker(senders, {services, queryClient}) {
       return false;
     }
     await sendEntry(entry, token);
-    queryClient.invalidateQueries({queryKey: OUTBOX_QUERY_KEY});
+    refreshQueries(queryClient, OUTBOX_QUERY_KEY);
     return true;
   }
 

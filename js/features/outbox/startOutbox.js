@@ -1,4 +1,5 @@
 import {useConnectivityStore} from '../../state/connectivityStore';
+import {refreshQueries} from '../../state/refreshQueries';
 import {useAccountStore} from '../account/accountStore';
 import {revokeNextToken} from '../account/revokeNextToken';
 import {createOutboxWorker} from './createOutboxWorker';
@@ -17,7 +18,7 @@ export function startOutbox(senderGroups, {services, queryClient}) {
   const flush = () => Promise.all(workers.map((worker) => worker.flush()));
   const subscriptions = [
     useOutboxStore.subscribe(() => {
-      queryClient.invalidateQueries({queryKey: OUTBOX_QUERY_KEY});
+      refreshQueries(queryClient, OUTBOX_QUERY_KEY);
       flush();
     }),
     useConnectivityStore.subscribe((state, previous) => state.isOnline && !previous.isOnline && flush()),

@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import omit from 'lodash/omit';
 import {useServices} from '../../services/ServicesContext';
+import {refreshQueries} from '../../state/refreshQueries';
 import {useDrafts} from '../../state/useDraftForm';
 import {getOwnerId} from '../account/accountStore';
 import {
@@ -30,7 +31,7 @@ function useOutboxMutation(changeOutbox) {
     mutationFn: (variables) => changeOutbox(database, variables),
     onSuccess() {
       notifyOutboxChanged();
-      return queryClient.invalidateQueries({queryKey: OUTBOX_QUERY_KEY});
+      return refreshQueries(queryClient, OUTBOX_QUERY_KEY);
     },
   });
 }

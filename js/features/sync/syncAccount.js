@@ -3,6 +3,7 @@ import {getBookmarkList} from '../../api/bookmarks';
 import {readChangePages} from '../../api/readChangePages';
 import {getRunPage} from '../../api/runs';
 import {createMetadataStatement, readMetadata} from '../../database/metadata';
+import {refreshQueries} from '../../state/refreshQueries';
 import {runWithAccountLock, useAccountStore} from '../account/accountStore';
 import {createSessionApi, saveUser} from '../account/session';
 import {BOOKMARKS_QUERY_KEY, createBookmarkStatements} from '../bookmarks/bookmarkRepository';
@@ -80,7 +81,7 @@ export async function syncAccount({services, queryClient}) {
     await saveUser(services, currentUser);
   }
   await pullBookmarks(session);
-  queryClient.invalidateQueries({queryKey: BOOKMARKS_QUERY_KEY});
+  refreshQueries(queryClient, BOOKMARKS_QUERY_KEY);
   await readChangePages(await readMetadata(database, RUN_CURSOR_KEY), (cursor) => pullRunPage(session, cursor));
-  queryClient.invalidateQueries({queryKey: HISTORY_QUERY_KEY});
+  refreshQueries(queryClient, HISTORY_QUERY_KEY);
 }

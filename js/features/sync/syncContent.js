@@ -6,6 +6,7 @@ import {applySyncPage, SYNC_CURSOR_KEY} from '../../database/applySyncPage';
 import {readMetadata} from '../../database/metadata';
 import {OPTIMIZE_INDEX_STATEMENT} from '../../database/search/indexStatements';
 import {createListStatements} from '../../database/statements';
+import {refreshQueries} from '../../state/refreshQueries';
 import {REFERENCE_QUERY_KEY} from '../../state/useReferenceQuery';
 import {HISTORY_QUERY_KEY} from '../history/historyRepository';
 import {isDefinitionUsable} from './isDefinitionUsable';
@@ -40,7 +41,7 @@ export async function syncContent({services, queryClient}) {
   const readPage = createSyncPageReader(createApiClient({baseUrl: services.apiBaseUrl}));
   // The history compares each run with the current version of its calculator.
   const invalidateQueries = () =>
-    [[REFERENCE_QUERY_KEY], HISTORY_QUERY_KEY].forEach((queryKey) => queryClient.invalidateQueries({queryKey}));
+    [[REFERENCE_QUERY_KEY], HISTORY_QUERY_KEY].forEach((queryKey) => refreshQueries(queryClient, queryKey));
   let changeCount = 0;
   try {
     await readChangePages(await readMetadata(database, SYNC_CURSOR_KEY), async (cursor) => {

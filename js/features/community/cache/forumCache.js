@@ -1,5 +1,6 @@
 import {getThread, listFollowedThreads, listForums, listPostChanges, listPosts, listThreads} from '../../../api/forums';
 import {readChangePages} from '../../../api/readChangePages';
+import {refreshQueries} from '../../../state/refreshQueries';
 import {saveSetting, useSettingsStore} from '../../../state/settingsStore';
 import {getOwnerId, runWithAccountLock} from '../../account/accountStore';
 import {deleteAllThreads, replaceForums, writePosts, writeThreads} from './forumRepository';
@@ -28,9 +29,7 @@ export function createCacheWriter({services, queryClient}) {
         await deleteUnusedPostImages(services);
       }
     });
-    // Without the cancellation, a first read that began before the write would not be repeated.
-    await queryClient.cancelQueries({queryKey: CACHE_QUERY_KEY});
-    await queryClient.invalidateQueries({queryKey: CACHE_QUERY_KEY});
+    await refreshQueries(queryClient, CACHE_QUERY_KEY);
   };
 }
 
@@ -61,7 +60,7 @@ export async function syncPostChanges(context) {
       await saveSetting(database, CHANGE_CURSOR_KEY, page.cursor);
     });
     if (isReset) {
-      context.queryClient.invalidateQueries({queryKey: SERVER_QUERY_KEY});
+      refreshQueries(context.queryClient, SERVER_QUERY_KEY);
     }
     return page;
   });

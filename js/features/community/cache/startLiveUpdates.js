@@ -1,3 +1,4 @@
+import {refreshQueries} from '../../../state/refreshQueries';
 import {createSessionApi, expireSession} from '../../account/session';
 import {connectEventSocket} from './eventSocket';
 import {createCacheWriter, syncPostChanges} from './forumCache';
@@ -22,7 +23,7 @@ export function startLiveUpdates({services, queryClient}, token) {
     } else if (event.post) {
       await createCacheWriter(context)((database) => writePosts(database, [event.post]));
     }
-    listAffectedQueryKeys(event).forEach((queryKey) => queryClient.invalidateQueries({queryKey}));
+    listAffectedQueryKeys(event).forEach((queryKey) => refreshQueries(queryClient, queryKey));
   }
 
   return connectEventSocket({

@@ -5,6 +5,7 @@ import memoize from 'lodash/memoize';
 import {create} from 'zustand';
 import {useServices} from '../../../services/ServicesContext';
 import {useIsOnline} from '../../../state/connectivityStore';
+import {refreshQueries} from '../../../state/refreshQueries';
 import {showSnackbar} from '../../../state/snackbarStore';
 import {useIsForeground} from '../../../state/useIsForeground';
 import {createDownloadQueue} from './createDownloadQueue';
@@ -18,7 +19,7 @@ const useProgressStore = create(() => ({}));
 // The app has one query client, and so one queue.
 const getDownloadQueue = memoize((queryClient, services) =>
   createDownloadQueue(services, {
-    onChange: () => queryClient.invalidateQueries({queryKey: DOWNLOADS_QUERY_KEY}),
+    onChange: () => refreshQueries(queryClient, DOWNLOADS_QUERY_KEY),
     onProgress: (mediaId, storedBytes) => useProgressStore.setState({[mediaId]: storedBytes}),
     onStorageError: () => showSnackbar(t('media.errors.storage')),
   }),

@@ -1,5 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {createShareLink, getSharedItem, listShareLinks, revokeShareLink} from '../../../api/share';
+import {refreshQueries} from '../../../state/refreshQueries';
 import {useAccount} from '../../account/accountStore';
 import {useApi} from '../../account/useApi';
 
@@ -17,7 +18,7 @@ function useLinkMutation(sendRequest) {
   return useMutation({
     mutationFn: (argument) => sendRequest(api, argument),
     onSettled() {
-      queryClient.invalidateQueries({queryKey: SHARE_LINKS_QUERY_KEY});
+      refreshQueries(queryClient, SHARE_LINKS_QUERY_KEY);
     },
   });
 }
