@@ -65,25 +65,26 @@ test.describe('states', {tag: '@screenshots'}, () => {
     }
   });
 
-  async function openHomeWithRecentsFault(page, faultName) {
-    await openApp(page);
-    const plateCard = getButton(page, /^Central retinal vein occlusion/);
-    await plateCard.waitFor();
-    await breakDatabaseReads(page, 'FROM content_item WHERE id IN', faultName);
-    await plateCard.click();
-    await page.getByRole('radio', {name: 'Labels'}).waitFor();
-    await getButton(page, 'Back').click();
-  }
+  test('Home while its items load', async ({page}) => {
+    await openApp(page, '/tools');
+    await breakDatabaseReads(page, 'FROM content_item', 'hang');
 
-  test('Home while its recent items load', async ({page}) => {
-    await openHomeWithRecentsFault(page, 'hang');
+    await page.getByRole('tab', {name: 'Home'}).click();
 
-    await expect(getHeading(page, 'Recent')).toBeVisible();
+    await expect(getHeading(page, 'Start here')).toBeVisible();
+    await expect(getButton(page, /^Central retinal vein occlusion/)).toBeHidden();
     await captureScreen(page, 'home-loading');
   });
 
   test('Home with recent items that could not be read', async ({page}) => {
-    await openHomeWithRecentsFault(page, 'reject');
+    await openApp(page);
+    const plateCard = getButton(page, /^Central retinal vein occlusion/);
+    await plateCard.waitFor();
+    await breakDatabaseReads(page, 'FROM content_item WHERE id IN', 'reject');
+
+    await plateCard.click();
+    await page.getByRole('radio', {name: 'Labels'}).waitFor();
+    await getButton(page, 'Back').click();
 
     await expect(page.getByText('This could not be loaded.')).toBeVisible();
     await captureScreen(page, 'home-failed');
