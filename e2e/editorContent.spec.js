@@ -1,5 +1,5 @@
 const {randomUUID} = require('node:crypto');
-const {openAsBlob, readdirSync} = require('node:fs');
+const {openAsBlob} = require('node:fs');
 const {
   callApi,
   captureScreen,
@@ -7,9 +7,7 @@ const {
   expect,
   getArticle,
   getField,
-  openApp,
   openAppSignedIn,
-  syncNow,
   test,
 } = require('./support');
 const {
@@ -17,16 +15,12 @@ const {
   chooseFile,
   confirmDialog,
   createTerm,
+  findFile,
   openConsoleLink,
   pressButton,
   selectOption,
   stallRequests,
 } = require('./support/editorConsole');
-
-const findFile = (directory, suffix) =>
-  `${directory}/${readdirSync(directory, {recursive: true}).find((name) => name.endsWith(suffix))}`;
-
-const createTextFile = (name, text) => ({name, mimeType: 'text/plain', buffer: Buffer.from(text)});
 
 const PICTURE_PATH = findFile('content/images', 'plate-hyphema.webp');
 
@@ -258,155 +252,4 @@ test('shows that no item matches a search', {tag: '@screenshots'}, async ({page}
 
   await expect(page.getByText(/Nothing matches/)).toBeVisible();
   await captureScreen(page, 'editor-items-no-match');
-});
-
-test.describe('a rule table', () => {
-  async function openRuleTable(page, calculatorName) {
-    await openConsoleLink(page, 'Calculator tables');
-    await pressButton(page, new RegExp(`^${calculatorName}`));
-  }
-
-  async function saveAltitudeRun(page) {
-    await openApp(page, '/calculator/altitudeGat');
-    await page.getByRole('textbox', {name: 'Measured IOP'}).fill('16');
-    await page.getByRole('textbox', {name: 'Altitude'}).fill('2000');
-    await pressButton(page, 'Done');
-    await pressButton(page, 'Save to history');
-  }
-
-  test('that is pasted changes a result on another phone and marks its saved run', async ({page, secondPage}) => {
-    const result = secondPage.getByRole('region', {name: 'Result'});
-    await saveAltitudeRun(secondPage);
-    await expect(result).toContainText('16–18 mmHg');
-    await openRuleTable(page, 'IOP at altitude');
-    const copiedText = '```json\n{\n  “mmHgPer1000M”: 1.5, // revised\n  “extrapolatedAboveM”: 2500,\n}\n```';
-    await page.evaluate((text) => navigator.clipboard.writeText(text), copiedText);
-
-    await pressButton(page, 'Paste');
-    await expect(getField(page, 'Rule table')).toHaveValue(copiedText);
-    await getField(page, 'New source (optional)').fill('A practice study of tonometry at altitude.');
-    await pressButton(page, 'Check table');
-    await expect(page.getByLabel('From 1 to 1.5')).toBeVisible();
-    await captureScreen(page, 'editor-rule-changes');
-    await confirmDialog(page, 'Publish version 2');
-    await page.close();
-
-    await syncNow(secondPage);
-    await pressButton(secondPage, /^History/);
-    await pressButton(secondPage, /^IOP at altitude.*Updated rules available/);
-    await pressButton(secondPage, 'Recalculate');
-    await expect(result).toContainText('16–19 mmHg');
-  });
-
-  test('from a file is refused with each invalid field named', async ({page}) => {
-    await openRuleTable(page, 'IOP at altitude');
-    const file = createTextFile('altitude.json', '\uFEFF{\r\n\t"mmHgPer1000M": 15\r\n}\r\n');
-
-    await chooseFile(page.getByRole('button', {name: 'Choose a file'}), file);
-    await expect(page.getByText('Loaded from altitude.json')).toBeVisible();
-    await pressButton(page, 'Check table');
-
-    await expect(page.getByRole('dialog')).toContainText(
-      /extrapolatedAboveM.*This is required.*mmHgPer1000M.*Enter [\d.]+ or less/,
-    );
-    await captureScreen(page, 'editor-rule-errors');
-  });
-
-  test('warns that a newer version exists', {tag: '@screenshots'}, async ({page}) => {
-    await page.route('**/rule-table/check', async (route) => {
-      const check = await (await route.fetch()).json();
-      await route.fulfill({json: {...check, baseVersion: check.baseVersion + 1}});
-    });
-    await openRuleTable(page, 'Hydroxychloroquine');
-    await getField(page, 'New source (optional)').fill('A practice guideline.');
-    await pressButton(page, 'Check table');
-
-    await expect(page.getByText('is newer than the table that you started from')).toBeVisible();
-    await captureScreen(page, 'editor-rule-outdated');
-  });
-
-  test('is missing after its calculator is deleted', {tag: '@screenshots'}, async ({page}) => {
-    await openConsoleLink(page, 'Calculator tables');
-    await page.getByText('IOP at altitude').waitFor();
-    await page.evaluate(() => window.preview.services.database.executeBatch([['DELETE FROM calculator_definition']]));
-    await pressButton(page, /^IOP at altitude/);
-
-    await expect(page.getByText('This calculator is no longer in the reference.')).toBeVisible();
-    await captureScreen(page, 'editor-rule-missing');
-  });
-
-  test('is shown, and locked while it is checked', {tag: '@screenshots'}, async ({page}) => {
-    await stallRequests(page, '/editor/calculators/**');
-    await openConsoleLink(page, 'Calculator tables');
-    await captureScreen(page, 'editor-rule-tables');
-    await pressButton(page, /^Hydroxychloroquine/);
-    await captureScreen(page, 'editor-rule-table');
-    await pressButton(page, 'Check table');
-
-    await expect(page.getByRole('button', {name: 'Check table'})).toBeDisabled();
-    await captureScreen(page, 'editor-rule-checking');
-  });
-});
-
-test.describe('a recording', () => {
-  async function fillRecordingForm(page) {
-    await openConsoleLink(page, 'Audio and video');
-    await pressButton(page, 'Add a recording');
-    await chooseFile(page.getByRole('button', {name: /MP4, M4A or MP3/}), findFile('content/media', '.mp4'));
-    await expect(page.getByRole('group', {name: 'Recording'})).toContainText(/Video · \d+:\d\d/);
-    await getField(page, 'Title').fill('Practice lecture');
-    await getField(page, 'Summary').fill('A recording for practice');
-  }
-
-  test('is published with its transcript', async ({page}) => {
-    await fillRecordingForm(page);
-    const captions = createTextFile('lecture.srt', '1\n00:00:00,000 --> 00:00:02,000\nWelcome.\n');
-    await chooseFile(page.getByRole('button', {name: /WebVTT or SRT/}), captions);
-    await expect(page.getByText('1 caption')).toBeVisible();
-    await captureScreen(page, 'editor-media-form');
-
-    await pressButton(page, 'Upload and publish');
-
-    await expect(page.getByRole('button', {name: 'Remove Practice lecture'})).toBeAttached();
-    await captureScreen(page, 'editor-media');
-    const {items} = await callApi('GET', '/media');
-    expect(items.find(({title}) => title === 'Practice lecture')).toMatchObject({
-      kind: 'video',
-      transcript: [{startSec: 0, endSec: 2, text: 'Welcome.'}],
-    });
-  });
-
-  test('stops uploading when the editor confirms leaving', async ({page}) => {
-    await stallRequests(page, '/editor/recordings');
-    await fillRecordingForm(page);
-    await Promise.all([page.waitForRequest(/recordings$/), pressButton(page, 'Upload and publish')]);
-    await captureScreen(page, 'editor-media-uploading');
-
-    await pressButton(page, 'Back');
-    await captureScreen(page, 'editor-media-stop');
-    const [request] = await Promise.all([page.waitForEvent('requestfailed'), confirmDialog(page, 'Stop')]);
-
-    expect(request.url()).toMatch(/\/editor\/recordings$/);
-  });
-
-  test('shows a failed upload and an unusable file', {tag: '@screenshots'}, async ({page}) => {
-    await abortRequests(page, '/editor/recordings');
-    await fillRecordingForm(page);
-    await chooseFile(page.getByRole('button', {name: /WebVTT or SRT/}), createTextFile('notes.txt', 'Plain notes'));
-    await pressButton(page, 'Upload and publish');
-
-    await expect(page.getByText('Canthus could not be reached')).toBeVisible();
-    await captureScreen(page, 'editor-media-failed');
-  });
-
-  test('shows the question before its removal', {tag: '@screenshots'}, async ({page}) => {
-    await openConsoleLink(page, 'Audio and video');
-    await page
-      .getByRole('button', {name: /^Remove /})
-      .first()
-      .click();
-
-    await expect(page.getByRole('dialog')).toContainText('Remove this recording?');
-    await captureScreen(page, 'editor-media-remove');
-  });
 });

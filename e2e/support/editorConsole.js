@@ -1,4 +1,5 @@
 const {randomUUID} = require('node:crypto');
+const {readdirSync} = require('node:fs');
 const {openAppSignedIn} = require('./app');
 const {getButton} = require('./locators');
 const {callApi, createEditor} = require('./server');
@@ -11,6 +12,11 @@ async function confirmDialog(page, name) {
   await pressButton(page.getByRole('dialog'), name);
   await page.getByRole('dialog').waitFor({state: 'detached'});
 }
+
+const findFile = (directory, suffix) =>
+  `${directory}/${readdirSync(directory, {recursive: true}).find((name) => name.endsWith(suffix))}`;
+
+const createTextFile = (name, text) => ({name, mimeType: 'text/plain', buffer: Buffer.from(text)});
 
 /** Presses button and answers the file chooser with file, a path or {name, mimeType, buffer}. */
 async function chooseFile(button, file) {
@@ -47,6 +53,8 @@ module.exports = {
   chooseFile,
   confirmDialog,
   createTerm,
+  createTextFile,
+  findFile,
   openConsoleLink,
   pressButton,
   selectOption,
